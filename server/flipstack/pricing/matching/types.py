@@ -1,0 +1,44 @@
+"""The matcher's input and verdicts."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+
+@dataclass(frozen=True)
+class CardIdentity:
+    """The card to price. `year` is a season's first year; `parallel` is None for a base card."""
+
+    player: str
+    year: int | None
+    set_name: str
+    card_number: str | None = None
+    parallel: str | None = None
+    sport: str | None = None
+    print_run: int | None = None
+
+
+class CompGrade(StrEnum):
+    """The group of comparables that a matching sale belongs to."""
+
+    RAW = "raw"
+    G9 = "g9"
+    G10 = "g10"
+
+
+class ExclusionReason(StrEnum):
+    """Why a sale is not a comparable for a card."""
+
+    OTHER_PLAYER = "other_player"
+    OTHER_YEAR = "other_year"
+    OTHER_SET = "other_set"
+    OTHER_CARD = "other_card"
+    OTHER_PARALLEL = "other_parallel"
+    OTHER_GRADE = "other_grade"
+    OTHER_GRADER = "other_grader"
+    AUTOGRAPH_OR_RELIC = "autograph_or_relic"
+    LOT = "lot"
+    PICK_LIST = "pick_list"
+    REPRINT = "reprint"
+    SEALED_PRODUCT = "sealed_product"
+    DAMAGED = "damaged"
+    DIGITAL = "digital"
