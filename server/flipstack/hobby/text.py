@@ -1,0 +1,43 @@
+"""Text normalisation shared by title matching and card identification."""
+
+import re
+import unicodedata
+
+# Letters that Unicode does not decompose into a base letter and an accent.
+_LETTER_REPLACEMENTS = str.maketrans(
+    {"ø": "o", "đ": "d", "ł": "l", "æ": "ae", "œ": "oe", "ð": "d", "þ": "th", "\u0131": "i"}
+    | dict.fromkeys("’\u2018\u00b4", "'")
+    | dict.fromkeys("–—−\u2010\u2011", "-")
+    | dict.fromkeys("™®©", " ")
+)
+_COMBINING_MARK = re.compile("[\u0300-\u036f]")
+_NON_ASCII = re.compile(r"[^\x00-\x7f]+")
+_WORD = re.compile(r"[a-z0-9]+")
+# A full stop after a single letter, as in "C.J." and "O.P.C.".
+_INITIALS = re.compile(r"\b(?:[a-z]\.){1,3}[a-z]\b")
+
+
+def fold_text(text: str) -> str:
+    """Return lower-case ASCII without accents, apostrophes or the full stops in initials."""
+    folded = text.casefold()
+    if not folded.isascii():
+        decomposed = unicodedata.normalize("NFKD", folded.translate(_LETTER_REPLACEMENTS))
+        folded = _NON_ASCII.sub(" ", _COMBINING_MARK.sub("", decomposed)).lower()
+    if "." in folded:
+        folded = _INITIALS.sub(lambda match: match[0].replace(".", ""), folded)
+    return folded.replace("'", "")
+
+
+def split_words(text: str) -> list[str]:
+    """Return the folded words of `text`: "Ja'Marr Acuña-Smith" gives jamarr, acuna, smith."""
+    return _WORD.findall(fold_text(text))
+
+
+def normalize_text(text: str) -> str:
+    """Return the folded words of `text`, joined by single spaces."""
+    return " ".join(split_words(text))
+
+
+def normalize_card_number(card_number: str) -> str:
+    """Return a comparable form of a card number: "#BCP-071" gives "bcp71"."""
+    return re.sub(r"(?<!\d)0+(?=\d)", "", "".join(split_words(card_number)))
