@@ -1,5 +1,5 @@
 import type {ComponentType, Ref} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import type {LayoutRectangle, StyleProp, ViewStyle} from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -20,6 +20,8 @@ export interface CameraViewProps {
   ref?: Ref<CameraHandle>;
   isActive: boolean;
   isTorchOn: boolean;
+  /** Where the card guide is drawn, in the camera view's coordinates. */
+  guideFrame: LayoutRectangle | null;
   /** Called each time the session starts; `capturePhoto` rejects before it. */
   onReady(capabilities: {hasTorch: boolean}): void;
   onError(error: Error): void;
@@ -64,6 +66,24 @@ export interface KeyValueStorage {
 export interface NetworkService {
   /** Calls `listener` with the current status, then on each change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+/** Names the server data that changed. Empty `ids` means any record. */
+export interface ChangeEvent {
+  topic: string;
+  ids: string[];
+}
+
+export interface LiveUpdateOptions {
+  url: string;
+  token: string;
+  /** Called on the first connection and on each reconnection. */
+  onConnect(): void;
+  onChange(event: ChangeEvent): void;
+}
+
+export interface LiveUpdateService {
+  subscribe(options: LiveUpdateOptions): Unsubscribe;
 }
 
 export type HapticEffect =
@@ -112,13 +132,14 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
-/** Everything that needs native code. The entry point passes it to `App`. */
+/** Everything that touches the device. The entry point passes it to `App`. */
 export interface DeviceServices {
   camera: CameraService;
   photoPicker: PhotoPickerService;
   photoFiles: PhotoFileService;
   storage: KeyValueStorage;
   network: NetworkService;
+  liveUpdates: LiveUpdateService;
   haptics: HapticsService;
   links: LinkService;
   documents: DocumentService;
