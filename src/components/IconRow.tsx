@@ -1,0 +1,93 @@
+import React, {type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing, useLayoutSize, type Tone} from '../theme';
+import {Icon, IconBadge, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+type IconRowProps = {
+  title: string;
+  icon?: IconName;
+  /** `error` also colours the title and hides the chevron. */
+  tone?: Tone;
+  subtitle?: string;
+  value?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+  testID?: string;
+};
+
+export function IconRow({
+  title,
+  icon,
+  tone = 'primary',
+  subtitle,
+  value,
+  trailing,
+  onPress,
+  disabled,
+  testID,
+}: IconRowProps) {
+  const {isLargeText} = useLayoutSize();
+  const isDestructive = tone === 'error';
+  const valueText = value ? (
+    <Text color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
+  const content = (
+    <>
+      {icon && <IconBadge name={icon} tone={tone} />}
+      <View style={styles.labels}>
+        <Text
+          variant={subtitle ? 'bodyStrong' : 'body'}
+          color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {trailing ??
+        (onPress && !isDestructive && (
+          <Icon name="chevron-right" size={20} color="outline" />
+        ))}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View testID={testID} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      testID={testID}
+      aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.row, disabled && styles.disabled]}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  labels: {flex: 1},
+  value: {maxWidth: '45%', textAlign: 'right'},
+  disabled: {opacity: 0.5},
+});

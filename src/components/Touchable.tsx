@@ -1,0 +1,25 @@
+import React from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A Pressable with the button role and the app's pressed feedback. */
+export function Touchable({style, ...pressableProps}: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({pressed}) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.6}});

@@ -1,0 +1,53 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components';
+import {useTheme} from '../theme';
+import type {HomeTabParamList} from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TAB_ICONS: Record<keyof HomeTabParamList, IconName> = {
+  Scan: 'line-scan',
+  Inventory: 'cards',
+  Dashboard: 'chart-line',
+  Settings: 'cog',
+};
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+function createTabIcon(
+  tabName: keyof HomeTabParamList,
+): BottomTabNavigationOptions['tabBarIcon'] {
+  return ({focused}) => (
+    <Icon
+      name={TAB_ICONS[tabName]}
+      color={focused ? 'primary' : 'textSecondary'}
+    />
+  );
+}
+
+export function HomeTabs() {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({route}) => ({
+        headerShown: false,
+        tabBarIcon: createTabIcon(route.name),
+        tabBarAccessibilityLabel: route.name,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+      })}>
+      {/* Tab order: Scan, Inventory, Dashboard, Settings. */}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({label: {fontSize: 12, lineHeight: 16}});
