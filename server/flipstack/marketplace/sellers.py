@@ -1,15 +1,21 @@
 """Authorisation, account status and business policies."""
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 from typing import Protocol
+
+# A token is renewed this long before it expires, so that it outlasts a call and its retries.
+_EXPIRY_MARGIN = timedelta(minutes=5)
 
 
 @dataclass(frozen=True, slots=True)
 class AccessToken:
     value: str = field(repr=False)
     expires_at: datetime
+
+    def is_usable(self, rejected_token: str | None = None) -> bool:
+        return self.value != rejected_token and datetime.now(UTC) < self.expires_at - _EXPIRY_MARGIN
 
 
 @dataclass(frozen=True, slots=True)

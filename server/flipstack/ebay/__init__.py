@@ -1,0 +1,1 @@
+"""The eBay adapter: the only package that knows eBay's wire format."""

@@ -1,0 +1,123 @@
+"""Transactions from the Finances API. The models declare no buyer field, so none is retained."""
+
+from datetime import UTC, datetime, timedelta
+
+from flipstack.ebay.client import EbayClient
+from flipstack.ebay.wire import (
+    MARKETPLACE_HEADERS,
+    Amount,
+    WireModel,
+    format_timestamp,
+    get_cents,
+    parse_response,
+)
+from flipstack.marketplace import LineFee, SellerCredentials, Transaction, TransactionKind
+
+PAGE_SIZE = 1000
+# eBay rejects a filter that spans more than 36 months.
+MAX_SPAN = timedelta(days=1090)
+
+_KINDS = {
+    "SALE": TransactionKind.SALE,
+    "REFUND": TransactionKind.REFUND,
+    "NON_SALE_CHARGE": TransactionKind.OTHER_FEE,
+    "SHIPPING_LABEL": TransactionKind.SHIPPING_LABEL,
+    "DISPUTE": TransactionKind.DISPUTE,
+    "CREDIT": TransactionKind.CREDIT,
+}
+_COST_KINDS = {
+    TransactionKind.PROMOTION_FEE,
+    TransactionKind.OTHER_FEE,
+    TransactionKind.SHIPPING_LABEL,
+}
+
+
+class _Fee(WireModel):
+    amount: Amount | None = None
+
+
+class _OrderLineItem(WireModel):
+    line_item_id: str = ""
+    marketplace_fees: tuple[_Fee, ...] = ()
+
+    def get_fee_cents(self) -> int:
+        return sum(get_cents(fee.amount) for fee in self.marketplace_fees)
+
+
+class _Reference(WireModel):
+    reference_type: str = ""
+    reference_id: str = ""
+
+
+class _Transaction(WireModel):
+    transaction_id: str
+    transaction_type: str
+    transaction_date: datetime
+    booking_entry: str
+    amount: Amount
+    order_id: str | None = None
+    fee_type: str | None = None
+    total_fee_amount: Amount | None = None
+    order_line_items: tuple[_OrderLineItem, ...] = ()
+    references: tuple[_Reference, ...] = ()
+
+    def to_transaction(self) -> Transaction:
+        kind = self._get_kind()
+        # Amounts are unsigned. The fees within a credit are deducted; within a debit, returned.
+        sign = 1 if self.booking_entry == "CREDIT" else -1
+        fee_cents = 0
+        line_fees: tuple[LineFee, ...] = ()
+        if kind not in _COST_KINDS:
+            line_fees = tuple(
+                LineFee(item.line_item_id, sign * abs(item.get_fee_cents()))
+                for item in self.order_line_items
+            )
+            fee_cents = sign * abs(get_cents(self.total_fee_amount)) or sum(
+                line_fee.fee_cents for line_fee in line_fees
+            )
+        references = {item.reference_type: item.reference_id for item in self.references}
+        return Transaction(
+            key=f"{self.transaction_type}:{self.transaction_id}:{self.booking_entry}",
+            kind=kind,
+            occurred_at=self.transaction_date,
+            amount_cents=sign * abs(self.amount.cents),
+            fee_cents=fee_cents,
+            line_fees=line_fees,
+            order_id=self.order_id or references.get("ORDER_ID"),
+            listing_id=references.get("ITEM_ID"),
+        )
+
+    def _get_kind(self) -> TransactionKind:
+        if self.fee_type == "AD_FEE":
+            return TransactionKind.PROMOTION_FEE
+        return _KINDS.get(self.transaction_type, TransactionKind.OTHER)
+
+
+class _TransactionPage(WireModel):
+    transactions: tuple[_Transaction, ...] = ()
+    next: str | None = None
+
+
+def list_transactions(
+    client: EbayClient, seller: SellerCredentials, since: datetime, until: datetime
+) -> list[Transaction]:
+    end = min(until, datetime.now(UTC))
+    start = max(since, end - MAX_SPAN)
+    date_range = f"[{format_timestamp(start)}..{format_timestamp(end)}]"
+    params = {"filter": f"transactionDate:{date_range}", "limit": PAGE_SIZE}
+    transactions: dict[str, Transaction] = {}
+    offset = 0
+    while True:
+        response = client.send(
+            "GET",
+            f"{client.hosts.apiz}/sell/finances/v1/transaction",
+            seller,
+            headers=MARKETPLACE_HEADERS,
+            params=params | {"offset": offset},
+        )
+        page = parse_response(_TransactionPage, response)
+        for transaction in (item.to_transaction() for item in page.transactions):
+            transactions[transaction.key] = transaction
+        if not (page.next and page.transactions):
+            return list(transactions.values())
+        offset += len(page.transactions)
