@@ -1,0 +1,38 @@
+"""Builds the application with development stand-ins."""
+
+from pathlib import Path
+
+from flask_cors import CORS
+from flask_openapi import OpenAPI
+from pydantic import SecretStr
+
+from dev import routes
+from dev.inbox import InboxMailer
+from flipstack.app import create_app
+from flipstack.config import Settings
+from flipstack.external_services import ExternalServices
+from flipstack.identification.interfaces import Identifier
+
+DEV_SECRET_KEY = SecretStr("development-only-secret-key-never-deployed")
+LOCAL_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
+
+
+def create_dev_app(
+    database_url: str, instance_directory: Path, port: int, identifier: Identifier
+) -> OpenAPI:
+    settings = Settings(
+        database_url=database_url,
+        secret_key=DEV_SECRET_KEY,
+        image_directory=instance_directory / "images",
+    )
+    external_services = ExternalServices(
+        identifier=identifier,
+        comps_source=None,
+        marketplace=None,
+        mailer=InboxMailer(should_print=True),
+    )
+    app = create_app(settings, external_services)
+    app.register_blueprint(routes.blueprint)
+    # Only the browser preview is subject to the same-origin policy.
+    CORS(app, origins=[LOCAL_ORIGIN_PATTERN], max_age=600)
+    return app

@@ -1,0 +1,73 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask_migrate import Migrate
+from flask_openapi import OpenAPI
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from flipstack import health
+from flipstack.accounts import routes as account_routes
+from flipstack.accounts.sessions import authenticate_request
+from flipstack.api import ErrorResponse
+from flipstack.cards import routes as card_routes
+from flipstack.config import MAX_REQUEST_BYTES, Settings
+from flipstack.database import db
+from flipstack.errors import register_error_handlers, render_validation_error
+from flipstack.external_services import ExternalServices
+from flipstack.live_updates import LiveUpdates
+from flipstack.logs import register_request_logging
+from flipstack.profile import routes as profile_routes
+
+MIGRATION_DIRECTORY = Path(__file__).parent / "migrations"
+
+BLUEPRINTS = [
+    health.blueprint,
+    account_routes.public_blueprint,
+    account_routes.blueprint,
+    profile_routes.blueprint,
+    card_routes.blueprint,
+    card_routes.public_blueprint,
+]
+
+
+def create_app(settings: Settings, external_services: ExternalServices) -> OpenAPI:
+    app = OpenAPI(
+        __name__,
+        info={"title": "Flipstack API", "version": "1"},
+        security_schemes={"session": {"type": "http", "scheme": "bearer"}},
+        validation_error_model=ErrorResponse,
+        validation_error_callback=render_validation_error,
+        doc_ui=False,
+        static_folder=None,
+    )
+    # The app's code generator does not read OpenAPI 3.2.
+    app.openapi_version = "3.1.0"
+    app.config.update(
+        SETTINGS=settings,
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "pool_timeout": 10,
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        },
+    )
+    app.extensions["external_services"] = external_services
+    settings.image_directory.mkdir(parents=True, exist_ok=True)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATION_DIRECTORY))
+    register_request_logging(app)
+    register_error_handlers(app)
+    app.before_request(authenticate_request)
+    for blueprint in BLUEPRINTS:
+        app.register_api(blueprint)
+    LiveUpdates(app, settings.database_url)
+
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app

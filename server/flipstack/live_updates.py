@@ -1,0 +1,94 @@
+"""Forwards change events to each user's Socket.IO connections."""
+
+import json
+import time
+from threading import Lock, Thread
+
+import psycopg
+import structlog
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from sqlalchemy import make_url
+
+from flipstack.accounts.sessions import find_session
+from flipstack.events import EVENT_CHANNEL
+
+RECONNECT_DELAY_SECONDS = 1
+LISTEN_TIMEOUT_SECONDS = 5
+
+logger = structlog.get_logger()
+
+
+class LiveUpdates:
+    """Owns a process's sockets and its one LISTEN connection, opened for the first socket."""
+
+    def __init__(self, app: Flask, database_url: str) -> None:
+        self._database_url = (
+            make_url(database_url).set(drivername="postgresql").render_as_string(False)
+        )
+        self._start_lock = Lock()
+        self._is_listening = False
+        # Sockets authenticate with a token and not a cookie, so any origin is safe.
+        self._socketio = SocketIO(
+            app, async_mode="threading", transports=["websocket"], cors_allowed_origins="*"
+        )
+        self._socketio.on_event("connect", self._accept_socket)
+
+    def _accept_socket(self, auth: object = None) -> bool:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        session = find_session(token) if isinstance(token, str) else None
+        if session is None:
+            return False
+        self._start_listening()
+        join_room(str(session.user_id))
+        join_room(str(session.id))
+        return True
+
+    def _start_listening(self) -> None:
+        with self._start_lock:
+            if not self._is_listening:
+                connection = self._open_connection()
+                Thread(target=self._forward_events, args=(connection,), daemon=True).start()
+                self._is_listening = True
+
+    def _open_connection(self) -> psycopg.Connection:
+        connection = psycopg.connect(
+            self._database_url,
+            autocommit=True,
+            connect_timeout=LISTEN_TIMEOUT_SECONDS,
+            keepalives_idle=30,
+        )
+        connection.execute(f"LISTEN {EVENT_CHANNEL}")
+        return connection
+
+    def _forward_events(self, connection: psycopg.Connection) -> None:
+        while True:
+            try:
+                if connection.closed:
+                    connection = self._open_connection()
+                    self._invalidate_everything()
+                for notification in connection.notifies():
+                    self._forward_event(notification.payload)
+            except psycopg.OperationalError as error:
+                logger.warning("event_listener_disconnected", error=str(error))
+                connection.close()
+                time.sleep(RECONNECT_DELAY_SECONDS)
+
+    def _forward_event(self, payload: str) -> None:
+        event = json.loads(payload)
+        user_room = event.pop("userId")
+        if event["topic"] == "sessions":
+            for room in event["ids"] or [user_room]:
+                self._disconnect_room(room)
+        else:
+            self._socketio.emit("change", event, to=user_room)
+
+    def _disconnect_room(self, room: str) -> None:
+        server = self._socketio.server
+        for socket_id, _transport_id in list(server.manager.get_participants("/", room)):
+            server.disconnect(socket_id)
+
+    def _invalidate_everything(self) -> None:
+        """Make every phone refetch, since events published during an outage are lost."""
+        for topic in ("cards", "comps", "me", "publishing", "sales"):
+            self._socketio.emit("change", {"topic": topic, "ids": []})

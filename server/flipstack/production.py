@@ -1,0 +1,26 @@
+"""Builds the application with its real external services, from environment variables."""
+
+from flask import Flask
+from pydantic import ValidationError
+
+from flipstack.accounts.mail import SmtpMailer, SmtpSettings
+from flipstack.app import create_app
+from flipstack.config import Settings, describe_settings_error
+from flipstack.external_services import ExternalServices
+from flipstack.identification.ocr_identifier import OcrIdentifier
+from flipstack.logs import configure_logging
+
+
+def create_production_app() -> Flask:
+    configure_logging()
+    try:
+        settings = Settings()
+        external_services = ExternalServices(
+            identifier=OcrIdentifier(),
+            comps_source=None,
+            marketplace=None,
+            mailer=SmtpMailer(SmtpSettings()),
+        )
+        return create_app(settings, external_services)
+    except ValidationError as error:
+        raise SystemExit(describe_settings_error(error)) from None

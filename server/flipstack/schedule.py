@@ -1,0 +1,9 @@
+"""Every background job of the application."""
+
+from flipstack.accounts import jobs as account_jobs
+from flipstack.cards import jobs as card_jobs
+
+JOBS = [
+    *account_jobs.JOBS,
+    *card_jobs.JOBS,
+]
