@@ -1,0 +1,338 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_limit_hits",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("limit_name", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_hits")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_hits_subject_hash_limit_name_expires_at"),
+        "rate_limit_hits",
+        ["subject_hash", "limit_name", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("envelope_threshold_cents", sa.Integer(), nullable=False),
+        sa.Column("envelope_charge_cents", sa.Integer(), nullable=False),
+        sa.Column("ground_charge_cents", sa.Integer(), nullable=False),
+        sa.Column("additional_card_charge_cents", sa.Integer(), nullable=False),
+        sa.Column("handling_days", sa.Integer(), nullable=False),
+        sa.Column(
+            "default_format",
+            sa.Enum("auction", "fixed", name="listingformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("default_promote_rate", sa.Double(), nullable=False),
+        sa.Column("grading_fee_cents", sa.Integer(), nullable=False),
+        sa.Column("grading_shipping_cents", sa.Integer(), nullable=False),
+        sa.Column("marketplace_connected", sa.Boolean(), nullable=False),
+        sa.Column("envelope_policy_id", sa.Text(), nullable=True),
+        sa.Column("ground_policy_id", sa.Text(), nullable=True),
+        sa.Column("payment_policy_id", sa.Text(), nullable=True),
+        sa.Column("return_policy_id", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("storage_label", sa.Text(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_batches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_batches")),
+    )
+    op.create_index(
+        op.f("ix_batches_user_id_created_at_id"),
+        "batches",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "deleted_cards",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deleted_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "card_id", name=op.f("pk_deleted_cards")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("scan_index", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scanning",
+                "identified",
+                "needs_review",
+                "ready",
+                "publishing",
+                "listed",
+                "failed",
+                "sold",
+                "ended",
+                name="cardstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("front_image_key", sa.Text(), nullable=True),
+        sa.Column("back_image_key", sa.Text(), nullable=True),
+        sa.Column("player", sa.Text(), nullable=False),
+        sa.Column("set_name", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("parallel", sa.Text(), nullable=False),
+        sa.Column("card_number", sa.Text(), nullable=False),
+        sa.Column(
+            "sport",
+            sa.Enum(
+                "baseball",
+                "basketball",
+                "football",
+                "hockey",
+                "soccer",
+                "racing",
+                "wrestling",
+                "mma",
+                "boxing",
+                "golf",
+                "tennis",
+                name="sport",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("team", sa.Text(), nullable=False),
+        sa.Column("is_rookie", sa.Boolean(), nullable=False),
+        sa.Column("print_run", sa.Integer(), nullable=True),
+        sa.Column(
+            "grading_company",
+            sa.Enum(
+                "PSA", "BGS", "SGC", "CGC", name="gradingcompany", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("grade_value", sa.Double(), nullable=True),
+        sa.Column("cert_number", sa.Text(), nullable=False),
+        sa.Column(
+            "condition",
+            sa.Enum(
+                "mint",
+                "near_mint",
+                "excellent",
+                "very_good",
+                "poor",
+                name="condition",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("confidence", sa.Double(), nullable=True),
+        sa.Column(
+            "identification_details",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("identify_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("identify_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("auction", "fixed", name="listingformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("auction_days", sa.Integer(), nullable=False),
+        sa.Column(
+            "shipping_method",
+            sa.Enum("envelope", "ground", name="shippingmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("promote", sa.Boolean(), nullable=False),
+        sa.Column("promote_rate", sa.Double(), nullable=False),
+        sa.Column("best_offer", sa.Boolean(), nullable=False),
+        sa.Column("auto_decline_cents", sa.Integer(), nullable=True),
+        sa.Column("is_title_custom", sa.Boolean(), nullable=False),
+        sa.Column("is_price_custom", sa.Boolean(), nullable=False),
+        sa.Column("is_shipping_custom", sa.Boolean(), nullable=False),
+        sa.Column(
+            "comps_status",
+            sa.Enum(
+                "pending",
+                "available",
+                "unavailable",
+                name="compsstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("median_cents", sa.Integer(), nullable=True),
+        sa.Column("comp_count", sa.Integer(), nullable=False),
+        sa.Column("pricing_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("listing_id", sa.Text(), nullable=True),
+        sa.Column("offer_id", sa.Text(), nullable=True),
+        sa.Column("listing_url", sa.Text(), nullable=True),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("listing_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("listing_notice", sa.Text(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "tab",
+            sa.Enum(
+                "draft",
+                "ready",
+                "listed",
+                "sold",
+                "ended",
+                name="inventorytab",
+                native_enum=False,
+                length=32,
+            ),
+            sa.Computed(
+                "CASE status WHEN 'scanning' THEN 'draft' WHEN 'identified' THEN 'draft' WHEN 'needs_review' THEN 'draft' WHEN 'ready' THEN 'ready' WHEN 'failed' THEN 'ready' WHEN 'publishing' THEN 'ready' WHEN 'listed' THEN 'listed' WHEN 'sold' THEN 'sold' WHEN 'ended' THEN 'ended' END",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "price_sort_key",
+            sa.Integer(),
+            sa.Computed(
+                "COALESCE(price_cents, 0)",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "player_sort_key",
+            sa.Text(),
+            sa.Computed(
+                "lower(player)",
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["batches.id"], name=op.f("fk_cards_batch_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+    )
+    op.create_index(
+        op.f("ix_cards_batch_id_scan_index_id"),
+        "cards",
+        ["batch_id", "scan_index", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cards_identify_due_at"),
+        "cards",
+        ["identify_due_at"],
+        unique=False,
+        postgresql_where=sa.text("identify_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_cards_pricing_due_at"),
+        "cards",
+        ["pricing_due_at"],
+        unique=False,
+        postgresql_where=sa.text("pricing_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_cards_user_id_tab_player_sort_key_id"),
+        "cards",
+        ["user_id", "tab", "player_sort_key", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cards_user_id_tab_price_sort_key_id"),
+        "cards",
+        ["user_id", "tab", "price_sort_key", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cards_user_id_tab_status_changed_at_id"),
+        "cards",
+        ["user_id", "tab", "status_changed_at", "id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_cards_user_id_tab_status_changed_at_id"), table_name="cards")
+    op.drop_index(op.f("ix_cards_user_id_tab_price_sort_key_id"), table_name="cards")
+    op.drop_index(op.f("ix_cards_user_id_tab_player_sort_key_id"), table_name="cards")
+    op.drop_index(
+        op.f("ix_cards_pricing_due_at"),
+        table_name="cards",
+        postgresql_where=sa.text("pricing_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_cards_identify_due_at"),
+        table_name="cards",
+        postgresql_where=sa.text("identify_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_cards_batch_id_scan_index_id"), table_name="cards")
+    op.drop_table("cards")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_table("deleted_cards")
+    op.drop_index(op.f("ix_batches_user_id_created_at_id"), table_name="batches")
+    op.drop_table("batches")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_index(
+        op.f("ix_rate_limit_hits_subject_hash_limit_name_expires_at"), table_name="rate_limit_hits"
+    )
+    op.drop_table("rate_limit_hits")

@@ -1,0 +1,670 @@
+import { baseApi as api } from "./baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    checkReadiness: build.query<
+      CheckReadinessApiResponse,
+      CheckReadinessApiArg
+    >({
+      query: () => ({ url: `/ready` }),
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: "POST",
+        body: queryArg.codeRequest,
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: "POST",
+        body: queryArg.codeVerification,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/me`, method: "DELETE" }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.userUpdate,
+      }),
+    }),
+    listBatches: build.query<ListBatchesApiResponse, ListBatchesApiArg>({
+      query: (queryArg) => ({
+        url: `/batches`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getBatch: build.query<GetBatchApiResponse, GetBatchApiArg>({
+      query: (queryArg) => ({ url: `/batches/${queryArg.batchId}` }),
+    }),
+    saveBatch: build.mutation<SaveBatchApiResponse, SaveBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${queryArg.batchId}`,
+        method: "PUT",
+        body: queryArg.batchUpdate,
+      }),
+    }),
+    listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
+      query: (queryArg) => ({
+        url: `/cards`,
+        params: {
+          q: queryArg.q,
+          tab: queryArg.tab,
+          batchId: queryArg.batchId,
+          sort: queryArg.sort,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    lookUpCards: build.mutation<LookUpCardsApiResponse, LookUpCardsApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/lookup`,
+        method: "POST",
+        body: queryArg.cardLookup,
+      }),
+    }),
+    getInventorySummary: build.query<
+      GetInventorySummaryApiResponse,
+      GetInventorySummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cards/summary`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+    getCard: build.query<GetCardApiResponse, GetCardApiArg>({
+      query: (queryArg) => ({ url: `/cards/${queryArg.cardId}` }),
+    }),
+    createCard: build.mutation<CreateCardApiResponse, CreateCardApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}`,
+        method: "PUT",
+        body: queryArg.cardCreation,
+      }),
+    }),
+    editCard: build.mutation<EditCardApiResponse, EditCardApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}`,
+        method: "PATCH",
+        body: queryArg.cardEdit,
+      }),
+    }),
+    uploadCardImage: build.mutation<
+      UploadCardImageApiResponse,
+      UploadCardImageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}/images/${queryArg.side}`,
+        method: "PUT",
+        body: queryArg.imageUpload,
+      }),
+    }),
+    identifyCard: build.mutation<IdentifyCardApiResponse, IdentifyCardApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}/identify`,
+        method: "POST",
+      }),
+    }),
+    getImage: build.query<GetImageApiResponse, GetImageApiArg>({
+      query: (queryArg) => ({
+        url: `/images/${queryArg.userId}/${queryArg.cardId}/${queryArg.fileName}`,
+        params: {
+          expires: queryArg.expires,
+          signature: queryArg.signature,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type CheckReadinessApiResponse = unknown;
+export type CheckReadinessApiArg = void;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 OK */ SessionResponse;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 OK */ User;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 OK */ User;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
+export type ListBatchesApiResponse = /** status 200 OK */ BatchPage;
+export type ListBatchesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetBatchApiResponse = /** status 200 OK */ Batch2;
+export type GetBatchApiArg = {
+  batchId: string;
+};
+export type SaveBatchApiResponse = /** status 200 OK */ Batch2;
+export type SaveBatchApiArg = {
+  batchId: string;
+  batchUpdate: BatchUpdate;
+};
+export type ListCardsApiResponse = /** status 200 OK */ CardPageRead;
+export type ListCardsApiArg = {
+  q?: string;
+  tab?: InventoryTab | null;
+  batchId?: string | null;
+  sort?: CardSort;
+  cursor?: string | null;
+  limit?: number;
+};
+export type LookUpCardsApiResponse = /** status 200 OK */ CardListRead;
+export type LookUpCardsApiArg = {
+  cardLookup: CardLookup;
+};
+export type GetInventorySummaryApiResponse =
+  /** status 200 OK */ InventorySummary;
+export type GetInventorySummaryApiArg = {
+  q?: string;
+};
+export type GetCardApiResponse = /** status 200 OK */ CardRead2;
+export type GetCardApiArg = {
+  cardId: string;
+};
+export type CreateCardApiResponse = /** status 200 OK */ CardRead2;
+export type CreateCardApiArg = {
+  cardId: string;
+  cardCreation: CardCreation;
+};
+export type EditCardApiResponse = /** status 200 OK */ CardRead2;
+export type EditCardApiArg = {
+  cardId: string;
+  cardEdit: CardEdit;
+};
+export type UploadCardImageApiResponse = /** status 200 OK */ CardRead2;
+export type UploadCardImageApiArg = {
+  cardId: string;
+  side: ImageSide;
+  imageUpload: ImageUpload;
+};
+export type IdentifyCardApiResponse = /** status 202 Accepted */ CardRead2;
+export type IdentifyCardApiArg = {
+  cardId: string;
+};
+export type GetImageApiResponse = /** status 200 OK */ Blob;
+export type GetImageApiArg = {
+  userId: string;
+  cardId: string;
+  fileName: string;
+  expires: number;
+  signature: string;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type CodeRequest = {
+  email: string;
+};
+export type SessionResponse = {
+  token: string;
+  userId: string;
+};
+export type CodeVerification = {
+  email: string;
+  code: string;
+  /** The phone's IANA time zone, for a new account. */
+  timeZone?: string;
+};
+export type ListingFormat = "auction" | "fixed";
+export type PolicyIds = {
+  fulfillmentEnvelope: string | null;
+  fulfillmentGround: string | null;
+  payment: string | null;
+  return: string | null;
+};
+export type User = {
+  id: string;
+  email: string;
+  createdAt: string;
+  timeZone: string;
+  postalCode: string | null;
+  envelopeThresholdCents: number;
+  envelopeChargeCents: number;
+  groundChargeCents: number;
+  additionalCardChargeCents: number;
+  handlingDays: number;
+  defaultFormat: ListingFormat;
+  defaultPromoteRate: number;
+  gradingFeeCents: number;
+  gradingShippingCents: number;
+  marketplaceConnected: boolean;
+  policyIds: PolicyIds;
+};
+export type UserUpdate = {
+  timeZone?: string;
+  postalCode?: string;
+  envelopeThresholdCents?: number;
+  envelopeChargeCents?: number;
+  groundChargeCents?: number;
+  additionalCardChargeCents?: number;
+  handlingDays?: number;
+  defaultFormat?: ListingFormat;
+  defaultPromoteRate?: number;
+  gradingFeeCents?: number;
+  gradingShippingCents?: number;
+};
+export type Batch = {
+  id: string;
+  userId: string;
+  createdAt: string;
+  status: "capturing" | "processing" | "reviewed";
+  storageLabel: string;
+  cardCount: number;
+  unreviewedCount: number;
+  readyCount: number;
+  nextScanIndex: number;
+  valueCents: number;
+  thumbnailUrls: string[];
+};
+export type BatchPage = {
+  batches: Batch[];
+  nextCursor: string | null;
+};
+export type Batch2 = {
+  id: string;
+  userId: string;
+  createdAt: string;
+  status: "capturing" | "processing" | "reviewed";
+  storageLabel: string;
+  cardCount: number;
+  unreviewedCount: number;
+  readyCount: number;
+  nextScanIndex: number;
+  valueCents: number;
+  thumbnailUrls: string[];
+};
+export type BatchUpdate = {
+  storageLabel?: string;
+  isClosed?: boolean;
+};
+export type CardStatus =
+  | "scanning"
+  | "identified"
+  | "needs_review"
+  | "ready"
+  | "publishing"
+  | "listed"
+  | "failed"
+  | "sold"
+  | "ended";
+export type InventoryTab = "draft" | "ready" | "listed" | "sold" | "ended";
+export type Sport =
+  | "baseball"
+  | "basketball"
+  | "football"
+  | "hockey"
+  | "soccer"
+  | "racing"
+  | "wrestling"
+  | "mma"
+  | "boxing"
+  | "golf"
+  | "tennis";
+export type GradingCompany = "PSA" | "BGS" | "SGC" | "CGC";
+export type Condition =
+  "mint" | "near_mint" | "excellent" | "very_good" | "poor";
+export type FieldReading = {
+  confidence: number;
+  alternatives: string[];
+};
+export type IdentificationDetails = {
+  /** Keyed by the card's JSON field name, such as `cardNumber`. */
+  fields: {
+    [key: string]: FieldReading;
+  };
+  reviewReason: string | null;
+  conditionReason: string | null;
+};
+export type ShippingMethod = "envelope" | "ground";
+export type CompsStatus = "pending" | "available" | "unavailable";
+export type Card = {
+  id: string;
+  userId: string;
+  batchId: string;
+  scanIndex: number;
+  version: number;
+  status: CardStatus;
+  tab: InventoryTab;
+  statusChangedAt: string;
+  updatedAt: string;
+  frontImageKey: string | null;
+  backImageKey: string | null;
+  player: string;
+  set: string;
+  year: number | null;
+  parallel: string;
+  cardNumber: string;
+  sport: Sport | null;
+  team: string;
+  isRookie: boolean;
+  printRun: number | null;
+  gradingCompany: GradingCompany | null;
+  gradeValue: number | null;
+  certNumber: string;
+  condition: Condition;
+  confidence: number | null;
+  identificationDetails: IdentificationDetails | null;
+  title: string;
+  format: ListingFormat;
+  priceCents: number | null;
+  auctionDays: 1 | 3 | 5 | 7 | 10;
+  shippingMethod: ShippingMethod;
+  promote: boolean;
+  promoteRate: number;
+  bestOffer: boolean;
+  autoDeclineCents: number | null;
+  isTitleCustom: boolean;
+  isPriceCustom: boolean;
+  isShippingCustom: boolean;
+  compsStatus: CompsStatus;
+  medianCents: number | null;
+  compCount: number;
+  sku: string;
+  listingId: string | null;
+  offerId: string | null;
+  listingUrl: string | null;
+  listedAt: string | null;
+  listingEndsAt: string | null;
+  listingNotice: string | null;
+  errorMessage: string | null;
+};
+export type CardRead = {
+  id: string;
+  userId: string;
+  batchId: string;
+  scanIndex: number;
+  version: number;
+  status: CardStatus;
+  tab: InventoryTab;
+  statusChangedAt: string;
+  updatedAt: string;
+  frontImageKey: string | null;
+  backImageKey: string | null;
+  player: string;
+  set: string;
+  year: number | null;
+  parallel: string;
+  cardNumber: string;
+  sport: Sport | null;
+  team: string;
+  isRookie: boolean;
+  printRun: number | null;
+  gradingCompany: GradingCompany | null;
+  gradeValue: number | null;
+  certNumber: string;
+  condition: Condition;
+  confidence: number | null;
+  identificationDetails: IdentificationDetails | null;
+  title: string;
+  format: ListingFormat;
+  priceCents: number | null;
+  auctionDays: 1 | 3 | 5 | 7 | 10;
+  shippingMethod: ShippingMethod;
+  promote: boolean;
+  promoteRate: number;
+  bestOffer: boolean;
+  autoDeclineCents: number | null;
+  isTitleCustom: boolean;
+  isPriceCustom: boolean;
+  isShippingCustom: boolean;
+  compsStatus: CompsStatus;
+  medianCents: number | null;
+  compCount: number;
+  sku: string;
+  listingId: string | null;
+  offerId: string | null;
+  listingUrl: string | null;
+  listedAt: string | null;
+  listingEndsAt: string | null;
+  listingNotice: string | null;
+  errorMessage: string | null;
+  suggestedFixedPriceCents: number | null;
+  suggestedAuctionPriceCents: number | null;
+  frontImageUrl: string | null;
+  backImageUrl: string | null;
+  frontThumbnailUrl: string | null;
+  backThumbnailUrl: string | null;
+};
+export type CardPage = {
+  cards: Card[];
+  nextCursor: string | null;
+};
+export type CardPageRead = {
+  cards: CardRead[];
+  nextCursor: string | null;
+};
+export type CardSort =
+  "newest" | "oldest" | "price_high" | "price_low" | "player" | "scan_order";
+export type CardList = {
+  cards: Card[];
+};
+export type CardListRead = {
+  cards: CardRead[];
+};
+export type CardLookup = {
+  ids: string[];
+};
+export type TabSummary = {
+  count: number;
+  valueCents: number;
+};
+export type InventorySummary = {
+  draft: TabSummary;
+  ready: TabSummary;
+  listed: TabSummary;
+  sold: TabSummary;
+  ended: TabSummary;
+};
+export type Card2 = {
+  id: string;
+  userId: string;
+  batchId: string;
+  scanIndex: number;
+  version: number;
+  status: CardStatus;
+  tab: InventoryTab;
+  statusChangedAt: string;
+  updatedAt: string;
+  frontImageKey: string | null;
+  backImageKey: string | null;
+  player: string;
+  set: string;
+  year: number | null;
+  parallel: string;
+  cardNumber: string;
+  sport: Sport | null;
+  team: string;
+  isRookie: boolean;
+  printRun: number | null;
+  gradingCompany: GradingCompany | null;
+  gradeValue: number | null;
+  certNumber: string;
+  condition: Condition;
+  confidence: number | null;
+  identificationDetails: IdentificationDetails | null;
+  title: string;
+  format: ListingFormat;
+  priceCents: number | null;
+  auctionDays: 1 | 3 | 5 | 7 | 10;
+  shippingMethod: ShippingMethod;
+  promote: boolean;
+  promoteRate: number;
+  bestOffer: boolean;
+  autoDeclineCents: number | null;
+  isTitleCustom: boolean;
+  isPriceCustom: boolean;
+  isShippingCustom: boolean;
+  compsStatus: CompsStatus;
+  medianCents: number | null;
+  compCount: number;
+  sku: string;
+  listingId: string | null;
+  offerId: string | null;
+  listingUrl: string | null;
+  listedAt: string | null;
+  listingEndsAt: string | null;
+  listingNotice: string | null;
+  errorMessage: string | null;
+};
+export type CardRead2 = {
+  id: string;
+  userId: string;
+  batchId: string;
+  scanIndex: number;
+  version: number;
+  status: CardStatus;
+  tab: InventoryTab;
+  statusChangedAt: string;
+  updatedAt: string;
+  frontImageKey: string | null;
+  backImageKey: string | null;
+  player: string;
+  set: string;
+  year: number | null;
+  parallel: string;
+  cardNumber: string;
+  sport: Sport | null;
+  team: string;
+  isRookie: boolean;
+  printRun: number | null;
+  gradingCompany: GradingCompany | null;
+  gradeValue: number | null;
+  certNumber: string;
+  condition: Condition;
+  confidence: number | null;
+  identificationDetails: IdentificationDetails | null;
+  title: string;
+  format: ListingFormat;
+  priceCents: number | null;
+  auctionDays: 1 | 3 | 5 | 7 | 10;
+  shippingMethod: ShippingMethod;
+  promote: boolean;
+  promoteRate: number;
+  bestOffer: boolean;
+  autoDeclineCents: number | null;
+  isTitleCustom: boolean;
+  isPriceCustom: boolean;
+  isShippingCustom: boolean;
+  compsStatus: CompsStatus;
+  medianCents: number | null;
+  compCount: number;
+  sku: string;
+  listingId: string | null;
+  offerId: string | null;
+  listingUrl: string | null;
+  listedAt: string | null;
+  listingEndsAt: string | null;
+  listingNotice: string | null;
+  errorMessage: string | null;
+  suggestedFixedPriceCents: number | null;
+  suggestedAuctionPriceCents: number | null;
+  frontImageUrl: string | null;
+  backImageUrl: string | null;
+  frontThumbnailUrl: string | null;
+  backThumbnailUrl: string | null;
+};
+export type CardCreation = {
+  batchId: string;
+  /** The zero-based index in the batch. */
+  scanIndex: number;
+};
+export type CardEdit = {
+  player?: string;
+  set?: string;
+  year?: number | null;
+  parallel?: string;
+  cardNumber?: string;
+  sport?: Sport | null;
+  team?: string;
+  isRookie?: boolean;
+  printRun?: number | null;
+  gradingCompany?: GradingCompany | null;
+  gradeValue?: number | null;
+  certNumber?: string;
+  condition?: Condition;
+  title?: string | null;
+  format?: ListingFormat;
+  priceCents?: number | null;
+  auctionDays?: 1 | 3 | 5 | 7 | 10;
+  shippingMethod?: ShippingMethod | null;
+  promote?: boolean;
+  promoteRate?: number;
+  bestOffer?: boolean;
+  autoDeclineCents?: number | null;
+  /** The back's key swaps the two sides. */
+  frontImageKey?: string;
+  /** Save the card as reviewed. */
+  markReady?: boolean;
+};
+export type ImageSide = "front" | "back";
+export type ImageUpload = {
+  image: Blob;
+};
+export const {
+  useCheckHealthQuery,
+  useLazyCheckHealthQuery,
+  useCheckReadinessQuery,
+  useLazyCheckReadinessQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useSignOutMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
+  useListBatchesQuery,
+  useLazyListBatchesQuery,
+  useGetBatchQuery,
+  useLazyGetBatchQuery,
+  useSaveBatchMutation,
+  useListCardsQuery,
+  useLazyListCardsQuery,
+  useLookUpCardsMutation,
+  useGetInventorySummaryQuery,
+  useLazyGetInventorySummaryQuery,
+  useGetCardQuery,
+  useLazyGetCardQuery,
+  useCreateCardMutation,
+  useEditCardMutation,
+  useUploadCardImageMutation,
+  useIdentifyCardMutation,
+  useGetImageQuery,
+  useLazyGetImageQuery,
+} = injectedRtkApi;
