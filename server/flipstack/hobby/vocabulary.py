@@ -36,6 +36,7 @@ class Brand:
     manufacturers: tuple[str, ...]
     first_year: int
     lines: tuple[ProductLine, ...]
+    subsets: tuple[str, ...]
 
 
 @dataclass(frozen=True)
@@ -99,6 +100,18 @@ def get_optional_set_words() -> tuple[Term, ...]:
     return _load_terms("brands", "optional_set_words")
 
 
+def get_lettered_set_words() -> tuple[Term, ...]:
+    return _load_terms("brands", "lettered_set_words")
+
+
+def get_promotional_lines() -> tuple[Term, ...]:
+    return _load_terms("brands", "promotional_lines")
+
+
+def get_numbered_lines() -> tuple[Term, ...]:
+    return _load_terms("brands", "numbered_lines")
+
+
 @cache
 def get_brands() -> tuple[Brand, ...]:
     return tuple(map(_build_brand, _load_file("brands")["brands"]))
@@ -111,7 +124,8 @@ def _build_brand(entry: dict[str, Any]) -> Brand:
         for key in ("lines", "common_lines")
         for line in map(parse_term, entry.get(key, []))
     )
-    return Brand(brand, tuple(entry["makers"]), entry["first_year"], lines)
+    subsets = tuple(entry.get("subsets", []))
+    return Brand(brand, tuple(entry["makers"]), entry["first_year"], lines, subsets)
 
 
 @cache
@@ -182,3 +196,8 @@ def get_given_names() -> tuple[Term, ...]:
 
 def get_player_nicknames() -> tuple[Term, ...]:
     return _load_terms("names", "nicknames")
+
+
+def get_listing_words(group: str) -> tuple[str, ...]:
+    """Return one group of the phrases that sellers use in listing titles, such as "reprint"."""
+    return tuple(_load_file("listing_words")[group])

@@ -1,0 +1,80 @@
+"""Compare a title's card numbers with a card's."""
+
+import re
+from enum import Enum, auto
+
+from flipstack.hobby.text import normalize_card_number
+from flipstack.pricing.matching.profile import CardProfile
+from flipstack.pricing.matching.title import ParsedTitle
+
+_DIGITS = re.compile(r"\d+")
+_LETTERED_NUMBER = re.compile(r"([a-z]{2,4})\d{1,3}")
+# A shorter number without "#" is as likely to be a grade, a jersey number or a copy's index.
+_MIN_UNMARKED_LENGTH = 2
+
+
+class NumberMatch(Enum):
+    ABSENT = auto()
+    DIFFERENT = auto()
+    SAME = auto()
+    # The same number with letters in it, such as US250, which also identifies the set.
+    SAME_LETTERED = auto()
+    # The card's number and another card's.
+    SEVERAL = auto()
+
+
+def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
+    expected = card.card_number
+    if not expected:
+        return NumberMatch.ABSENT
+    marked = [_normalize_marked_number(text, expected) for text in title.card_numbers]
+    unmarked = _find_unmarked_numbers(title, expected)
+    is_lettered = not expected.isdigit()
+
+    if expected in marked or (expected in unmarked and _can_stand_unmarked(expected, marked)):
+        if _has_second_number(title, expected, marked, unmarked):
+            return NumberMatch.SEVERAL
+        return NumberMatch.SAME_LETTERED if is_lettered else NumberMatch.SAME
+    if marked:
+        # Sellers shorten US250 to #250.
+        is_shortened = is_lettered and _DIGITS.findall(expected) == marked[:1]
+        return NumberMatch.SAME if is_shortened else NumberMatch.DIFFERENT
+    if any(_LETTERED_NUMBER.fullmatch(number) for number in unmarked):
+        return NumberMatch.DIFFERENT
+    return NumberMatch.ABSENT
+
+
+def _normalize_marked_number(text: str, expected: str) -> str:
+    if text == expected:
+        return text
+    # In "#268-7" and "#268-Luka", what follows the hyphen is the seller's own text.
+    head = text.partition("-")[0]
+    return expected if head == expected else normalize_card_number(text)
+
+
+def _find_unmarked_numbers(title: ParsedTitle, expected: str) -> list[str]:
+    """Return the unknown words that hold a digit, and `expected` if two words spell it."""
+    words = title.words
+    numbers = [words[i] for i in title.wording.unknown_indexes if not words[i].isalpha()]
+    if not expected.isdigit():
+        joined = [first + second for first, second in zip(words, (*words[1:], ""), strict=False)]
+        if expected in joined or expected in words:
+            numbers.append(expected)
+    return numbers
+
+
+def _can_stand_unmarked(expected: str, marked: list[str]) -> bool:
+    """Beside a marked number, an unmarked one wins only when it is the longer: "451 ... #2"."""
+    return len(expected) >= _MIN_UNMARKED_LENGTH and all(len(n) < len(expected) for n in marked)
+
+
+def _has_second_number(
+    title: ParsedTitle, expected: str, marked: list[str], unmarked: list[str]
+) -> bool:
+    if title.has_conjunction and len(set(marked)) > 1:
+        return True
+    lettered = _LETTERED_NUMBER.fullmatch(expected)
+    return lettered is not None and any(
+        number != expected and number.rstrip("0123456789") == lettered[1]
+        for number in marked + unmarked
+    )

@@ -1,0 +1,186 @@
+"""Compare a parsed title with a card."""
+
+from flipstack.pricing.matching.card_numbers import NumberMatch, compare_card_numbers
+from flipstack.pricing.matching.evidence import Evidence, collect_evidence
+from flipstack.pricing.matching.lexicon import Kind
+from flipstack.pricing.matching.parallels import is_same_parallel
+from flipstack.pricing.matching.profile import CardProfile, build_card_profile
+from flipstack.pricing.matching.title import ParsedTitle
+from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
+
+_NUMBER_MATCHES = (NumberMatch.SAME, NumberMatch.SAME_LETTERED)
+# In order of precedence: a pick list often calls itself a lot.
+_LISTING_REASONS = (
+    ExclusionReason.PICK_LIST,
+    ExclusionReason.DIGITAL,
+    ExclusionReason.REPRINT,
+    ExclusionReason.SEALED_PRODUCT,
+    ExclusionReason.LOT,
+)
+_GRADE_BY_PSA_VALUE = {9.0: CompGrade.G9, 10.0: CompGrade.G10}
+_HIGH_GRADES = ("7", "8", "9", "10")
+# Insert sets are short, so a higher number cannot be shared with one.
+_MAX_INSERT_NUMBER = 50
+# Shorter unknown words are mostly sellers' stock codes and initials.
+_MIN_NAME_LENGTH = 4
+
+
+def classify_title(title: ParsedTitle, card: CardIdentity) -> CompGrade | ExclusionReason:
+    """Return the group of comparables that the sale belongs to, or why it belongs to none."""
+    profile = build_card_profile(card)
+    evidence = collect_evidence(title, profile)
+    number_match = compare_card_numbers(title, profile)
+    return (
+        _check_listing(title, evidence, number_match)
+        or _check_player(title, evidence, profile, number_match)
+        or _check_year(title, profile, number_match)
+        or _check_set(title, evidence, profile, number_match)
+        or _check_card(title, evidence, profile, number_match)
+        or _check_version(title, evidence, profile, number_match)
+        or _check_detail(title, evidence, profile, number_match)
+        or _classify_grade(title, evidence, profile)
+    )
+
+
+def _check_listing(
+    title: ParsedTitle, evidence: Evidence, number_match: NumberMatch
+) -> ExclusionReason | None:
+    """Exclude anything other than one real card."""
+    if evidence.reasons:
+        for reason in _LISTING_REASONS:
+            if reason in evidence.reasons:
+                return reason
+    if title.has_quantity or number_match is NumberMatch.SEVERAL:
+        return ExclusionReason.LOT
+    if Kind.PACKAGING in evidence.kinds and number_match is NumberMatch.ABSENT:
+        return ExclusionReason.SEALED_PRODUCT
+    return None
+
+
+def _check_player(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    player = card.player
+    if player.surname not in title.terms:
+        return ExclusionReason.OTHER_PLAYER
+    if number_match in _NUMBER_MATCHES:
+        return None
+    has_other_given_name = player.given_names.isdisjoint(title.terms) and any(
+        title.words[index + 1 : index + 2] == (player.surname,) and title.words[index].isalpha()
+        for index in evidence.unknown_indexes
+    )
+    generations = player.suffixes | title.terms
+    if has_other_given_name or ("jr" in generations and "sr" in generations):
+        return ExclusionReason.OTHER_PLAYER
+    return None
+
+
+def _check_year(
+    title: ParsedTitle, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    if card.year is None or not title.years or title.years[0] == card.year:
+        return None
+    # A throwback design's year can come first: "1989 Design 2024 Topps".
+    if max(title.years) == card.year and number_match in _NUMBER_MATCHES:
+        return None
+    return ExclusionReason.OTHER_YEAR
+
+
+def _check_set(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    card_set = card.card_set
+    extra_words = evidence.line_words - card.parallel_keys - {"prizm"}
+    differences = extra_words | (card_set.line_words - title.terms)
+    if number_match is NumberMatch.SAME_LETTERED:
+        differences -= card_set.implied_words
+    if differences or not evidence.brands <= card_set.allowed_brands:
+        return ExclusionReason.OTHER_SET
+    if number_match in _NUMBER_MATCHES:
+        return None
+    has_brand = card_set.brands <= evidence.brands | evidence.subset_brands
+    if not has_brand and not card_set.has_exclusive_line:
+        return ExclusionReason.OTHER_SET
+    # Soccer is also sold as football.
+    sports = evidence.sports - {"football"} if card.sport == "soccer" else evidence.sports
+    if card.sport and sports and card.sport not in sports:
+        return ExclusionReason.OTHER_SET
+    return None
+
+
+def _check_card(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    """Exclude the player's other cards in the same product."""
+    if number_match is NumberMatch.SAME_LETTERED:
+        return None
+    if number_match is NumberMatch.DIFFERENT or not card.card_set.insert_words <= title.terms:
+        return ExclusionReason.OTHER_CARD
+    if number_match is NumberMatch.ABSENT:
+        is_other_card = Kind.INSERT in evidence.kinds or Kind.SUBSET in evidence.kinds
+    else:
+        is_high_number = card.card_number.isdigit() and int(card.card_number) > _MAX_INSERT_NUMBER
+        is_other_card = Kind.INSERT in evidence.kinds and not is_high_number
+    return ExclusionReason.OTHER_CARD if is_other_card else None
+
+
+def _check_version(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    """Exclude signed, memorabilia, parallel and damaged copies of the card."""
+    is_lettered = number_match is NumberMatch.SAME_LETTERED
+    for kind in (Kind.AUTOGRAPH, Kind.RELIC):
+        if kind in evidence.kinds:
+            is_implied = kind is Kind.AUTOGRAPH and card.has_autograph_number
+            if not ((card.kinds and (is_lettered or kind in card.kinds)) or is_implied):
+                return ExclusionReason.AUTOGRAPH_OR_RELIC
+        elif kind in card.kinds and not is_lettered:
+            return ExclusionReason.OTHER_CARD
+    if not is_same_parallel(title, evidence, card):
+        return ExclusionReason.OTHER_PARALLEL
+    if ExclusionReason.DAMAGED in evidence.reasons:
+        return ExclusionReason.DAMAGED
+    return None
+
+
+def _check_detail(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    """Without the card's number, require its year and no word that could name another card."""
+    if number_match in _NUMBER_MATCHES:
+        return None
+    if card.year and set(title.years) != {card.year}:
+        return ExclusionReason.UNCLEAR
+    if card.has_autograph_number and Kind.AUTOGRAPH not in evidence.kinds:
+        return ExclusionReason.UNCLEAR
+    for index in evidence.unknown_indexes:
+        if len(title.words[index]) >= _MIN_NAME_LENGTH and title.words[index].isalpha():
+            return ExclusionReason.UNCLEAR
+    return None
+
+
+def _classify_grade(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile
+) -> CompGrade | ExclusionReason:
+    if Kind.UNGRADED in evidence.kinds:
+        return CompGrade.RAW
+    if not title.grades:
+        is_graded = Kind.GRADED in evidence.kinds or _has_unknown_grader(title, evidence, card)
+        return ExclusionReason.OTHER_GRADER if is_graded else CompGrade.RAW
+    grades = {grade for grade in title.grades if grade.value} or set(title.grades)
+    if any(grade.grader != "PSA" for grade in grades):
+        return ExclusionReason.OTHER_GRADER
+    grade = grades.pop()
+    if grades or grade.has_qualifier or grade.value is None:
+        return ExclusionReason.OTHER_GRADE
+    return _GRADE_BY_PSA_VALUE.get(grade.value, ExclusionReason.OTHER_GRADE)
+
+
+def _has_unknown_grader(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
+    """Tell whether an unknown acronym precedes a high grade, as in "XYZ 9"."""
+    for index in evidence.unknown_indexes:
+        word, *following = title.words[index : index + 2]
+        is_acronym = word.isalpha() and len(word) in (3, 4) and word not in card.card_number
+        if is_acronym and following and following[0] in _HIGH_GRADES:
+            return True
+    return False

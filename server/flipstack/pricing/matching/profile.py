@@ -1,0 +1,178 @@
+"""What a title must say, and may say, to describe one card. Built once for each card."""
+
+import re
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+from flipstack.hobby import vocabulary
+from flipstack.hobby.text import fold_text, normalize_card_number
+from flipstack.pricing.matching.lexicon import (
+    Kind,
+    Phrase,
+    collect_words,
+    get_significant_words,
+    split_phrase,
+)
+from flipstack.pricing.matching.title import ParsedTitle, parse_title
+from flipstack.pricing.matching.types import CardIdentity
+
+# Autograph sets are numbered with a prefix ending in A and the player's initials: CPA-RA.
+_AUTOGRAPH_NUMBER = re.compile(r"#?[a-z]+a-[a-z]+")
+_PLAYER_SEPARATOR = re.compile(r"/|&| and ")
+_SUFFIXES = collect_words(vocabulary.get_name_suffixes())
+_OPTIONAL_WORDS = collect_words(vocabulary.get_optional_set_words())
+_LETTERED_SET_WORDS = collect_words(vocabulary.get_lettered_set_words())
+_CHROMIUM_WORDS = collect_words(vocabulary.get_chromium_words())
+_BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
+
+
+@dataclass(frozen=True)
+class PlayerProfile:
+    """`surname` is empty when the card has no player. `words` covers all players on the card."""
+
+    surname: str
+    given_names: frozenset[str]
+    suffixes: frozenset[str]
+    words: frozenset[str]
+    # True for names such as Jaylen Brown, whose words also name parallels or products.
+    is_vocabulary: bool
+
+
+@dataclass(frozen=True)
+class SetProfile:
+    words: frozenset[str]
+    line_words: frozenset[str]
+    # Words of the insert's name, and words in no vocabulary.
+    insert_words: frozenset[str]
+    # Words that a title with the card's lettered number may add or leave out.
+    implied_words: frozenset[str]
+    brands: frozenset[str]
+    allowed_brands: frozenset[str]
+    has_exclusive_line: bool
+    is_chromium: bool
+    has_numbered_base: bool
+
+
+@dataclass(frozen=True)
+class CardProfile:
+    player: PlayerProfile
+    card_set: SetProfile
+    year: int | None
+    card_number: str
+    parallel_keys: frozenset[str]
+    # Words of the parallel's name that are in no vocabulary.
+    parallel_words: frozenset[str]
+    print_run: int | None
+    sport: str | None
+    # AUTOGRAPH and RELIC, where the card is one.
+    kinds: frozenset[Kind]
+    has_autograph_number: bool
+    known_words: frozenset[str]
+
+
+@lru_cache(maxsize=1024)
+def build_card_profile(card: CardIdentity) -> CardProfile:
+    set_text = parse_title(card.set_name)
+    parallel_text = parse_title(card.parallel or "")
+    card_number = normalize_card_number(card.card_number or "")
+    player = _build_player_profile(card.player)
+    card_set = _build_set_profile(set_text, parallel_text, card_number)
+    phrases = set_text.wording.phrases + parallel_text.wording.phrases
+    sport = (card.sport or "").lower()
+    return CardProfile(
+        player=player,
+        card_set=card_set,
+        year=card.year,
+        card_number=card_number,
+        parallel_keys=_get_parallel_keys(parallel_text),
+        parallel_words=_get_unknown_words(parallel_text),
+        print_run=card.print_run or parallel_text.print_run,
+        sport=sport if sport in vocabulary.get_sport_markers() else None,
+        kinds=frozenset({phrase.kind for phrase in phrases} & {Kind.AUTOGRAPH, Kind.RELIC}),
+        has_autograph_number=bool(_AUTOGRAPH_NUMBER.fullmatch(fold_text(card.card_number or ""))),
+        known_words=player.words | player.given_names | card_set.words | parallel_text.terms,
+    )
+
+
+def _build_player_profile(player: str) -> PlayerProfile:
+    first_player = split_phrase(_PLAYER_SEPARATOR.split(player)[0])
+    names = [word for word in first_player if word not in _SUFFIXES]
+    given_names = set(names[:-1])
+    for group in vocabulary.get_given_names():
+        spellings = collect_words([group])
+        if spellings.intersection(names[:-1]):
+            given_names |= spellings
+    words = frozenset(split_phrase(player)) - _SUFFIXES
+    return PlayerProfile(
+        surname=names[-1] if names else "",
+        given_names=frozenset(given_names),
+        suffixes=_SUFFIXES.intersection(first_player),
+        words=words,
+        is_vocabulary=not words.isdisjoint(get_significant_words()),
+    )
+
+
+def _build_set_profile(
+    set_text: ParsedTitle, parallel_text: ParsedTitle, card_number: str
+) -> SetProfile:
+    set_phrases = set_text.wording.phrases
+    products = [phrase for phrase in set_phrases if phrase.kind is Kind.PRODUCT]
+    # Sellers and checklists put an insert's or a subset's name in either field.
+    groups = [
+        phrase
+        for phrase in parallel_text.wording.phrases
+        if phrase.kind in (Kind.INSERT, Kind.SUBSET)
+    ]
+    line_words = _collect_keys(products, Kind.PRODUCT) | {
+        word for phrase in set_phrases if phrase.kind is Kind.PARALLEL for word in phrase.words
+    }
+    insert_words = _collect_keys(set_phrases + groups, Kind.INSERT) | _get_unknown_words(set_text)
+    words = frozenset(set_text.terms).union(*[phrase.keys for phrase in groups])
+
+    owners = {owner for name, owner in _get_exclusive_lines().items() if name <= words}
+    named_brands = {phrase.brand for phrase in products if phrase.brand}
+    makers = {maker for name in named_brands | owners for maker in _BRANDS[name].manufacturers}
+    # In "Panini Donruss", Panini is only the manufacturer.
+    parents = {m for name in named_brands for m in _BRANDS[name].manufacturers if m != name}
+    prefix = re.sub(r"\d.*", "", card_number)
+    return SetProfile(
+        words=words,
+        line_words=line_words,
+        insert_words=insert_words - _OPTIONAL_WORDS,
+        implied_words=_LETTERED_SET_WORDS | ({"chrome"} if "c" in prefix else set()),
+        brands=frozenset(named_brands - parents or named_brands),
+        allowed_brands=frozenset(named_brands | owners | makers),
+        has_exclusive_line=bool(owners),
+        is_chromium=not words.isdisjoint(_CHROMIUM_WORDS),
+        has_numbered_base=any(
+            words.issuperset(split_phrase(line.name)) for line in vocabulary.get_numbered_lines()
+        ),
+    )
+
+
+@cache
+def _get_exclusive_lines() -> dict[frozenset[str], str]:
+    """Map the words of each line that only one brand has, such as Optic, to that brand."""
+    owners: dict[frozenset[str], list[str]] = {}
+    for name, brand in _BRANDS.items():
+        for line in brand.lines:
+            if not line.is_common_word:
+                owners.setdefault(frozenset(split_phrase(line.term.name)), []).append(name)
+    return {words: names[0] for words, names in owners.items() if len(names) == 1}
+
+
+def _get_parallel_keys(parallel_text: ParsedTitle) -> frozenset[str]:
+    phrases = parallel_text.wording.phrases
+    # "Prizm", "Mosaic" and "Tiffany" name products and parallels.
+    keys = _collect_keys(phrases, Kind.PARALLEL) | _collect_keys(phrases, Kind.PRODUCT)
+    if not keys and _collect_keys(phrases, Kind.SHORT_PRINT):
+        return frozenset({"variation"})
+    return keys
+
+
+def _collect_keys(phrases: list[Phrase], kind: Kind) -> frozenset[str]:
+    return frozenset(key for phrase in phrases if phrase.kind is kind for key in phrase.keys)
+
+
+def _get_unknown_words(text: ParsedTitle) -> frozenset[str]:
+    return frozenset(text.words[index] for index in text.wording.unknown_indexes) - {"none"}

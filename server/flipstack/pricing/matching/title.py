@@ -1,0 +1,50 @@
+"""Parse a listing's title into fields, independently of any card."""
+
+import re
+from dataclasses import dataclass
+
+from flipstack.hobby.text import fold_text
+from flipstack.pricing.matching import numbers
+from flipstack.pricing.matching.grades import Grade, extract_grades
+from flipstack.pricing.matching.wording import SEPARATOR, Wording, scan_words
+
+_WORD = re.compile(rf"[a-z0-9]+|{re.escape(SEPARATOR)}")
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedTitle:
+    """A title's fields. `words` is the text that remains once the other fields are removed.
+
+    `terms` holds those words and the canonical keys of the phrases among them.
+    """
+
+    years: list[int]
+    card_numbers: list[str]
+    print_run: int | None
+    grades: list[Grade]
+    has_quantity: bool
+    has_conjunction: bool
+    words: tuple[str, ...]
+    wording: Wording
+    terms: set[str]
+
+
+def parse_title(title: str) -> ParsedTitle:
+    text = fold_text(title).replace(" and ", " & ")
+    years, text = numbers.extract_years(text)
+    grades, text = extract_grades(text)
+    print_run, text = numbers.extract_print_run(text)
+    card_numbers, text = numbers.extract_card_numbers(text)
+    words = tuple(_WORD.findall(text))
+    wording = scan_words(words)
+    return ParsedTitle(
+        years=years,
+        card_numbers=card_numbers,
+        print_run=print_run,
+        grades=grades,
+        has_quantity=numbers.has_quantity(text),
+        has_conjunction="&" in text,
+        words=words,
+        wording=wording,
+        terms=set(words).union(*[phrase.keys for phrase in wording.phrases]),
+    )
