@@ -132,6 +132,56 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getMarketplaceConnection: build.query<
+      GetMarketplaceConnectionApiResponse,
+      GetMarketplaceConnectionApiArg
+    >({
+      query: () => ({ url: `/marketplace/connection` }),
+    }),
+    completeMarketplaceAuthorization: build.mutation<
+      CompleteMarketplaceAuthorizationApiResponse,
+      CompleteMarketplaceAuthorizationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/marketplace/connection`,
+        method: "POST",
+        body: queryArg.authorizationResult,
+      }),
+    }),
+    disconnectMarketplace: build.mutation<
+      DisconnectMarketplaceApiResponse,
+      DisconnectMarketplaceApiArg
+    >({
+      query: () => ({ url: `/marketplace/connection`, method: "DELETE" }),
+    }),
+    startMarketplaceAuthorization: build.mutation<
+      StartMarketplaceAuthorizationApiResponse,
+      StartMarketplaceAuthorizationApiArg
+    >({
+      query: () => ({ url: `/marketplace/authorizations`, method: "POST" }),
+    }),
+    retryMarketplaceSetup: build.mutation<
+      RetryMarketplaceSetupApiResponse,
+      RetryMarketplaceSetupApiArg
+    >({
+      query: () => ({ url: `/marketplace/setup`, method: "POST" }),
+    }),
+    listMarketplacePolicies: build.query<
+      ListMarketplacePoliciesApiResponse,
+      ListMarketplacePoliciesApiArg
+    >({
+      query: (queryArg) => ({ url: `/marketplace/policies/${queryArg.slot}` }),
+    }),
+    chooseMarketplacePolicy: build.mutation<
+      ChooseMarketplacePolicyApiResponse,
+      ChooseMarketplacePolicyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/marketplace/policies/${queryArg.slot}`,
+        method: "PUT",
+        body: queryArg.policyChoice,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -221,6 +271,34 @@ export type GetImageApiArg = {
   fileName: string;
   expires: number;
   signature: string;
+};
+export type GetMarketplaceConnectionApiResponse =
+  /** status 200 OK */ MarketplaceConnection;
+export type GetMarketplaceConnectionApiArg = void;
+export type CompleteMarketplaceAuthorizationApiResponse =
+  /** status 200 OK */ MarketplaceConnection;
+export type CompleteMarketplaceAuthorizationApiArg = {
+  authorizationResult: AuthorizationResult;
+};
+export type DisconnectMarketplaceApiResponse =
+  /** status 200 OK */ MarketplaceConnection;
+export type DisconnectMarketplaceApiArg = void;
+export type StartMarketplaceAuthorizationApiResponse =
+  /** status 200 OK */ AuthorizationResponse;
+export type StartMarketplaceAuthorizationApiArg = void;
+export type RetryMarketplaceSetupApiResponse =
+  /** status 200 OK */ MarketplaceConnection;
+export type RetryMarketplaceSetupApiArg = void;
+export type ListMarketplacePoliciesApiResponse =
+  /** status 200 OK */ PolicyOptionsResponse;
+export type ListMarketplacePoliciesApiArg = {
+  slot: PolicySlot;
+};
+export type ChooseMarketplacePolicyApiResponse =
+  /** status 200 OK */ MarketplaceConnection;
+export type ChooseMarketplacePolicyApiArg = {
+  slot: PolicySlot;
+  policyChoice: PolicyChoice;
 };
 export type ErrorResponse = {
   code: string;
@@ -637,6 +715,64 @@ export type ImageSide = "front" | "back";
 export type ImageUpload = {
   image: Blob;
 };
+export type ConnectionState =
+  | "not_configured"
+  | "disconnected"
+  | "needs_reconnect"
+  | "registration_incomplete"
+  | "needs_postal_code"
+  | "opt_in_pending"
+  | "setting_up"
+  | "setup_failed"
+  | "envelope_refused"
+  | "ready";
+export type PolicySlot = "envelope" | "ground" | "payment" | "return";
+export type PolicyInUse = {
+  slot: PolicySlot;
+  policyId: string;
+  name: string;
+  /** The seller's own policy, which ignores the charges and handling time in /me. */
+  isSellerChoice: boolean;
+  /** What a buyer pays on new listings. */
+  shippingChargeCents: number | null;
+  handlingDays: number | null;
+};
+export type MarketplaceConnection = {
+  state: ConnectionState;
+  canPublish: boolean;
+  /** Explains `state` to the seller. */
+  message: string;
+  /** eBay's reason, for `setup_failed` and `envelope_refused`. */
+  detail: string | null;
+  username: string | null;
+  policies: PolicyInUse[];
+};
+export type AuthorizationResult = {
+  code: string;
+  state: string;
+};
+export type AuthorizationResponse = {
+  /** The consent page, for the system browser. */
+  authorizationUrl: string;
+  state: string;
+  /** Opened afterwards with `state`, and either `code` or `error`. */
+  returnUrl: string;
+};
+export type PolicyOption = {
+  policyId: string;
+  name: string;
+  shippingChargeCents: number | null;
+  handlingDays: number | null;
+  unusableReason: string | null;
+  note: string | null;
+};
+export type PolicyOptionsResponse = {
+  options: PolicyOption[];
+};
+export type PolicyChoice = {
+  /** Null returns to Flipstack's policy. */
+  policyId: string | null;
+};
 export const {
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
@@ -667,4 +803,13 @@ export const {
   useIdentifyCardMutation,
   useGetImageQuery,
   useLazyGetImageQuery,
+  useGetMarketplaceConnectionQuery,
+  useLazyGetMarketplaceConnectionQuery,
+  useCompleteMarketplaceAuthorizationMutation,
+  useDisconnectMarketplaceMutation,
+  useStartMarketplaceAuthorizationMutation,
+  useRetryMarketplaceSetupMutation,
+  useListMarketplacePoliciesQuery,
+  useLazyListMarketplacePoliciesQuery,
+  useChooseMarketplacePolicyMutation,
 } = injectedRtkApi;

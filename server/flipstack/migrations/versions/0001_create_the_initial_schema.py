@@ -59,6 +59,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "authorization_requests",
+        sa.Column("state_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_authorization_requests_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("state_hash", name=op.f("pk_authorization_requests")),
+    )
+    op.create_index(
+        op.f("ix_authorization_requests_user_id"),
+        "authorization_requests",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
         "batches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -84,6 +103,63 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_deleted_cards_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "card_id", name=op.f("pk_deleted_cards")),
+    )
+    op.create_table(
+        "marketplace_connections",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.Column("encrypted_access_token", sa.Text(), nullable=True),
+        sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chosen_policy_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "setup_state",
+            sa.Enum(
+                "not_configured",
+                "disconnected",
+                "needs_reconnect",
+                "registration_incomplete",
+                "needs_postal_code",
+                "opt_in_pending",
+                "setting_up",
+                "setup_failed",
+                "envelope_refused",
+                "ready",
+                name="connectionstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("setup_error", sa.Text(), nullable=True),
+        sa.Column("setup_finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("applied_postal_code", sa.Text(), nullable=True),
+        sa.Column("applied_handling_days", sa.Integer(), nullable=True),
+        sa.Column("location_key", sa.Text(), nullable=True),
+        sa.Column("policies_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("auction_payment_policy_id", sa.Text(), nullable=True),
+        sa.Column("setup_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_marketplace_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_marketplace_connections")),
+    )
+    op.create_index(
+        op.f("ix_marketplace_connections_account_id"),
+        "marketplace_connections",
+        ["account_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_marketplace_connections_setup_due_at"),
+        "marketplace_connections",
+        ["setup_due_at"],
+        unique=False,
     )
     op.create_table(
         "user_sessions",
@@ -242,23 +318,20 @@ def upgrade() -> None:
             ),
             sa.Computed(
                 "CASE status WHEN 'scanning' THEN 'draft' WHEN 'identified' THEN 'draft' WHEN 'needs_review' THEN 'draft' WHEN 'ready' THEN 'ready' WHEN 'failed' THEN 'ready' WHEN 'publishing' THEN 'ready' WHEN 'listed' THEN 'listed' WHEN 'sold' THEN 'sold' WHEN 'ended' THEN 'ended' END",
+                persisted=True,
             ),
             nullable=False,
         ),
         sa.Column(
             "price_sort_key",
             sa.Integer(),
-            sa.Computed(
-                "COALESCE(price_cents, 0)",
-            ),
+            sa.Computed("COALESCE(price_cents, 0)", persisted=True),
             nullable=False,
         ),
         sa.Column(
             "player_sort_key",
             sa.Text(),
-            sa.Computed(
-                "lower(player)",
-            ),
+            sa.Computed("lower(player)", persisted=True),
             nullable=False,
         ),
         sa.ForeignKeyConstraint(
@@ -327,9 +400,18 @@ def downgrade() -> None:
     op.drop_table("cards")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(
+        op.f("ix_marketplace_connections_setup_due_at"), table_name="marketplace_connections"
+    )
+    op.drop_index(
+        op.f("ix_marketplace_connections_account_id"), table_name="marketplace_connections"
+    )
+    op.drop_table("marketplace_connections")
     op.drop_table("deleted_cards")
     op.drop_index(op.f("ix_batches_user_id_created_at_id"), table_name="batches")
     op.drop_table("batches")
+    op.drop_index(op.f("ix_authorization_requests_user_id"), table_name="authorization_requests")
+    op.drop_table("authorization_requests")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_index(
