@@ -17,7 +17,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.{js,ts,tsx}'],
   // The first render in a file includes compiling React Native's lazy modules.
   testTimeout: 60_000,
   setupFiles: [
