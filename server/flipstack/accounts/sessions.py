@@ -18,17 +18,21 @@ SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
 
+def _load_token_key() -> jwt.Key:
+    return jwt.Key.load(derive_key("session"), TOKEN_ALGORITHM)
+
+
 def create_session_token(user: User) -> str:
     session = UserSession(user_id=user.id, expires_at=get_utc_now() + SESSION_LIFETIME)
     db.session.add(session)
     db.session.flush()
     claims = {"jti": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, derive_key("session"), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_token_key(), TOKEN_ALGORITHM)
 
 
 def find_session(token: str) -> UserSession | None:
     try:
-        claims = jwt.decode(token, derive_key("session"), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _load_token_key(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
     return db.session.get(UserSession, UUID(claims["jti"]))

@@ -95,9 +95,13 @@ class Card(Base):
     error_message: Mapped[str | None]
 
     search_text: Mapped[str] = mapped_column(default="")
-    tab: Mapped[InventoryTab] = mapped_column(Computed(f"CASE status {_TAB_CASES} END"))
-    price_sort_key: Mapped[int] = mapped_column(Computed("COALESCE(price_cents, 0)"))
-    player_sort_key: Mapped[str] = mapped_column(Computed("lower(player)"))
+    tab: Mapped[InventoryTab] = mapped_column(
+        Computed(f"CASE status {_TAB_CASES} END", persisted=True)
+    )
+    price_sort_key: Mapped[int] = mapped_column(
+        Computed("COALESCE(price_cents, 0)", persisted=True)
+    )
+    player_sort_key: Mapped[str] = mapped_column(Computed("lower(player)", persisted=True))
 
     @property
     def is_graded(self) -> bool:
