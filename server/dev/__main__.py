@@ -7,6 +7,7 @@ import sys
 from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from threading import Thread
 
 import flask_migrate
 import psycopg
@@ -82,11 +83,15 @@ def main() -> None:
         app = create_dev_app(database_url, directory, arguments.port, identifier)
         prepare_database(app, arguments.temporary_database)
         api_server = make_server(arguments.host, arguments.port, app, threaded=True)
+        fake_ebay_app = app.extensions["fake_ebay"].app
+        ebay_server = make_server(arguments.host, arguments.port + 1, fake_ebay_app, threaded=True)
+        Thread(target=ebay_server.serve_forever, daemon=True).start()
         runner = JobRunner(app, JOBS)
         runner.start()
         stack.callback(runner.stop)
         address = f"http://localhost:{arguments.port}"
         print(f"API         {address}")
+        print(f"Fake eBay   http://localhost:{arguments.port + 1}")
         print(f"Demo login  {DEMO_EMAIL}; its code appears here and at {address}/dev/inbox")
         sys.stdout.flush()
         api_server.serve_forever()

@@ -7,6 +7,8 @@ from flask_openapi import OpenAPI
 from pydantic import SecretStr
 
 from dev import routes
+from dev.ebay import create_marketplace
+from dev.fake_ebay import FakeEbay, Keyset
 from dev.inbox import InboxMailer
 from flipstack.app import create_app
 from flipstack.config import Settings
@@ -25,13 +27,17 @@ def create_dev_app(
         secret_key=DEV_SECRET_KEY,
         image_directory=instance_directory / "images",
     )
+    keyset = Keyset(callback_url=f"http://localhost:{port}/marketplace/callback")
+    fake_ebay = FakeEbay(keyset, instance_directory / "fake_ebay")
+    marketplace = create_marketplace(fake_ebay, base_url=f"http://localhost:{port + 1}")
     external_services = ExternalServices(
         identifier=identifier,
         comps_source=None,
-        marketplace=None,
+        marketplace=marketplace,
         mailer=InboxMailer(should_print=True),
     )
     app = create_app(settings, external_services)
+    app.extensions["fake_ebay"] = fake_ebay
     app.register_blueprint(routes.blueprint)
     # Only the browser preview is subject to the same-origin policy.
     CORS(app, origins=[LOCAL_ORIGIN_PATTERN], max_age=600)

@@ -12,7 +12,9 @@ from flipstack.accounts.sessions import authenticate_request
 from flipstack.api import ErrorResponse
 from flipstack.cards import routes as card_routes
 from flipstack.config import MAX_REQUEST_BYTES, Settings
+from flipstack.connections import routes as connection_routes
 from flipstack.database import db
+from flipstack.ebay import routes as ebay_routes
 from flipstack.errors import register_error_handlers, render_validation_error
 from flipstack.external_services import ExternalServices
 from flipstack.live_updates import LiveUpdates
@@ -28,6 +30,9 @@ BLUEPRINTS = [
     profile_routes.blueprint,
     card_routes.blueprint,
     card_routes.public_blueprint,
+    connection_routes.blueprint,
+    connection_routes.public_blueprint,
+    ebay_routes.public_blueprint,
 ]
 
 

@@ -6,6 +6,8 @@ from pydantic import ValidationError
 from flipstack.accounts.mail import SmtpMailer, SmtpSettings
 from flipstack.app import create_app
 from flipstack.config import Settings, describe_settings_error
+from flipstack.ebay.marketplace import EbayMarketplace
+from flipstack.ebay.settings import load_ebay_settings
 from flipstack.external_services import ExternalServices
 from flipstack.identification.ocr_identifier import OcrIdentifier
 from flipstack.logs import configure_logging
@@ -15,10 +17,12 @@ def create_production_app() -> Flask:
     configure_logging()
     try:
         settings = Settings()
+        ebay_settings = load_ebay_settings()
+        marketplace = EbayMarketplace(ebay_settings) if ebay_settings else None
         external_services = ExternalServices(
             identifier=OcrIdentifier(),
             comps_source=None,
-            marketplace=None,
+            marketplace=marketplace,
             mailer=SmtpMailer(SmtpSettings()),
         )
         return create_app(settings, external_services)

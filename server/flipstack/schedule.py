@@ -2,8 +2,10 @@
 
 from flipstack.accounts import jobs as account_jobs
 from flipstack.cards import jobs as card_jobs
+from flipstack.connections import jobs as connection_jobs
 
 JOBS = [
     *account_jobs.JOBS,
     *card_jobs.JOBS,
+    *connection_jobs.JOBS,
 ]

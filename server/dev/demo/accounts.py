@@ -3,6 +3,7 @@
 from collections.abc import Callable
 
 from dev.demo.cards import add_draft_cards, add_large_batch
+from dev.demo.connection import connect_demo_seller
 from flipstack.accounts.models import User
 
 DEMO_EMAIL = "demo@example.com"
@@ -10,6 +11,6 @@ DEMO_EMAIL = "demo@example.com"
 # Each function adds one domain's data to the account, and commits.
 POPULATORS_BY_PROFILE: dict[str, list[Callable[[User], None]]] = {
     "empty": [],
-    "demo": [add_draft_cards],
+    "demo": [add_draft_cards, connect_demo_seller],
     "volume": [add_large_batch],
 }

@@ -11,11 +11,7 @@ Environment = Literal["production", "sandbox"]
 
 class EbaySettings(BaseSettings):
     model_config = SettingsConfigDict(
-        env_prefix="EBAY_",
-        env_file=".env",
-        env_ignore_empty=True,
-        extra="ignore",
-        hide_input_in_errors=True,
+        env_prefix="EBAY_", env_ignore_empty=True, hide_input_in_errors=True
     )
 
     environment: Environment = "production"

@@ -7,6 +7,7 @@ from flipstack.cards.drafts import choose_shipping_method
 from flipstack.cards.image_storage import delete_user_images
 from flipstack.cards.models import Card
 from flipstack.cards.states import EDITABLE_STATUSES
+from flipstack.connections.setup import schedule_setup_if_changed
 from flipstack.database import db
 from flipstack.events import publish_event
 from flipstack.profile.schemas import PolicyIds, UserAttributes, UserResponse, UserUpdate
@@ -25,6 +26,7 @@ def update_user(user: User, update: UserUpdate) -> UserResponse:
         setattr(user, name, getattr(update, name))
     if user.envelope_threshold_cents != previous_threshold_cents:
         _reapply_shipping_rule(user)
+    schedule_setup_if_changed(user.id)
     publish_event(user.id, "me")
     db.session.commit()
     return describe_user(user)
