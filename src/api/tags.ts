@@ -1,0 +1,40 @@
+import {generatedApi} from './generated';
+
+/**
+ * - `Card`: the queries that fill the card cache; for a change to unknown cards
+ * - `CardList`: lists whose members or order depend on card fields
+ * - `CardTotals`: anything else computed from cards, such as counts and batches
+ * - `Comps`: with a card's id, or without one for every card
+ * - `User`: the profile and the marketplace connection
+ */
+export const TAG_TYPES = [
+  'Card',
+  'CardList',
+  'CardTotals',
+  'Comps',
+  'User',
+  'Publishing',
+  'Sales',
+] as const;
+
+export type TagType = (typeof TAG_TYPES)[number];
+
+/** What each live-update topic invalidates. See `store/refresher.ts` for ids. */
+export const TAGS_BY_TOPIC: Partial<Record<string, TagType[]>> = {
+  cards: ['Card', 'CardTotals'],
+  comps: ['Comps'],
+  me: ['User'],
+  publishing: ['Publishing'],
+  sales: ['Sales'],
+};
+
+/** Adds cache tags to the generated endpoints in place, so their hooks use them. */
+export const api = generatedApi.enhanceEndpoints({
+  addTagTypes: TAG_TYPES,
+  endpoints: {
+    getMe: {providesTags: ['User']},
+    updateMe: {invalidatesTags: ['User']},
+    getBatch: {providesTags: ['CardTotals']},
+    getInventorySummary: {providesTags: ['CardTotals']},
+  },
+});

@@ -1,0 +1,34 @@
+import {useMemo} from 'react';
+
+import {selectUnsentWork, type UnsentWork} from '../store/cardSelectors';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {
+  discardRejectedItem,
+  retryRejectedItem,
+} from '../store/outbox/cardActions';
+import type {OutboxItem} from '../store/outbox/types';
+
+export function useUnsentWork(): UnsentWork {
+  return useAppSelector(selectUnsentWork);
+}
+
+/** True while any of `cardIds` has a write that has not reached the server. */
+export function useHasQueuedWrites(cardIds: string[]): boolean {
+  return useAppSelector(({outbox}) =>
+    cardIds.some(cardId =>
+      outbox.itemsByResourceId[cardId]?.some(item => !item.rejection),
+    ),
+  );
+}
+
+export function useRejectedItemActions() {
+  const dispatch = useAppDispatch();
+  return useMemo(
+    () => ({
+      retryItem: (item: OutboxItem) => dispatch(retryRejectedItem(item)),
+      /** Discarding a card's first capture deletes the card. */
+      discardItem: (item: OutboxItem) => dispatch(discardRejectedItem(item)),
+    }),
+    [dispatch],
+  );
+}
