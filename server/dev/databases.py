@@ -1,6 +1,10 @@
-"""Creates the databases of the dev server, the tests and the benchmarks."""
+"""Creates the databases of the dev server, the tests and the benchmarks.
+
+Run as a program, it checks that PostgreSQL is reachable.
+"""
 
 import os
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
@@ -44,3 +48,11 @@ def create_temporary_database() -> Iterator[str]:
         with _connect_to_server(url) as connection:
             statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+if __name__ == "__main__":
+    try:
+        _connect_to_server(get_database_url()).close()
+    except psycopg.Error as error:
+        reason = str(error).splitlines()[0]
+        sys.exit(f"Start PostgreSQL or set DATABASE_URL (now {get_database_url()}): {reason}")

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from flipstack.errors import ApiError
@@ -40,7 +40,7 @@ def _decode_image(upload: IO[bytes]) -> Image.Image:
         return ImageOps.exif_transpose(image).convert("RGB")
     except Image.DecompressionBombError as error:
         raise _create_pixel_count_error() from error
-    except Image.UnidentifiedImageError as error:
+    except UnidentifiedImageError as error:
         message = "This file isn't a photo. Use a JPEG, PNG, WebP or HEIC image."
         raise ApiError(415, "unsupported_image", message) from error
     except (OSError, ValueError, SyntaxError, EOFError) as error:

@@ -1,0 +1,3 @@
+import {requireServerPackagesAndDatabase} from './prerequisites.mjs';
+
+requireServerPackagesAndDatabase();
