@@ -1,11 +1,9 @@
 """Read sold listings from pasted text and CSV files.
 
-    parse_pasted_text(text: str, *, date_order: DateOrder | None = None) -> ImportResult
-    parse_csv(content: bytes, *, date_order=None, max_bytes=MAX_IMPORT_BYTES) -> ImportResult
-
-Both raise `SaleImportError` when the input as a whole cannot be read.
+Both parsers raise `SaleImportError` when the input as a whole cannot be read.
 """
 
+from flipstack.pricing.importing.parsing import parse_csv, parse_pasted_text
 from flipstack.pricing.importing.types import (
     MAX_IMPORT_BYTES,
     DateOrder,
@@ -28,4 +26,6 @@ __all__ = [
     "SaleFormat",
     "SaleImportError",
     "SkippedRow",
+    "parse_csv",
+    "parse_pasted_text",
 ]
