@@ -1,0 +1,1 @@
+"""The REST calls that Flipstack makes, one module for each eBay resource."""
