@@ -1,4 +1,5 @@
-from flipstack.identification.interfaces import Identification
+from flipstack.cards.attributes import Condition, Sport
+from flipstack.identification.interfaces import ConditionEstimate, Identification, Reading
 
 
 class FakeIdentifier:
@@ -8,12 +9,17 @@ class FakeIdentifier:
         self.confidence = confidence
 
     def identify_card(self, front_image: bytes, back_image: bytes) -> Identification:
+        high_confidence = max(self.confidence, 0.95)
         return Identification(
-            confidence=self.confidence,
-            player="Marcus Ellery",
-            year=2023,
-            set_name="Apex Chrome",
-            card_number="42",
-            sport="baseball",
-            condition="near_mint",
+            player=Reading("Mateo Vargas", high_confidence),
+            year=Reading(2023, high_confidence),
+            set_name=Reading("Apex Chrome", high_confidence),
+            card_number=Reading("27", self.confidence, ("21", "127")),
+            parallel=Reading("Silver", self.confidence, ("Refractor", "Gold")),
+            sport=Reading(Sport.BASEBALL, high_confidence),
+            team=Reading("Harbor City Pilots", high_confidence),
+            is_rookie=Reading(True, high_confidence),
+            condition=ConditionEstimate(
+                Condition.NEAR_MINT, "Centered about 55/45, with no wear seen on corners or edges."
+            ),
         )

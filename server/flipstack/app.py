@@ -17,6 +17,8 @@ from flipstack.database import db
 from flipstack.ebay import routes as ebay_routes
 from flipstack.errors import register_error_handlers, render_validation_error
 from flipstack.external_services import ExternalServices
+from flipstack.identification import routes as catalog_routes
+from flipstack.identification.catalog.commands import catalog_commands
 from flipstack.live_updates import LiveUpdates
 from flipstack.logs import register_request_logging
 from flipstack.profile import routes as profile_routes
@@ -30,6 +32,7 @@ BLUEPRINTS = [
     profile_routes.blueprint,
     card_routes.blueprint,
     card_routes.public_blueprint,
+    catalog_routes.blueprint,
     connection_routes.blueprint,
     connection_routes.public_blueprint,
     ebay_routes.public_blueprint,
@@ -71,6 +74,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
     app.before_request(authenticate_request)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
+    app.cli.add_command(catalog_commands)
     LiveUpdates(app, settings.database_url)
 
     proxy_count = settings.trusted_proxy_count

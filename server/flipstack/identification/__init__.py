@@ -1,0 +1,1 @@
+"""Identifies a card from its photos. docs/identification.md describes the method."""

@@ -1,28 +1,71 @@
 """The `Identifier` protocol and its result."""
 
 from dataclasses import dataclass, field
-from typing import Protocol
+from typing import Any, Generic, Protocol, TypeVar
+
+from flipstack.cards.attributes import Condition, GradingCompany, Sport
+
+Value = TypeVar("Value")
+
+
+@dataclass(frozen=True)
+class Reading(Generic[Value]):
+    """One field. `value` is None when nothing was read, which for a parallel means a base card."""
+
+    value: Value | None = None
+    confidence: float = 0.0
+    alternatives: tuple[Value, ...] = ()
+
+
+@dataclass(frozen=True)
+class Grade:
+    """`value` is None for a slab with no numeric grade, or with one that could not be read."""
+
+    company: GradingCompany | None
+    value: float | None
+    cert_number: str
+    confidence: float
+
+
+@dataclass(frozen=True)
+class ConditionEstimate:
+    condition: Condition
+    reason: str
 
 
 @dataclass(frozen=True)
 class Identification:
-    """What was read from one card. An unread field is None."""
+    player: Reading[str] = field(default_factory=Reading)
+    year: Reading[int] = field(default_factory=Reading)
+    set_name: Reading[str] = field(default_factory=Reading)
+    card_number: Reading[str] = field(default_factory=Reading)
+    parallel: Reading[str] = field(default_factory=Reading)
+    sport: Reading[Sport] = field(default_factory=Reading)
+    team: Reading[str] = field(default_factory=Reading)
+    is_rookie: Reading[bool] = field(default_factory=Reading)
+    print_run: Reading[int] = field(default_factory=Reading)
+    grade: Grade | None = None
+    condition: ConditionEstimate | None = None
+    problem: str | None = None
+    """Why the photos could not be read, in the seller's words."""
 
-    confidence: float
-    player: str | None = None
-    year: int | None = None
-    set_name: str | None = None
-    card_number: str | None = None
-    parallel: str | None = None
-    sport: str | None = None
-    team: str | None = None
-    is_rookie: bool = False
-    print_run: int | None = None
-    condition: str | None = None
-    field_confidences: dict[str, float] = field(default_factory=dict)
+    @property
+    def pricing_readings(self) -> list[Reading[Any]]:
+        return [self.player, self.year, self.set_name, self.card_number, self.parallel]
+
+    @property
+    def confidence(self) -> float:
+        """The confidence of the least certain field that decides the card's price."""
+        confidences = [reading.confidence for reading in self.pricing_readings]
+        if self.grade:
+            confidences.append(self.grade.confidence)
+        return 0.0 if self.problem else min(confidences)
 
 
 class Identifier(Protocol):
     def identify_card(self, front_image: bytes, back_image: bytes) -> Identification:
-        """Identify one card from its two encoded images. Called from several threads at once."""
+        """Identify one card from its two encoded images. Several threads call this at once.
+
+        Raises TimeoutError when the work takes too long.
+        """
         ...

@@ -1,0 +1,1 @@
+"""Optional checklists, which correct what was read and supply autocomplete."""

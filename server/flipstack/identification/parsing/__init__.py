@@ -1,0 +1,1 @@
+"""Pure functions from positioned text to card fields."""

@@ -1,0 +1,1 @@
+"""Image processing and OCR. Only the OCR child processes import this package."""
