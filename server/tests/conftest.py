@@ -3,6 +3,8 @@
 A module overrides `identifier`, `comps_source`, `marketplace` or `mailer` to change a service.
 """
 
+import logging
+
 import pytest
 from sqlalchemy import delete
 
@@ -13,6 +15,7 @@ from flipstack.app import create_app
 from flipstack.config import Settings
 from flipstack.database import Base, db
 from flipstack.external_services import ExternalServices
+from flipstack.logs import configure_logging
 from tests.factories import create_user
 from tests.support import IsolatedClient, create_signed_in_client
 
@@ -21,6 +24,7 @@ pytest_plugins = ["tests.fake_ebay.plugin"]
 
 @pytest.fixture(scope="session")
 def shared_app(tmp_path_factory):
+    configure_logging(logging.WARNING)
     with create_temporary_database() as database_url:
         settings = Settings(
             database_url=database_url,

@@ -5,7 +5,7 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 
 from flipstack.accounts.models import User
 from flipstack.cards.image_urls import build_thumbnail_url
@@ -64,7 +64,7 @@ def _derive_status(
 
 
 def _summarize_batches(batches: Sequence[Batch]) -> list[BatchResponse]:
-    image_keys = func.array_agg(Card.front_image_key).aggregate_order_by(Card.scan_index)
+    image_keys = func.array_agg(aggregate_order_by(Card.front_image_key, Card.scan_index))
     rows = db.session.execute(
         select(
             Batch,
