@@ -132,6 +132,18 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listSuggestions: build.query<
+      ListSuggestionsApiResponse,
+      ListSuggestionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/catalog/suggestions`,
+        params: {
+          field: queryArg.field,
+          q: queryArg.q,
+        },
+      }),
+    }),
     getMarketplaceConnection: build.query<
       GetMarketplaceConnectionApiResponse,
       GetMarketplaceConnectionApiArg
@@ -271,6 +283,12 @@ export type GetImageApiArg = {
   fileName: string;
   expires: number;
   signature: string;
+};
+export type ListSuggestionsApiResponse = /** status 200 OK */ SuggestionList;
+export type ListSuggestionsApiArg = {
+  field: SuggestionField;
+  /** What the seller has typed so far. */
+  q?: string;
 };
 export type GetMarketplaceConnectionApiResponse =
   /** status 200 OK */ MarketplaceConnection;
@@ -715,6 +733,10 @@ export type ImageSide = "front" | "back";
 export type ImageUpload = {
   image: Blob;
 };
+export type SuggestionList = {
+  suggestions: string[];
+};
+export type SuggestionField = "player" | "set" | "parallel" | "team";
 export type ConnectionState =
   | "not_configured"
   | "disconnected"
@@ -803,6 +825,8 @@ export const {
   useIdentifyCardMutation,
   useGetImageQuery,
   useLazyGetImageQuery,
+  useListSuggestionsQuery,
+  useLazyListSuggestionsQuery,
   useGetMarketplaceConnectionQuery,
   useLazyGetMarketplaceConnectionQuery,
   useCompleteMarketplaceAuthorizationMutation,

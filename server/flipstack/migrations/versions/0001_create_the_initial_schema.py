@@ -10,6 +10,71 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "cached_searches",
+        sa.Column("identity_key", sa.Uuid(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("listings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("identity_key", name=op.f("pk_cached_searches")),
+    )
+    op.create_index(
+        op.f("ix_cached_searches_fetched_at"), "cached_searches", ["fetched_at"], unique=False
+    )
+    op.create_table(
+        "catalog_checklists",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("set_name", sa.Text(), nullable=False),
+        sa.Column(
+            "sport",
+            sa.Enum(
+                "baseball",
+                "basketball",
+                "football",
+                "hockey",
+                "soccer",
+                "racing",
+                "wrestling",
+                "mma",
+                "boxing",
+                "golf",
+                "tennis",
+                name="sport",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_base", sa.Boolean(), nullable=False),
+        sa.Column("print_run_by_parallel", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_checklists")),
+    )
+    op.create_index(
+        op.f("ix_catalog_checklists_year_set_name"),
+        "catalog_checklists",
+        ["year", "set_name"],
+        unique=False,
+    )
+    op.create_table(
+        "catalog_terms",
+        sa.Column(
+            "field",
+            sa.Enum(
+                "player",
+                "set",
+                "parallel",
+                "team",
+                name="suggestionfield",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("field", "text", name=op.f("pk_catalog_terms")),
+    )
+    op.create_table(
         "rate_limit_hits",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("subject_hash", sa.Text(), nullable=False),
@@ -96,6 +161,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "catalog_cards",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("checklist_id", sa.Integer(), nullable=False),
+        sa.Column("card_number", sa.Text(), nullable=False),
+        sa.Column("number_key", sa.Text(), nullable=False),
+        sa.Column("player", sa.Text(), nullable=False),
+        sa.Column("player_key", sa.Text(), nullable=False),
+        sa.Column("team", sa.Text(), nullable=False),
+        sa.Column("is_rookie", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checklist_id"],
+            ["catalog_checklists.id"],
+            name=op.f("fk_catalog_cards_checklist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_cards")),
+    )
+    op.create_index(
+        op.f("ix_catalog_cards_checklist_id_number_key"),
+        "catalog_cards",
+        ["checklist_id", "number_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_catalog_cards_player_key"), "catalog_cards", ["player_key"], unique=False
+    )
+    op.create_table(
+        "comp_choices",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("identity_key", sa.Uuid(), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "grade",
+            sa.Enum("raw", "g9", "g10", name="compgrade", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_comp_choices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "identity_key", "sale_id", name=op.f("pk_comp_choices")),
+    )
+    op.create_table(
         "deleted_cards",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("card_id", sa.Uuid(), nullable=False),
@@ -103,6 +210,18 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_deleted_cards_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "card_id", name=op.f("pk_deleted_cards")),
+    )
+    op.create_table(
+        "last_identification_claims",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_last_identification_claims_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_last_identification_claims")),
     )
     op.create_table(
         "marketplace_connections",
@@ -159,6 +278,39 @@ def upgrade() -> None:
         op.f("ix_marketplace_connections_setup_due_at"),
         "marketplace_connections",
         ["setup_due_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sale_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "ebay_page",
+                "130point_page",
+                "ebay_orders_report",
+                "table",
+                "typed",
+                "own_sale",
+                "feed",
+                name="storedsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("first_title", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sale_imports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sale_imports")),
+    )
+    op.create_index(
+        op.f("ix_sale_imports_user_id_created_at_id"),
+        "sale_imports",
+        ["user_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -380,9 +532,92 @@ def upgrade() -> None:
         ["user_id", "tab", "status_changed_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "stored_sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "ebay_page",
+                "130point_page",
+                "ebay_orders_report",
+                "table",
+                "typed",
+                "own_sale",
+                "feed",
+                name="storedsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("title_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("fingerprint", sa.Uuid(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("sold_on", sa.Date(), nullable=False),
+        sa.Column("item_id", sa.Text(), nullable=True),
+        sa.Column(
+            "sale_format",
+            sa.Enum(
+                "auction",
+                "fixed_price",
+                "best_offer",
+                name="saleformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["sale_imports.id"],
+            name=op.f("fk_stored_sales_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stored_sales_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_sales")),
+    )
+    op.create_index(
+        op.f("ix_stored_sales_fingerprint"), "stored_sales", ["fingerprint"], unique=False
+    )
+    op.create_index(op.f("ix_stored_sales_import_id"), "stored_sales", ["import_id"], unique=False)
+    op.create_index(
+        op.f("ix_stored_sales_title_tokens"),
+        "stored_sales",
+        ["title_tokens"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_stored_sales_user_id"),
+        "stored_sales",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("user_id IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_stored_sales_user_id"),
+        table_name="stored_sales",
+        postgresql_where=sa.text("user_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_stored_sales_title_tokens"),
+        table_name="stored_sales",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(op.f("ix_stored_sales_import_id"), table_name="stored_sales")
+    op.drop_index(op.f("ix_stored_sales_fingerprint"), table_name="stored_sales")
+    op.drop_table("stored_sales")
     op.drop_index(op.f("ix_cards_user_id_tab_status_changed_at_id"), table_name="cards")
     op.drop_index(op.f("ix_cards_user_id_tab_price_sort_key_id"), table_name="cards")
     op.drop_index(op.f("ix_cards_user_id_tab_player_sort_key_id"), table_name="cards")
@@ -400,6 +635,8 @@ def downgrade() -> None:
     op.drop_table("cards")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_sale_imports_user_id_created_at_id"), table_name="sale_imports")
+    op.drop_table("sale_imports")
     op.drop_index(
         op.f("ix_marketplace_connections_setup_due_at"), table_name="marketplace_connections"
     )
@@ -407,7 +644,12 @@ def downgrade() -> None:
         op.f("ix_marketplace_connections_account_id"), table_name="marketplace_connections"
     )
     op.drop_table("marketplace_connections")
+    op.drop_table("last_identification_claims")
     op.drop_table("deleted_cards")
+    op.drop_table("comp_choices")
+    op.drop_index(op.f("ix_catalog_cards_player_key"), table_name="catalog_cards")
+    op.drop_index(op.f("ix_catalog_cards_checklist_id_number_key"), table_name="catalog_cards")
+    op.drop_table("catalog_cards")
     op.drop_index(op.f("ix_batches_user_id_created_at_id"), table_name="batches")
     op.drop_table("batches")
     op.drop_index(op.f("ix_authorization_requests_user_id"), table_name="authorization_requests")
@@ -418,3 +660,8 @@ def downgrade() -> None:
         op.f("ix_rate_limit_hits_subject_hash_limit_name_expires_at"), table_name="rate_limit_hits"
     )
     op.drop_table("rate_limit_hits")
+    op.drop_table("catalog_terms")
+    op.drop_index(op.f("ix_catalog_checklists_year_set_name"), table_name="catalog_checklists")
+    op.drop_table("catalog_checklists")
+    op.drop_index(op.f("ix_cached_searches_fetched_at"), table_name="cached_searches")
+    op.drop_table("cached_searches")
