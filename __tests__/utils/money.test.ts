@@ -33,9 +33,12 @@ describe('parseMoney', () => {
     expect(parseMoney('9'.repeat(20))).toBeNull();
   });
 
-  it.each([0, 5, 99, 100, 1234567])('reverses the input format of %d', cents => {
-    expect(parseMoney(formatMoneyInput(cents))).toBe(cents);
-  });
+  it.each([0, 5, 99, 100, 1234567])(
+    'reverses the input format of %d',
+    cents => {
+      expect(parseMoney(formatMoneyInput(cents))).toBe(cents);
+    },
+  );
 });
 
 describe('formatMoney', () => {

@@ -1,4 +1,5 @@
 import React from 'react';
+import type {CardStatus} from '../api/types';
 import type {Tone} from '../theme';
 import {StatusChip} from './Chip';
 import type {IconName} from './Icon';
@@ -13,9 +14,7 @@ const STATUS_APPEARANCE = {
   failed: {label: 'Not published', tone: 'error', icon: 'alert-circle'},
   sold: {label: 'Sold', tone: 'success', icon: 'cash'},
   ended: {label: 'Ended', tone: 'neutral', icon: 'stop-circle-outline'},
-} satisfies Record<string, {label: string; tone: Tone; icon: IconName}>;
-
-type CardStatus = keyof typeof STATUS_APPEARANCE;
+} satisfies Record<CardStatus, {label: string; tone: Tone; icon: IconName}>;
 
 /** The status in a seller's words; `confidence` (0 to 1) shows until review. */
 export function formatCardStatus(

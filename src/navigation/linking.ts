@@ -1,27 +1,48 @@
-import type {LinkingOptions} from '@react-navigation/native';
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import type {LinkService} from '../services/types';
 import type {RootStackParamList} from './types';
 
-export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['flipstack://'],
-  config: {
-    initialRouteName: 'Home',
+const parseIdList = (text: string) => text.split(',');
+
+const LINKED_SCREENS = {
+  Home: {
     screens: {
-      Home: {
-        screens: {
-          Scan: 'scan',
-          Inventory: 'inventory',
-          Dashboard: 'dashboard',
-          Settings: 'settings',
-        },
-      },
-      BatchReview: 'batches/:batchId',
-      CardDetail: 'cards/:cardId',
-      Comps: 'cards/:cardId/comps',
-      GradeCompare: 'cards/:cardId/grade',
-      ListingDetail: 'listings/:cardId',
-      SaleDetail: 'sales/:saleId',
-      ToShip: 'to-ship',
-      Export: 'export',
+      Scan: 'scan',
+      Inventory: 'inventory',
+      Dashboard: 'dashboard',
+      Settings: 'settings',
     },
   },
+  BatchReview: 'batches/:batchId',
+  CardDetail: {path: 'cards/:cardId', parse: {reviewCardIds: parseIdList}},
+  Comps: 'cards/:cardId/comps',
+  GradeCompare: 'cards/:cardId/grade',
+  AddSales: 'add-sales',
+  PriceTheRest: {path: 'price/:cardIds', parse: {cardIds: parseIdList}},
+  PublishConfirm: {path: 'publish/:cardIds', parse: {cardIds: parseIdList}},
+  PublishProgress: 'publishing',
+  ConnectAccount: 'connect',
+  ListingDetail: 'listings/:cardId',
+  SaleDetail: 'sales/:saleId',
+  ToShip: 'to-ship',
+  Export: 'export',
 };
+
+export function createLinking(
+  links: LinkService,
+): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['flipstack://'],
+    config: {initialRouteName: 'Home', screens: LINKED_SCREENS},
+    getInitialURL: links.getInitialUrl,
+    subscribe: links.subscribe,
+    // By default an unmatched path is read as a route name, which would open
+    // any screen without its parameters.
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      return state?.routes.every(route => route.name in LINKED_SCREENS)
+        ? state
+        : undefined;
+    },
+  };
+}

@@ -16,6 +16,7 @@ export type HomeTabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
+  SignInCode: {email: string};
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   Camera:
     | {batchId?: string; retake?: {cardId: string; side: CardSide}}

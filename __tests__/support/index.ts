@@ -1,0 +1,3 @@
+export * from './factories';
+export * from './render';
+export * from './stubServer';
