@@ -8,6 +8,7 @@ from pydantic import SecretStr
 
 from dev import routes
 from dev.ebay import create_marketplace
+from dev.fake_comps_source import FakeCompsSource
 from dev.fake_ebay import FakeEbay, Keyset
 from dev.inbox import InboxMailer
 from flipstack.app import create_app
@@ -32,7 +33,7 @@ def create_dev_app(
     marketplace = create_marketplace(fake_ebay, base_url=f"http://localhost:{port + 1}")
     external_services = ExternalServices(
         identifier=identifier,
-        comps_source=None,
+        comps_source=FakeCompsSource(),
         marketplace=marketplace,
         mailer=InboxMailer(should_print=True),
     )

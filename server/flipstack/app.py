@@ -21,6 +21,8 @@ from flipstack.identification import routes as catalog_routes
 from flipstack.identification.catalog.commands import catalog_commands
 from flipstack.live_updates import LiveUpdates
 from flipstack.logs import register_request_logging
+from flipstack.pricing import routes as pricing_routes
+from flipstack.pricing.commands import sales_feed
 from flipstack.profile import routes as profile_routes
 
 MIGRATION_DIRECTORY = Path(__file__).parent / "migrations"
@@ -33,6 +35,7 @@ BLUEPRINTS = [
     card_routes.blueprint,
     card_routes.public_blueprint,
     catalog_routes.blueprint,
+    pricing_routes.blueprint,
     connection_routes.blueprint,
     connection_routes.public_blueprint,
     ebay_routes.public_blueprint,
@@ -75,6 +78,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     app.cli.add_command(catalog_commands)
+    app.cli.add_command(sales_feed)
     LiveUpdates(app, settings.database_url)
 
     proxy_count = settings.trusted_proxy_count

@@ -21,6 +21,8 @@ class EbaySettings(BaseSettings):
     deletion_verification_token: str = Field(pattern=r"^[A-Za-z0-9_-]{32,80}$", repr=False)
     # A plain string, because the challenge hashes the URL exactly as it was registered.
     deletion_endpoint_url: str = Field(pattern=r"^https://\S+$")
+    # eBay opens Marketplace Insights only to keysets that it has approved for it.
+    insights_enabled: bool = False
 
 
 def load_ebay_settings() -> EbaySettings | None:
