@@ -144,6 +144,112 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getComps: build.query<GetCompsApiResponse, GetCompsApiArg>({
+      query: (queryArg) => ({
+        url: `/comps`,
+        params: {
+          cardId: queryArg.cardId,
+        },
+      }),
+    }),
+    saveCompChoice: build.mutation<
+      SaveCompChoiceApiResponse,
+      SaveCompChoiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/comps/${queryArg.saleId}/choice`,
+        method: "PUT",
+        body: queryArg.compChoiceUpdate,
+      }),
+    }),
+    deleteAddedSale: build.mutation<
+      DeleteAddedSaleApiResponse,
+      DeleteAddedSaleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/comps/${queryArg.saleId}`,
+        method: "DELETE",
+      }),
+    }),
+    getGradeComparison: build.query<
+      GetGradeComparisonApiResponse,
+      GetGradeComparisonApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/grade-comparison`,
+        params: {
+          cardId: queryArg.cardId,
+          gradingFeeCents: queryArg.gradingFeeCents,
+          gradingShippingCents: queryArg.gradingShippingCents,
+        },
+      }),
+    }),
+    getNetEstimate: build.query<
+      GetNetEstimateApiResponse,
+      GetNetEstimateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/net-estimate`,
+        params: {
+          priceCents: queryArg.priceCents,
+          shippingMethod: queryArg.shippingMethod,
+          format: queryArg.format,
+          promoteRate: queryArg.promoteRate,
+          isGraded: queryArg.isGraded,
+        },
+      }),
+    }),
+    calculateBulkPrices: build.mutation<
+      CalculateBulkPricesApiResponse,
+      CalculateBulkPricesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bulk-prices`,
+        method: "POST",
+        body: queryArg.bulkPriceRequest,
+      }),
+    }),
+    previewSaleImport: build.mutation<
+      PreviewSaleImportApiResponse,
+      PreviewSaleImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sale-imports/preview`,
+        method: "POST",
+        body: queryArg.saleImportRequest,
+      }),
+    }),
+    listSaleImports: build.query<
+      ListSaleImportsApiResponse,
+      ListSaleImportsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sale-imports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    saveSaleImport: build.mutation<
+      SaveSaleImportApiResponse,
+      SaveSaleImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sale-imports`,
+        method: "POST",
+        body: queryArg.saleImportRequest,
+      }),
+    }),
+    deleteSaleImport: build.mutation<
+      DeleteSaleImportApiResponse,
+      DeleteSaleImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sale-imports/${queryArg.importId}`,
+        method: "DELETE",
+      }),
+    }),
     getMarketplaceConnection: build.query<
       GetMarketplaceConnectionApiResponse,
       GetMarketplaceConnectionApiArg
@@ -289,6 +395,57 @@ export type ListSuggestionsApiArg = {
   field: SuggestionField;
   /** What the seller has typed so far. */
   q?: string;
+};
+export type GetCompsApiResponse = /** status 200 OK */ CardComps;
+export type GetCompsApiArg = {
+  cardId: string;
+};
+export type SaveCompChoiceApiResponse = /** status 200 OK */ CardComps;
+export type SaveCompChoiceApiArg = {
+  saleId: string;
+  compChoiceUpdate: CompChoiceUpdate;
+};
+export type DeleteAddedSaleApiResponse = unknown;
+export type DeleteAddedSaleApiArg = {
+  saleId: string;
+};
+export type GetGradeComparisonApiResponse =
+  /** status 200 OK */ GradeComparison;
+export type GetGradeComparisonApiArg = {
+  cardId: string;
+  gradingFeeCents?: number | null;
+  gradingShippingCents?: number | null;
+};
+export type GetNetEstimateApiResponse =
+  /** status 200 OK */ NetEstimateResponse;
+export type GetNetEstimateApiArg = {
+  priceCents: number;
+  shippingMethod: ShippingMethod;
+  format?: ListingFormat;
+  promoteRate?: number | null;
+  isGraded?: boolean;
+};
+export type CalculateBulkPricesApiResponse = /** status 200 OK */ BulkPrices;
+export type CalculateBulkPricesApiArg = {
+  bulkPriceRequest: BulkPriceRequest;
+};
+export type PreviewSaleImportApiResponse =
+  /** status 200 OK */ SaleImportPreview;
+export type PreviewSaleImportApiArg = {
+  saleImportRequest: SaleImportRequest;
+};
+export type ListSaleImportsApiResponse = /** status 200 OK */ SaleImportPage;
+export type ListSaleImportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type SaveSaleImportApiResponse = /** status 200 OK */ SaleImportResult;
+export type SaveSaleImportApiArg = {
+  saleImportRequest: SaleImportRequest;
+};
+export type DeleteSaleImportApiResponse = unknown;
+export type DeleteSaleImportApiArg = {
+  importId: string;
 };
 export type GetMarketplaceConnectionApiResponse =
   /** status 200 OK */ MarketplaceConnection;
@@ -737,6 +894,195 @@ export type SuggestionList = {
   suggestions: string[];
 };
 export type SuggestionField = "player" | "set" | "parallel" | "team";
+export type CompGrade = "raw" | "g9" | "g10";
+export type SourceStatus = "available" | "unavailable" | "not_configured";
+export type CompsSummary = {
+  saleCount: number;
+  medianCents: number;
+  lowCents: number;
+  highCents: number;
+  lowerQuartileCents: number;
+  upperQuartileCents: number;
+  isThin: boolean;
+  isWidelySpread: boolean;
+  trendPercent: number | null;
+};
+export type GradeSummaries = {
+  raw: CompsSummary | null;
+  g9: CompsSummary | null;
+  g10: CompsSummary | null;
+};
+export type SaleFormat = "auction" | "fixed_price" | "best_offer";
+export type CompRecord = {
+  id: string;
+  title: string;
+  soldPriceCents: number;
+  soldAt: string;
+  source: string;
+  saleFormat: SaleFormat | null;
+  /** The seller added this sale, and can delete it. */
+  isRemovable: boolean;
+  grade: CompGrade;
+  isCountedBySeller: boolean;
+};
+export type ExclusionReason =
+  | "other_player"
+  | "other_year"
+  | "other_set"
+  | "other_card"
+  | "other_parallel"
+  | "other_grade"
+  | "other_grader"
+  | "autograph_or_relic"
+  | "lot"
+  | "pick_list"
+  | "reprint"
+  | "sealed_product"
+  | "damaged"
+  | "digital"
+  | "unclear";
+export type ExcludedSaleRecord = {
+  id: string;
+  title: string;
+  soldPriceCents: number;
+  soldAt: string;
+  source: string;
+  saleFormat: SaleFormat | null;
+  /** The seller added this sale, and can delete it. */
+  isRemovable: boolean;
+  reason: ExclusionReason | null;
+  matchedGrade: CompGrade | null;
+};
+export type CardComps = {
+  cardId: string;
+  /** False until the card has a player and a set. */
+  isIdentified: boolean;
+  /** Null for a slab that is not PSA 9 or 10. */
+  pricingGrade: CompGrade | null;
+  sourceStatus: SourceStatus;
+  windowStart: string;
+  windowEnd: string;
+  summaries: GradeSummaries;
+  /** The counted sales, newest first. */
+  comps: CompRecord[];
+  olderComps: CompRecord[];
+  excludedSales: ExcludedSaleRecord[];
+};
+export type CompChoiceUpdate = {
+  cardId: string;
+  /** The grade to count the sale as. Null drops it. */
+  grade: CompGrade | null;
+};
+export type GradeOutcome = {
+  saleCount: number;
+  medianCents: number | null;
+  gainCents: number | null;
+};
+export type GradingVerdict =
+  | "pays_at_9"
+  | "pays_only_at_10"
+  | "pays_at_10"
+  | "does_not_pay_at_9"
+  | "does_not_pay"
+  | "not_enough_sales";
+export type GradeComparison = {
+  sourceStatus: SourceStatus;
+  gradingFeeCents: number;
+  gradingShippingCents: number;
+  raw: GradeOutcome;
+  g9: GradeOutcome;
+  g10: GradeOutcome;
+  verdict: GradingVerdict;
+  breakEvenPercent: number | null;
+};
+export type NetBreakdown = {
+  priceCents: number;
+  shippingChargeCents: number;
+  feeCents: number;
+  promoFeeCents: number;
+  postageCents: number;
+  netCents: number;
+};
+export type NetEstimateResponse = {
+  estimate: NetBreakdown;
+  envelopeAlternative: NetBreakdown | null;
+};
+export type BulkPrice = {
+  cardId: string;
+  priceCents: number;
+};
+export type BulkPrices = {
+  /** A card without the rule's basis is omitted. */
+  prices: BulkPrice[];
+};
+export type BulkPriceCard = {
+  id: string;
+  format: ListingFormat;
+  priceCents: number | null;
+};
+export type PriceBasis = "median" | "current_price";
+export type BulkPriceRequest = {
+  cards: BulkPriceCard[];
+  basis: PriceBasis;
+  adjustmentPercent?: number;
+  floorCents?: number;
+};
+export type PreviewSale = {
+  title: string;
+  soldPriceCents: number;
+  soldAt: string;
+  isDuplicate: boolean;
+  isOlder: boolean;
+  grade: CompGrade | null;
+  reason: ExclusionReason | null;
+};
+export type SkippedImportRow = {
+  lineNumber: number;
+  title: string;
+  reason: string;
+};
+export type SaleImportPreview = {
+  newCount: number;
+  duplicateCount: number;
+  skippedCount: number;
+  matchingCardCount: number;
+  sales: PreviewSale[];
+  skippedRows: SkippedImportRow[];
+};
+export type DateOrder = "month_first" | "day_first";
+export type ImportDocument = {
+  kind: "page" | "csv";
+  text: string;
+  dateOrder?: DateOrder | null;
+};
+export type TypedSale = {
+  kind: "typed";
+  title: string;
+  soldPriceCents: number;
+  soldAt: string;
+};
+export type SaleImportRequest = {
+  content: ImportDocument | TypedSale;
+  /** The card that the preview matches. */
+  cardId?: string | null;
+};
+export type SaleImportRecord = {
+  id: string;
+  createdAt: string;
+  source: string;
+  firstTitle: string;
+  saleCount: number;
+};
+export type SaleImportPage = {
+  imports: SaleImportRecord[];
+  nextCursor: string | null;
+};
+export type SaleImportResult = {
+  /** Null when every sale was already stored. */
+  importId: string | null;
+  addedCount: number;
+  matchingCardCount: number;
+};
 export type ConnectionState =
   | "not_configured"
   | "disconnected"
@@ -827,6 +1173,20 @@ export const {
   useLazyGetImageQuery,
   useListSuggestionsQuery,
   useLazyListSuggestionsQuery,
+  useGetCompsQuery,
+  useLazyGetCompsQuery,
+  useSaveCompChoiceMutation,
+  useDeleteAddedSaleMutation,
+  useGetGradeComparisonQuery,
+  useLazyGetGradeComparisonQuery,
+  useGetNetEstimateQuery,
+  useLazyGetNetEstimateQuery,
+  useCalculateBulkPricesMutation,
+  usePreviewSaleImportMutation,
+  useListSaleImportsQuery,
+  useLazyListSaleImportsQuery,
+  useSaveSaleImportMutation,
+  useDeleteSaleImportMutation,
   useGetMarketplaceConnectionQuery,
   useLazyGetMarketplaceConnectionQuery,
   useCompleteMarketplaceAuthorizationMutation,
