@@ -18,6 +18,8 @@ async function renderPreview(container: HTMLElement) {
     return;
   }
   installDeviceSimulation();
+  // A phone bundles its fonts; loading them now keeps them available offline.
+  await Promise.all([...document.fonts].map(font => font.load()));
   const deviceServices = await createBrowserServices();
   root.render(
     <App deviceServices={deviceServices} apiBaseUrl={__API_BASE_URL__} />,

@@ -17,48 +17,46 @@ const extensions = [
 
 const define = {__DEV__: 'true', global: 'globalThis'};
 
-/** Compiles worklets, as babel.config.js does for Metro. */
-const workletsPlugin = {
-  name: 'worklets',
-  async transform(code, id) {
-    const filename = id.split('?')[0];
-    const isCandidate = filename.includes('/node_modules/')
-      ? /\/node_modules\/react-native-(gesture-handler|reanimated|worklets)\//.test(
+const GESTURE_HANDLER_PATH =
+  /node_modules\/react-native-gesture-handler\/.*\.js$/;
+const APP_SOURCE_PATH = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
+const WORKLET_CODE =
+  /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)/;
+
+/** Compiles the worklets of matching files, as babel.config.js does for Metro. */
+function createWorkletsPlugin(pathPatterns: RegExp[]): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {id: pathPatterns, code: WORKLET_CODE},
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
           filename,
-        )
-      : filename.includes('/src/');
-    const hasWorklets =
-      /['"]worklet['"]|useAnimatedStyle\(|from ['"]react-native-(reanimated|gesture-handler)/.test(
-        code,
-      );
-    if (!isCandidate || !hasWorklets || !/\.[jt]sx?$/.test(filename)) {
-      return null;
-    }
-    const result = await transformAsync(code, {
-      filename,
-      babelrc: false,
-      configFile: false,
-      cwd: repositoryDirectory,
-      sourceMaps: true,
-      parserOpts: {plugins: ['jsx']},
-      plugins: ['react-native-worklets/plugin'],
-    });
-    return result?.code ? {code: result.code, map: result.map} : null;
-  },
-} satisfies Plugin;
+          babelrc: false,
+          configFile: false,
+          cwd: repositoryDirectory,
+          sourceMaps: true,
+          parserOpts: {plugins: ['jsx']},
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return result?.code ? {code: result.code, map: result.map} : null;
+      },
+    },
+  };
+}
 
 export default defineConfig({
   root: previewDirectory,
   cacheDir: path.join(repositoryDirectory, 'node_modules/.vite'),
   clearScreen: false,
-  plugins: [workletsPlugin],
+  plugins: [createWorkletsPlugin([APP_SOURCE_PATH, GESTURE_HANDLER_PATH])],
   define: {...define, __API_BASE_URL__: JSON.stringify(API_BASE_URL)},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {
     rolldownOptions: {
       resolve: {extensions},
       transform: {define},
-      plugins: [workletsPlugin],
+      plugins: [createWorkletsPlugin([GESTURE_HANDLER_PATH])],
     },
   },
   server: {port: PREVIEW_PORT, strictPort: true},

@@ -125,6 +125,7 @@ export class AppDriver {
   }
 
   private async simulateDevice(changes: object): Promise<void> {
+    await this.page.waitForFunction('window.simulateDevice !== undefined');
     await this.page.evaluate(`simulateDevice(${JSON.stringify(changes)})`);
   }
 

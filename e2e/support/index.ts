@@ -8,16 +8,16 @@ const DEFAULT_CONFIDENCE = 0.94;
 type Fixtures = {api: ApiClient; app: AppDriver; consoleCheck: void};
 
 export const test = base.extend<Fixtures>({
-  api: async ({request}, use) => {
+  api: async ({request}, provide) => {
     const api = new ApiClient(request);
     await api.put('/dev/identifier', {confidence: DEFAULT_CONFIDENCE});
-    await use(api);
+    await provide(api);
   },
-  app: ({page, api}, use) => use(new AppDriver(page, api)),
+  app: ({page, api}, provide) => provide(new AppDriver(page, api)),
   consoleCheck: [
-    async ({context}, use) => {
+    async ({context}, provide) => {
       const problems = collectProblems(context);
-      await use();
+      await provide();
       expect(problems).toEqual([]);
     },
     {auto: true},

@@ -53,11 +53,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
       )}
       <View style={styles.introduction}>
         <View style={styles.brand}>
-          <Image
-            aria-hidden
-            source={logoMark}
-            style={styles.logo}
-          />
+          <Image aria-hidden source={logoMark} style={styles.logo} />
           <Text variant="title" color="primary">
             Flipstack
           </Text>
@@ -65,7 +61,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
         {!isKeyboardVisible && (
           <>
             <Text role="heading" variant="display">
-              {'From a stack of cards\nto live listings.'}
+              From a stack of cards{isLargeText ? ' ' : '\n'}to live listings.
             </Text>
             <Text color="textSecondary">
               Scan, price from real sales, and sell on your own eBay account.
