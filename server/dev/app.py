@@ -11,6 +11,7 @@ from dev.ebay import create_marketplace
 from dev.fake_comps_source import FakeCompsSource
 from dev.fake_ebay import FakeEbay, Keyset
 from dev.inbox import InboxMailer
+from dev.preview_return import register_preview_return
 from flipstack.app import create_app
 from flipstack.config import Settings
 from flipstack.external_services import ExternalServices
@@ -40,6 +41,7 @@ def create_dev_app(
     app = create_app(settings, external_services)
     app.extensions["fake_ebay"] = fake_ebay
     app.register_blueprint(routes.blueprint)
+    register_preview_return(app, LOCAL_ORIGIN_PATTERN)
     # Only the browser preview is subject to the same-origin policy.
     CORS(app, origins=[LOCAL_ORIGIN_PATTERN], max_age=600)
     return app

@@ -113,7 +113,7 @@ class EbayClient:
         return Retrying(
             retry=retry_if_exception_type(error_type),
             stop=stop_after_attempt(MAX_ATTEMPT_COUNT) | stop_after_delay(RETRY_DEADLINE_SECONDS),
-            wait=wait_exponential_jitter(0.5, max=8, jitter=0.5),
+            wait=wait_exponential_jitter(multiplier=0.5, max=8, jitter=0.5),
             sleep=self.sleep,
             reraise=True,
         )

@@ -101,7 +101,8 @@ class _TransactionPage(WireModel):
 def list_transactions(
     client: EbayClient, seller: SellerCredentials, since: datetime, until: datetime
 ) -> list[Transaction]:
-    end = min(until, datetime.now(UTC))
+    # The filter has millisecond precision, and rounding down would shorten the range.
+    end = min(until, datetime.now(UTC)) + timedelta(microseconds=999)
     start = max(since, end - MAX_SPAN)
     date_range = f"[{format_timestamp(start)}..{format_timestamp(end)}]"
     params = {"filter": f"transactionDate:{date_range}", "limit": PAGE_SIZE}

@@ -1,8 +1,8 @@
 """Photo uploads through the Media API."""
 
 import threading
-import time
 from collections import deque
+from time import monotonic
 
 from flipstack.ebay.client import EbayClient
 from flipstack.ebay.wire import WireModel, parse_response
@@ -40,7 +40,7 @@ class MediaApi:
     def _wait_for_quota(self, account_id: str) -> None:
         """Reserve the account's next start time in a sliding window, and sleep until then."""
         with self._lock:
-            now = time.monotonic()
+            now = monotonic()
             self._start_times = {
                 key: times
                 for key, times in self._start_times.items()

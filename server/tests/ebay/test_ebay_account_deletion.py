@@ -1,0 +1,104 @@
+import base64
+import hashlib
+import json
+
+import pytest
+
+from dev.ebay import connect_seller, create_ebay_settings
+from dev.fake_ebay import Fault
+from flipstack.connections.queries import find_connection
+from tests.factories import create_user
+
+PATH = "/ebay/account-deletion"
+
+
+@pytest.fixture
+def notification(user, fake_ebay):
+    """The body and signature of a notification about the seller whom `user` connected."""
+    connect_seller(user, fake_ebay)
+    return fake_ebay.create_deletion_notification()
+
+
+def post_notification(client, body, signature):
+    headers = {"X-EBAY-SIGNATURE": signature}
+    return client.post(PATH, data=body, headers=headers, content_type="application/json")
+
+
+def replace_key_id(signature, key_id):
+    header = json.loads(base64.b64decode(signature)) | {"kid": key_id}
+    return base64.b64encode(json.dumps(header).encode()).decode()
+
+
+def test_challenge_hashes_the_registered_url_and_not_the_requests(anonymous_client, fake_ebay):
+    settings = create_ebay_settings(fake_ebay.keyset)
+    text = f"abc{settings.deletion_verification_token}{settings.deletion_endpoint_url}"
+
+    response = anonymous_client.get(f"{PATH}?challenge_code=abc", base_url="http://internal:8000")
+
+    assert response.content_type == "application/json"
+    assert response.json == {"challengeResponse": hashlib.sha256(text.encode()).hexdigest()}
+
+
+def test_notification_removes_the_tokens_and_identifiers(anonymous_client, user, notification):
+    response = post_notification(anonymous_client, *notification)
+
+    assert response.status_code == 204
+    assert find_connection(user.id) is None
+    assert (user.marketplace_connected, user.ground_policy_id) == (False, None)
+
+
+def test_notification_leaves_other_sellers_connected(anonymous_client, fake_ebay, notification):
+    other_user = create_user()
+    connect_seller(other_user, fake_ebay, "other_seller")
+
+    post_notification(anonymous_client, *notification)
+
+    assert other_user.marketplace_connected
+
+
+def test_redelivered_notification_is_acknowledged_with_the_cached_key(
+    anonymous_client, fake_ebay, notification
+):
+    post_notification(anonymous_client, *notification)
+
+    assert post_notification(anonymous_client, *notification).status_code == 204
+    assert len(fake_ebay.get_calls("get_public_key")) == 1
+
+
+def test_signature_covers_the_compact_form_of_an_indented_body(anonymous_client, notification):
+    body, signature = notification
+
+    response = post_notification(
+        anonymous_client, json.dumps(json.loads(body), indent=2), signature
+    )
+
+    assert response.status_code == 204
+
+
+def test_altered_body_is_rejected(anonymous_client, user, notification):
+    body, signature = notification
+
+    response = post_notification(anonymous_client, body.replace(b"1.0", b"1.1"), signature)
+
+    assert response.status_code == 412
+    assert user.marketplace_connected
+
+
+@pytest.mark.parametrize("signature", ["", "not base64", "e30="])
+def test_malformed_signature_is_rejected(anonymous_client, notification, signature):
+    assert post_notification(anonymous_client, notification[0], signature).status_code == 412
+
+
+@pytest.mark.parametrize("key_id", ["unknown-key", "not/a/key"])
+def test_signature_with_an_unknown_key_is_rejected(anonymous_client, notification, key_id):
+    body, signature = notification
+
+    response = post_notification(anonymous_client, body, replace_key_id(signature, key_id))
+
+    assert response.status_code == 412
+
+
+def test_key_outage_asks_ebay_to_deliver_again(anonymous_client, fake_ebay, notification):
+    fake_ebay.faults.inject("get_public_key", Fault.ERROR_BEFORE_COMMIT, count=None)
+
+    assert post_notification(anonymous_client, *notification).status_code == 503
