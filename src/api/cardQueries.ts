@@ -1,8 +1,10 @@
-import type {FetchArgs} from '@reduxjs/toolkit/query';
-
-import {cardsDeleted, cardsReceived, type CardsState} from '../store/cardsSlice';
+import {
+  cardsDeleted,
+  cardsReceived,
+  type CardsState,
+} from '../store/cardsSlice';
 import {splitIntoChunks} from '../utils/arrays';
-import type {BatchPage} from './generated';
+import type {BatchPage, CardLookup} from './generated';
 import {api} from './tags';
 import {
   MAX_BATCH_CARD_COUNT,
@@ -28,7 +30,7 @@ interface CardIdPage {
 
 export function buildLookupRequests(
   cardIds: string[],
-): (FetchArgs & {body: {ids: string[]}})[] {
+): {url: string; method: string; body: CardLookup}[] {
   return splitIntoChunks(cardIds, MAX_BATCH_CARD_COUNT).map(ids => ({
     url: '/cards/lookup',
     method: 'POST',
@@ -73,7 +75,9 @@ export const cardQueries = api.injectEndpoints({
     loadBatchCards: build.query<string[], string>({
       async queryFn(batchId, {dispatch, getState}, _options, baseQuery) {
         // Read first: a card created during the request is not a deleted one.
-        const cachedIds = Object.values(getCachedCards(getState())).flatMap(card => (card?.batchId === batchId ? [card.id] : []));
+        const cachedIds = Object.values(getCachedCards(getState())).flatMap(
+          card => (card?.batchId === batchId ? [card.id] : []),
+        );
         const {data, error} = await baseQuery({
           url: '/cards',
           params: {batchId, sort: 'scan_order', limit: MAX_BATCH_CARD_COUNT},

@@ -13,11 +13,18 @@ export function sendRequest<Response>(
   signal: AbortSignal,
 ): AppThunk<Promise<Response>> {
   return async (dispatch, getState, extra) => {
+    // `signal` outlives many requests, and baseQuery never removes its listener.
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    if (signal.aborted) {
+      abort();
+    }
+    signal.addEventListener('abort', abort);
     const result = await baseQuery(
       request,
       {
-        signal,
-        abort: () => undefined,
+        signal: controller.signal,
+        abort,
         dispatch,
         getState,
         extra,
@@ -26,6 +33,7 @@ export function sendRequest<Response>(
       },
       {},
     );
+    signal.removeEventListener('abort', abort);
     if (result.error) {
       throw result.error;
     }

@@ -6,6 +6,7 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components';
+import {ScanScreen} from '../screens/scan/ScanScreen';
 import {useTheme} from '../theme';
 import type {HomeTabParamList} from './types';
 
@@ -46,6 +47,7 @@ export function HomeTabs() {
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       })}>
       {/* Tab order: Scan, Inventory, Dashboard, Settings. */}
+      <Tab.Screen name="Scan" component={ScanScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
 import {useIsSignedIn} from '../hooks/useSession';
+import {CameraScreen} from '../screens/scan/CameraScreen';
 import {SignInCodeScreen} from '../screens/signIn/SignInCodeScreen';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
 import {HomeTabs} from './HomeTabs';
@@ -15,6 +16,7 @@ export function RootNavigator() {
       {isSignedIn ? (
         <>
           <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Camera" component={CameraScreen} />
         </>
       ) : (
         <>

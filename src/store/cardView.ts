@@ -1,5 +1,9 @@
 import {CARD_SIDES, type Card, type CardChanges} from '../api/types';
-import {buildTitle, chooseShippingMethod, ENVELOPE_CAP_CENTS} from '../utils/draftRules';
+import {
+  buildTitle,
+  chooseShippingMethod,
+  ENVELOPE_CAP_CENTS,
+} from '../utils/draftRules';
 import {createLocalCard} from './localCard';
 import {getQueuedPhotos} from './outbox/photoActions';
 import {
@@ -107,7 +111,10 @@ function applyItems(
   let card = {...baseCard};
   for (const {operation, rejection} of items) {
     if (operation.type === 'editCard' && !rejection) {
-      card = deriveDraft(applyChanges(card, operation.changes), envelopeThresholdCents);
+      card = deriveDraft(
+        applyChanges(card, operation.changes),
+        envelopeThresholdCents,
+      );
     }
   }
   const photos = getQueuedPhotos(items);

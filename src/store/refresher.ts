@@ -52,7 +52,9 @@ export function createRefresher(
       LIST_FIELDS.some(field => cachedCards[card.id]?.[field] !== card[field]),
     );
     store.dispatch(cardsReceived(cards));
-    invalidateTags(isListAffected ? ['CardTotals', 'CardList'] : ['CardTotals']);
+    invalidateTags(
+      isListAffected ? ['CardTotals', 'CardList'] : ['CardTotals'],
+    );
   }
 
   function applyDeletedCards(deletedIds: string[]) {

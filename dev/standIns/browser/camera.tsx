@@ -46,20 +46,24 @@ function SampleCardCamera({
     }
   }, [isActive]);
 
-  useImperativeHandle(ref, () => {
-    function advanceFrame() {
-      frameIndexRef.current += 1;
-      setFrameUrl(getFrameUrl(frameIndexRef.current));
-    }
-    return {
-      async capturePhoto() {
-        const uri = getFrameUrl(frameIndexRef.current);
-        advanceFrame();
-        return {uri};
-      },
-      focusAt: async () => advanceFrame(),
-    };
-  }, []);
+  useImperativeHandle(
+    ref,
+    () => {
+      function advanceFrame() {
+        frameIndexRef.current += 1;
+        setFrameUrl(getFrameUrl(frameIndexRef.current));
+      }
+      return {
+        async capturePhoto() {
+          const uri = getFrameUrl(frameIndexRef.current);
+          advanceFrame();
+          return {uri};
+        },
+        focusAt: async () => advanceFrame(),
+      };
+    },
+    [],
+  );
 
   const imageStyle: React.CSSProperties = {
     position: 'absolute',

@@ -2,6 +2,7 @@ import type {BatchChanges, CardChanges} from '../../api/types';
 import type {AppThunk} from '../types';
 import {changeOutbox} from './persistence';
 import {
+  isAwaitingBack,
   isCaptureItem,
   isPendingDelete,
   type OutboxEntry,
@@ -59,6 +60,17 @@ export function queueCardDeletes(
   return changeOutbox(() => ({
     add: cardIds.map(cardId => createDeleteEntry(cardId, undoWindowMs)),
   }));
+}
+
+/** Deletes a card that is waiting for its back, with no undo. */
+export function discardUnpairedCard(cardId: string): AppThunk<Promise<void>> {
+  return changeOutbox(itemsByResourceId => {
+    const items = itemsByResourceId[cardId] ?? [];
+    const wasNeverSent = items.filter(isAwaitingBack).some(isCaptureItem);
+    return wasNeverSent
+      ? {remove: items}
+      : {add: [createDeleteEntry(cardId, 0)]};
+  });
 }
 
 /** Resolves with false when the undo window has already closed. */

@@ -33,7 +33,11 @@ export function changeOutbox(
       const getKey = (item: OutboxItem) =>
         getOutboxKeyPrefix(userId) + item.sequenceNumber;
 
-      const {add = [], update = [], remove = []} = planChange(itemsByResourceId);
+      const {
+        add = [],
+        update = [],
+        remove = [],
+      } = planChange(itemsByResourceId);
       const addedItems = add.map((entry, index) => ({
         ...entry,
         sequenceNumber: lastSequenceNumber + index + 1,

@@ -29,14 +29,18 @@ function createUploadEntry(
   };
 }
 
-/** Moves `photo` to durable storage, then applies the change that references it. */
+/**
+ * Moves `photo` to durable storage, then applies the change that references it.
+ * Resolves with the photo's new URI.
+ */
 function storePhoto(
   photo: TemporaryPhoto,
   planChange: (fileName: string, items: ItemsByResourceId) => OutboxChange,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<string>> {
   return async (dispatch, _getState, {deviceServices}) => {
     const fileName = await deviceServices.photoFiles.storePhoto(photo);
     await dispatch(changeOutbox(items => planChange(fileName, items)));
+    return deviceServices.photoFiles.getUri(fileName);
   };
 }
 
@@ -45,7 +49,7 @@ export function queueFront(
   cardId: string,
   placement: CardPlacement,
   photo: TemporaryPhoto,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<string>> {
   return storePhoto(photo, front => ({
     add: [
       createUploadEntry(cardId, {
@@ -62,7 +66,7 @@ export function queuePhoto(
   cardId: string,
   side: CardSide,
   photo: TemporaryPhoto,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<string>> {
   return storePhoto(photo, (fileName, itemsByResourceId) => {
     // Neither kind of item can be in flight, so it is safe to rewrite.
     const unsentItem = (itemsByResourceId[cardId] ?? [])

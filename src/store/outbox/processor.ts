@@ -1,11 +1,16 @@
-import {isApiError, UNKNOWN_ERROR_MESSAGE} from '../../api/errors';
-import type {CardSide} from '../../api/types';
+import {getErrorCode, getErrorMessage, isApiError} from '../../api/errors';
+import {CARD_SIDES, type CardSide} from '../../api/types';
 import type {AppStore} from '../createAppStore';
 import {changeOutbox} from './persistence';
 import {getRetryDelayMs, isRetryable} from './retryPolicy';
 import {getSchedule} from './schedule';
 import {sendItem, type SendContext} from './sendItem';
-import type {ItemsByResourceId, OutboxItem} from './types';
+import {
+  isUploadItem,
+  type ItemsByResourceId,
+  type OutboxItem,
+  type Rejection,
+} from './types';
 
 export const MAX_CONCURRENT_ITEM_COUNT = 3;
 
@@ -18,6 +23,19 @@ interface Progress {
 export interface OutboxProcessor {
   /** Ends every backoff delay, so that failed items are sent again now. */
   retryNow(): void;
+}
+
+function createRejection(
+  item: OutboxItem,
+  error: unknown,
+  {uploadedSides}: Progress,
+): Rejection {
+  const photos = isUploadItem(item) ? item.operation.photos : {};
+  return {
+    code: getErrorCode(error) ?? 'unknown',
+    message: getErrorMessage(error),
+    side: CARD_SIDES.find(side => photos[side] && !uploadedSides.has(side)),
+  };
 }
 
 /** Sends the outbox until `context.signal` aborts. */
@@ -63,12 +81,12 @@ export function startOutboxProcessor(
       if (isTransient || signal.aborted) {
         throw error;
       }
-      const rejection = isApiError(error)
-        ? {code: error.code, message: error.message}
-        : {code: 'unknown', message: UNKNOWN_ERROR_MESSAGE};
+      const rejection = createRejection(item, error, progress);
       // The card may have changed on the server, as with `card_locked`.
       context.refresher.invalidateTags(['Card']);
-      return store.dispatch(changeOutbox(() => ({update: [{...item, rejection}]})));
+      return store.dispatch(
+        changeOutbox(() => ({update: [{...item, rejection}]})),
+      );
     }
     return store.dispatch(
       changeOutbox(itemsByResourceId => ({

@@ -103,7 +103,9 @@ async function sendOperation(
     case 'saveBatch': {
       const url = `/batches/${resourceId}`;
       const request = {url, method: 'PUT', body: operation.changes};
-      dispatch(cacheSavedBatch(await dispatch(sendRequest<Batch>(request, signal))));
+      dispatch(
+        cacheSavedBatch(await dispatch(sendRequest<Batch>(request, signal))),
+      );
       return refresher.invalidateTags(['CardTotals']);
     }
     case 'uploadPhotos':

@@ -39,6 +39,13 @@ export type OutboxOperation =
   | EditCardOperation
   | DeleteCardOperation;
 
+export interface Rejection {
+  code: string;
+  message: string;
+  /** For an upload, the photo that was not accepted. */
+  side?: CardSide;
+}
+
 export interface OutboxEntry<Operation = OutboxOperation> {
   /** The id of the card or batch that `operation` writes. */
   resourceId: string;
@@ -50,7 +57,7 @@ export interface OutboxItem<Operation = OutboxOperation>
   sequenceNumber: number;
   queuedAt: string;
   /** Set when the server has refused the operation permanently. */
-  rejection: {code: string; message: string} | null;
+  rejection: Rejection | null;
 }
 
 /** Each array is ordered by `sequenceNumber` and is never empty. */

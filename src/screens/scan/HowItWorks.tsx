@@ -1,0 +1,50 @@
+import React from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {IconRow, RowGroup, Text} from '../../components';
+import {spacing} from '../../theme';
+import {FlipIllustration} from './FlipIllustration';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
+const STEPS = [
+  {icon: 'camera-outline', title: 'Front', subtitle: 'Snap the top card.'},
+  {
+    icon: 'rotate-3d-variant',
+    title: 'Back',
+    subtitle: 'Flip it, snap, next card.',
+  },
+  {
+    icon: 'check-circle-outline',
+    title: 'Review',
+    subtitle: 'Check each name and price.',
+  },
+  {
+    icon: 'storefront-outline',
+    title: 'Publish',
+    subtitle: 'List on your own eBay account.',
+  },
+] as const;
+
+export function HowItWorks() {
+  const {height} = useWindowDimensions();
+  return (
+    <View style={styles.container}>
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        <FlipIllustration height={190} />
+      )}
+      <Text role="heading" variant="title" align="center">
+        Scan a whole stack in one go
+      </Text>
+      <RowGroup>
+        {STEPS.map(step => (
+          <IconRow key={step.title} {...step} />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, justifyContent: 'center', gap: spacing.lg},
+});

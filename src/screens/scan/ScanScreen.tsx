@@ -1,0 +1,113 @@
+import {useFocusEffect} from '@react-navigation/native';
+import React, {useState} from 'react';
+
+import {getErrorMessage} from '../../api/errors';
+import type {Batch} from '../../api/types';
+import {
+  Button,
+  CardListSkeleton,
+  Notice,
+  Screen,
+  SectionLabel,
+} from '../../components';
+import {useBatches} from '../../hooks/useBatches';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {TabScreenProps} from '../../navigation/types';
+import {useDeviceServices} from '../../services/DeviceServicesContext';
+import {BatchLabelSheet} from './BatchLabelSheet';
+import {BatchRow} from './BatchRow';
+import {CAMERA_DENIED_MESSAGE, CAMERA_DENIED_TITLE} from './CameraUnavailable';
+import {HowItWorks} from './HowItWorks';
+import {UnsentWork} from './UnsentWork';
+import {useCameraPermission} from './useCameraAccess';
+
+export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
+  const {links} = useDeviceServices();
+  const isOnline = useIsOnline();
+  const {batches, isLoading, error, hasMore, loadMore, refetch} = useBatches();
+  const {permission, refreshPermission} = useCameraPermission();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [batchToLabel, setBatchToLabel] = useState<Batch>();
+  useFocusEffect(refreshPermission);
+
+  async function refreshBatches() {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }
+
+  const renderSection = (label: string, sectionBatches: Batch[]) =>
+    sectionBatches.length > 0 && (
+      <>
+        <SectionLabel>{label}</SectionLabel>
+        {sectionBatches.map(batch => (
+          <BatchRow
+            key={batch.id}
+            batch={batch}
+            onOpen={() =>
+              navigation.navigate('BatchReview', {batchId: batch.id})
+            }
+            onResume={() => navigation.navigate('Camera', {batchId: batch.id})}
+            onEditLabel={() => setBatchToLabel(batch)}
+          />
+        ))}
+      </>
+    );
+
+  return (
+    <Screen
+      title="Scan"
+      onRefresh={refreshBatches}
+      isRefreshing={isRefreshing}
+      footer={
+        <Button
+          label="Start scanning"
+          icon="camera-outline"
+          onPress={() => navigation.navigate('Camera')}
+        />
+      }>
+      {permission === 'denied' && (
+        <Notice
+          tone="warning"
+          icon="camera-off-outline"
+          title={CAMERA_DENIED_TITLE}
+          message={CAMERA_DENIED_MESSAGE}
+          action={{label: 'Open settings', onPress: links.openAppSettings}}
+        />
+      )}
+      {error !== undefined && isOnline && (
+        <Notice
+          tone="error"
+          title="Your batches didn’t load"
+          message={getErrorMessage(error)}
+          action={{label: 'Retry', onPress: refetch}}
+        />
+      )}
+      <UnsentWork />
+      {isLoading && <CardListSkeleton rowCount={3} />}
+      {!isLoading && batches.length === 0 && <HowItWorks />}
+      {renderSection(
+        'In progress',
+        batches.filter(batch => batch.status === 'capturing'),
+      )}
+      {renderSection(
+        'Earlier batches',
+        batches.filter(batch => batch.status !== 'capturing'),
+      )}
+      {hasMore && (
+        <Button
+          label="Show older batches"
+          variant="text"
+          disabled={!isOnline}
+          onPress={loadMore}
+        />
+      )}
+      {batchToLabel && (
+        <BatchLabelSheet
+          batch={batchToLabel}
+          onDismiss={() => setBatchToLabel(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import React, {type ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {Touchable} from '../../components';
+import {overlayColors, radii, spacing} from '../../theme';
+import {formatMoney} from '../../utils/money';
+import {pluralize} from '../../utils/text';
+import {OverlayText} from './OverlayText';
+
+const CONTROL_HEIGHT = 48;
+const SHUTTER_SIZE = 76;
+
+type ShutterButtonProps = {disabled: boolean; onPress: () => void};
+
+export function ShutterButton({disabled, onPress}: ShutterButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Take photo"
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.shutterRing, disabled && styles.disabled]}>
+      {({pressed}) => (
+        <View style={[styles.shutterDisc, pressed && styles.pressedDisc]} />
+      )}
+    </Pressable>
+  );
+}
+
+export function DoneButton({disabled, onPress}: ShutterButtonProps) {
+  return (
+    <Touchable
+      aria-label="Done"
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.pill, styles.done, disabled && styles.disabled]}>
+      <OverlayText variant="heading">Done</OverlayText>
+    </Touchable>
+  );
+}
+
+export function TitlePill({children}: {children: ReactNode}) {
+  return (
+    <View accessible style={styles.pill}>
+      {children}
+    </View>
+  );
+}
+
+type BatchCounterProps = {cardCount: number; valueCents: number};
+
+export function BatchCounter({cardCount, valueCents}: BatchCounterProps) {
+  return (
+    <TitlePill>
+      <OverlayText variant="bodyStrong" numberOfLines={1}>
+        {pluralize(cardCount, 'card')}
+      </OverlayText>
+      {valueCents > 0 && (
+        <>
+          <View style={styles.separator} />
+          <OverlayText
+            variant="heading"
+            color="money"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.value}>
+            {formatMoney(valueCents)}
+          </OverlayText>
+        </>
+      )}
+    </TitlePill>
+  );
+}
+
+const styles = StyleSheet.create({
+  shutterRing: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: 4,
+    borderWidth: 4,
+    borderRadius: radii.pill,
+    borderColor: overlayColors.selected,
+  },
+  shutterDisc: {
+    flex: 1,
+    borderRadius: radii.pill,
+    backgroundColor: overlayColors.selected,
+  },
+  pressedDisc: {margin: 4},
+  pill: {
+    flexShrink: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: overlayColors.control,
+  },
+  done: {minWidth: 100, backgroundColor: overlayColors.primary},
+  separator: {
+    width: 1,
+    height: 14,
+    opacity: 0.4,
+    backgroundColor: overlayColors.textSecondary,
+  },
+  value: {flexShrink: 1},
+  disabled: {opacity: 0.4},
+});
