@@ -24,6 +24,7 @@ from flipstack.logs import register_request_logging
 from flipstack.pricing import routes as pricing_routes
 from flipstack.pricing.commands import sales_feed
 from flipstack.profile import routes as profile_routes
+from flipstack.sales import routes as sale_routes
 
 MIGRATION_DIRECTORY = Path(__file__).parent / "migrations"
 
@@ -39,6 +40,7 @@ BLUEPRINTS = [
     connection_routes.blueprint,
     connection_routes.public_blueprint,
     ebay_routes.public_blueprint,
+    sale_routes.blueprint,
 ]
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from dev.fake_ebay.api.policies import SHIPPING_SERVICE_NAMES, get_shipping_services
 from dev.fake_ebay.state import Listing, State
-from dev.fake_ebay.wire import format_amount, parse_cents
+from dev.fake_ebay.wire import Json, format_amount, parse_cents
 
 
 @dataclass(frozen=True)
@@ -28,7 +28,7 @@ def get_shipping_terms(state: State, listing: Listing) -> ShippingTerms:
     for override in listing_policies.get("shippingCostOverrides", []):
         if override["priority"] == service["sortOrder"]:
             service |= override
-    cost = service.get("shippingCost") or format_amount(0)
+    cost: Json = service.get("shippingCost") or format_amount(0)
     return ShippingTerms(
         service["shippingServiceCode"],
         parse_cents(cost),

@@ -5,6 +5,7 @@ from flipstack.connections.service import remove_account_connections
 from flipstack.database import db
 from flipstack.errors import ApiError
 from flipstack.marketplace import InvalidSignatureError
+from flipstack.sales.sync import erase_account_id
 
 
 def handle_deletion_notification(body: bytes, signature: str) -> None:
@@ -16,4 +17,5 @@ def handle_deletion_notification(body: bytes, signature: str) -> None:
     if deletion is None:
         return
     remove_account_connections(deletion.account_id)
+    erase_account_id(deletion.account_id)
     db.session.commit()

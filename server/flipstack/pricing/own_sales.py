@@ -1,5 +1,6 @@
 """Keeps a seller's own sales as private comps."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from flipstack.database import db
@@ -9,24 +10,23 @@ from flipstack.pricing.repricing import schedule_repricing
 from flipstack.pricing.stored_sales import build_listing_values
 
 
-def store_own_sale(user_id: UUID, sale_id: UUID, listing: SoldListing) -> None:
-    """Insert or update the comp for the sale `sale_id`. The caller commits.
+def update_own_sales(user_id: UUID, listings_by_sale_id: Mapping[UUID, SoldListing | None]) -> None:
+    """Insert or update each sale's comp, or delete it when its listing is None. The caller commits.
 
-    `listing.price_cents` is the item price without shipping, and `listing.item_id` the listing id.
+    A listing's `price_cents` is the item price without shipping, and its `item_id` the listing id.
     """
-    stored_sale = db.session.get(StoredSale, sale_id)
-    if stored_sale is not None and stored_sale.listing == listing:
-        return
-    values = build_listing_values(listing)
-    db.session.merge(
-        StoredSale(id=sale_id, user_id=user_id, source=StoredSource.OWN_SALE, **values)
-    )
-    schedule_repricing(user_id, [listing.title])
-
-
-def remove_own_sale(user_id: UUID, sale_id: UUID) -> None:
-    """Delete the comp for a cancelled or refunded sale, if it has one. The caller commits."""
-    stored_sale = db.session.get(StoredSale, sale_id)
-    if stored_sale is not None and stored_sale.user_id == user_id:
-        db.session.delete(stored_sale)
-        schedule_repricing(user_id, [stored_sale.title])
+    changed_titles = set()
+    for sale_id, listing in listings_by_sale_id.items():
+        stored_sale = db.session.get(StoredSale, sale_id)
+        if listing is None:
+            if stored_sale is not None and stored_sale.user_id == user_id:
+                db.session.delete(stored_sale)
+                changed_titles.add(stored_sale.title)
+        elif stored_sale is None or stored_sale.listing != listing:
+            values = build_listing_values(listing)
+            db.session.merge(
+                StoredSale(id=sale_id, user_id=user_id, source=StoredSource.OWN_SALE, **values)
+            )
+            changed_titles.add(listing.title)
+    if changed_titles:
+        schedule_repricing(user_id, changed_titles)

@@ -4,7 +4,7 @@ import pytest
 
 from flipstack.database import db
 from flipstack.pricing.jobs import price_next_card
-from flipstack.pricing.own_sales import remove_own_sale, store_own_sale
+from flipstack.pricing.own_sales import update_own_sales
 from tests.factories import create_card, create_user
 from tests.pricing.support import (
     TITLE,
@@ -100,7 +100,7 @@ def test_outage_is_reported_beside_stored_sales(client, card, comps_source):
 
 def test_sale_from_four_sources_counts_once(client, user, card, comps_source):
     comps_source.listings = [build_listing(1000, item_id="77", age_days=4)]
-    store_own_sale(user.id, uuid4(), build_listing(1000, item_id="77"))
+    update_own_sales(user.id, {uuid4(): build_listing(1000, item_id="77")})
     store_feed_sales(build_listing(1000))
     import_csv(client, build_listing(1000))
 
@@ -147,7 +147,7 @@ def test_dropped_sale_stays_dropped_when_another_source_reports_it(client, user,
     store_feed_sales(build_listing(1000))
     choose_grade(client, card, get_comps(client, card)["comps"][0], None)
 
-    store_own_sale(user.id, uuid4(), build_listing(1000))
+    update_own_sales(user.id, {uuid4(): build_listing(1000)})
     db.session.commit()
 
     assert get_counted_prices(client, card) == []
@@ -178,7 +178,7 @@ def test_choice_for_unknown_sale_is_not_found(client, card):
 
 
 def test_own_sale_is_private(client, card):
-    store_own_sale(create_user().id, uuid4(), build_listing(1000))
+    update_own_sales(create_user().id, {uuid4(): build_listing(1000)})
     db.session.commit()
 
     assert get_counted_prices(client, card) == []
@@ -187,8 +187,8 @@ def test_own_sale_is_private(client, card):
 def test_storing_own_sale_again_updates_it(client, user, card):
     sale_id = uuid4()
 
-    store_own_sale(user.id, sale_id, build_listing(1000))
-    store_own_sale(user.id, sale_id, build_listing(900))
+    update_own_sales(user.id, {sale_id: build_listing(1000)})
+    update_own_sales(user.id, {sale_id: build_listing(900)})
     db.session.commit()
 
     assert get_counted_prices(client, card) == [900]
@@ -196,9 +196,9 @@ def test_storing_own_sale_again_updates_it(client, user, card):
 
 def test_removed_own_sale_stops_counting(client, user, card):
     sale_id = uuid4()
-    store_own_sale(user.id, sale_id, build_listing(1000))
+    update_own_sales(user.id, {sale_id: build_listing(1000)})
 
-    remove_own_sale(user.id, sale_id)
+    update_own_sales(user.id, {sale_id: None})
     db.session.commit()
 
     assert get_counted_prices(client, card) == []

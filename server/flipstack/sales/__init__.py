@@ -1,0 +1,1 @@
+"""Orders and their money: sync, the dashboard and the CSV export."""
