@@ -300,6 +300,71 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.policyChoice,
       }),
     }),
+    syncSales: build.mutation<SyncSalesApiResponse, SyncSalesApiArg>({
+      query: () => ({ url: `/sales/sync`, method: "POST" }),
+    }),
+    listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
+      query: (queryArg) => ({
+        url: `/sales`,
+        params: {
+          cardId: queryArg.cardId,
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          isPending: queryArg.isPending,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listOrdersToShip: build.query<
+      ListOrdersToShipApiResponse,
+      ListOrdersToShipApiArg
+    >({
+      query: () => ({ url: `/sales/to-ship` }),
+    }),
+    getExportSummary: build.query<
+      GetExportSummaryApiResponse,
+      GetExportSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sales/export/summary`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    exportSales: build.query<ExportSalesApiResponse, ExportSalesApiArg>({
+      query: (queryArg) => ({
+        url: `/sales/export`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+      query: (queryArg) => ({ url: `/sales/${queryArg.saleId}` }),
+    }),
+    setSalePostage: build.mutation<
+      SetSalePostageApiResponse,
+      SetSalePostageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sales/${queryArg.saleId}/postage`,
+        method: "PUT",
+        body: queryArg.postageUpdate,
+      }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard`,
+        params: {
+          period: queryArg.period,
+          date: queryArg.date,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -474,6 +539,47 @@ export type ChooseMarketplacePolicyApiResponse =
 export type ChooseMarketplacePolicyApiArg = {
   slot: PolicySlot;
   policyChoice: PolicyChoice;
+};
+export type SyncSalesApiResponse = /** status 200 OK */ SyncResult;
+export type SyncSalesApiArg = void;
+export type ListSalesApiResponse = /** status 200 OK */ SalePage;
+export type ListSalesApiArg = {
+  cardId?: string | null;
+  startDate?: string | null;
+  /** Inclusive. */
+  endDate?: string | null;
+  isPending?: boolean | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListOrdersToShipApiResponse = /** status 200 OK */ OrdersToShip;
+export type ListOrdersToShipApiArg = void;
+export type GetExportSummaryApiResponse = /** status 200 OK */ ExportSummary;
+export type GetExportSummaryApiArg = {
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+};
+export type ExportSalesApiResponse = /** status 200 OK */ string;
+export type ExportSalesApiArg = {
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+};
+export type GetSaleApiResponse = /** status 200 OK */ SaleDetail;
+export type GetSaleApiArg = {
+  saleId: string;
+};
+export type SetSalePostageApiResponse = /** status 200 OK */ SaleDetail;
+export type SetSalePostageApiArg = {
+  saleId: string;
+  postageUpdate: PostageUpdate;
+};
+export type GetDashboardApiResponse = /** status 200 OK */ Dashboard;
+export type GetDashboardApiArg = {
+  period?: Period;
+  /** Any day in it; today by default. */
+  date?: string | null;
 };
 export type ErrorResponse = {
   code: string;
@@ -1141,6 +1247,161 @@ export type PolicyChoice = {
   /** Null returns to Flipstack's policy. */
   policyId: string | null;
 };
+export type SyncResult = {
+  newSaleCount: number;
+  /** Null when there was nothing to read. */
+  syncedAt: string | null;
+};
+export type SaleStatus =
+  "paid" | "partially_refunded" | "refunded" | "disputed" | "cancelled";
+export type PendingCost = "fees" | "promotion" | "shipping";
+export type SaleSummary = {
+  id: string;
+  /** Null once the card is deleted. */
+  cardId: string | null;
+  /** The marketplace's order number. */
+  orderId: string;
+  title: string;
+  player: string | null;
+  thumbnailUrl: string | null;
+  soldAt: string;
+  /** The date in the seller's time zone. */
+  soldOn: string;
+  status: SaleStatus;
+  /** Costs that may still change the net. */
+  pendingCosts: PendingCost[];
+  itemCents: number;
+  saleCents: number;
+  feeCents: number;
+  shippingCostCents: number;
+  promoFeeCents: number;
+  netCents: number;
+};
+export type SalePage = {
+  sales: SaleSummary[];
+  nextCursor: string | null;
+};
+export type CardToShip = {
+  saleId: string;
+  cardId: string | null;
+  title: string;
+  player: string | null;
+  thumbnailUrl: string | null;
+  storageLabel: string | null;
+  /** Zero-based. */
+  scanIndex: number | null;
+};
+export type OrderToShip = {
+  cardCount: number;
+  /** Items that were not listed with this app. */
+  otherItemCount: number;
+  isAwaitingShipment: boolean;
+  shipBy: string | null;
+  /** Null for any other service. */
+  shippingMethod: ShippingMethod | null;
+  labelUrl: string;
+  /** As entered, for the whole order. */
+  externalPostageCents: number | null;
+  orderId: string;
+  soldAt: string;
+  cards: CardToShip[];
+};
+export type OrdersToShip = {
+  /** The earliest ship-by dates first, up to 200. */
+  orders: OrderToShip[];
+  orderCount: number;
+};
+export type SalesTotals = {
+  revenueCents: number;
+  feeCents: number;
+  shippingCents: number;
+  netCents: number;
+  saleCount: number;
+  /** Sales with a cost still pending. */
+  pendingCount: number;
+};
+export type ExportSummary = {
+  totals: SalesTotals;
+  fileName: string;
+};
+export type SaleOrder = {
+  cardCount: number;
+  /** Items that were not listed with this app. */
+  otherItemCount: number;
+  isAwaitingShipment: boolean;
+  shipBy: string | null;
+  /** Null for any other service. */
+  shippingMethod: ShippingMethod | null;
+  labelUrl: string;
+  /** As entered, for the whole order. */
+  externalPostageCents: number | null;
+};
+export type SaleDetail = {
+  id: string;
+  /** Null once the card is deleted. */
+  cardId: string | null;
+  /** The marketplace's order number. */
+  orderId: string;
+  title: string;
+  player: string | null;
+  thumbnailUrl: string | null;
+  soldAt: string;
+  /** The date in the seller's time zone. */
+  soldOn: string;
+  status: SaleStatus;
+  /** Costs that may still change the net. */
+  pendingCosts: PendingCost[];
+  itemCents: number;
+  saleCents: number;
+  feeCents: number;
+  shippingCostCents: number;
+  promoFeeCents: number;
+  netCents: number;
+  buyerShippingCents: number;
+  refundCents: number;
+  disputeCents: number;
+  adjustmentCents: number;
+  labelCents: number;
+  externalPostageCents: number;
+  order: SaleOrder;
+};
+export type PostageUpdate = {
+  /** For the whole order. Null removes it. */
+  postageCents: number | null;
+};
+export type Period = "day" | "week" | "month" | "year";
+export type DashboardBucket = {
+  /** Its first day, in the seller's time zone. */
+  date: string;
+  /** Its first hour, in the seller's time zone. */
+  hour: number;
+  isFuture: boolean;
+  revenueCents: number;
+  netCents: number;
+  saleCount: number;
+};
+export type Dashboard = {
+  period: Period;
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  /** The `date` that requests the previous period. */
+  previousDate: string;
+  /** Null when the next period has not begun. */
+  nextDate: string | null;
+  totals: SalesTotals;
+  previousTotals: SalesTotals;
+  netChangeCents: number;
+  /** Null unless the previous net is positive. */
+  netChangePercent: number | null;
+  buckets: DashboardBucket[];
+  /** The period's latest sales. */
+  recentSales: SaleSummary[];
+  /** Whether the seller has a sale in any period. */
+  hasSales: boolean;
+  toShipCount: number;
+  syncedAt: string | null;
+};
 export const {
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
@@ -1196,4 +1457,18 @@ export const {
   useListMarketplacePoliciesQuery,
   useLazyListMarketplacePoliciesQuery,
   useChooseMarketplacePolicyMutation,
+  useSyncSalesMutation,
+  useListSalesQuery,
+  useLazyListSalesQuery,
+  useListOrdersToShipQuery,
+  useLazyListOrdersToShipQuery,
+  useGetExportSummaryQuery,
+  useLazyGetExportSummaryQuery,
+  useExportSalesQuery,
+  useLazyExportSalesQuery,
+  useGetSaleQuery,
+  useLazyGetSaleQuery,
+  useSetSalePostageMutation,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
 } = injectedRtkApi;

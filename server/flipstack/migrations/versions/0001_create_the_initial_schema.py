@@ -281,6 +281,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("marketplace_order_id", sa.Text(), nullable=False),
+        sa.Column("snapshot_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("transactions_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("transactions_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("external_postage_cents", sa.Integer(), nullable=True),
+        sa.Column("is_awaiting_shipment", sa.Boolean(), nullable=False),
+        sa.Column("ship_by", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "user_id", "marketplace_order_id", name=op.f("uq_orders_user_id_marketplace_order_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_orders_user_id_ship_by"),
+        "orders",
+        ["user_id", "ship_by"],
+        unique=False,
+        postgresql_where=sa.text("is_awaiting_shipment"),
+    )
+    op.create_table(
         "sale_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -312,6 +339,37 @@ def upgrade() -> None:
         "sale_imports",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "sales_sync_cursors",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("orders_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("transactions_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reconciled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_sales_sync_cursors_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "account_id", name=op.f("pk_sales_sync_cursors")),
+    )
+    op.create_table(
+        "selling_limit_readings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_selling_limit_readings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_selling_limit_readings")),
     )
     op.create_table(
         "user_sessions",
@@ -601,9 +659,302 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("user_id IS NOT NULL"),
     )
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=True),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "publishing",
+                "unconfirmed",
+                "failed",
+                "active",
+                "won",
+                "sold",
+                "ended",
+                name="listingstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("auction", "fixed", name="listingformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "shipping_method",
+            sa.Enum("envelope", "ground", name="shippingmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("shipping_charge_cents", sa.Integer(), nullable=False),
+        sa.Column("promote_rate", sa.Double(), nullable=True),
+        sa.Column("is_promoted", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("offer_id", sa.Text(), nullable=True),
+        sa.Column("marketplace_listing_id", sa.Text(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_listings_card_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_listings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint("sku", name=op.f("uq_listings_sku")),
+    )
+    op.create_index(op.f("ix_listings_account_id"), "listings", ["account_id"], unique=False)
+    op.create_index(op.f("ix_listings_card_id"), "listings", ["card_id"], unique=False)
+    op.create_index(
+        op.f("ix_listings_check_due_at"),
+        "listings",
+        ["check_due_at"],
+        unique=False,
+        postgresql_where=sa.text("check_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_listings_user_id_state"), "listings", ["user_id", "state"], unique=False
+    )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("line_item_id", sa.Text(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "paid",
+                "partially_refunded",
+                "refunded",
+                "disputed",
+                "cancelled",
+                name="salestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pending_costs", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("item_cents", sa.Integer(), nullable=False),
+        sa.Column("buyer_shipping_cents", sa.Integer(), nullable=False),
+        sa.Column("refund_cents", sa.Integer(), nullable=False),
+        sa.Column("dispute_cents", sa.Integer(), nullable=False),
+        sa.Column("adjustment_cents", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("promo_fee_cents", sa.Integer(), nullable=False),
+        sa.Column("label_cents", sa.Integer(), nullable=False),
+        sa.Column("external_postage_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "sale_cents",
+            sa.Integer(),
+            sa.Computed(
+                "item_cents + buyer_shipping_cents - refund_cents - dispute_cents + adjustment_cents",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "shipping_cost_cents",
+            sa.Integer(),
+            sa.Computed("label_cents + external_postage_cents", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "net_cents",
+            sa.Integer(),
+            sa.Computed(
+                "(item_cents + buyer_shipping_cents - refund_cents - dispute_cents + adjustment_cents) - fee_cents - (label_cents + external_postage_cents) - promo_fee_cents",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "is_pending",
+            sa.Boolean(),
+            sa.Computed("cardinality(pending_costs) > 0", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_sales_card_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_sales_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sales_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+        sa.UniqueConstraint(
+            "order_id", "line_item_id", name=op.f("uq_sales_order_id_line_item_id")
+        ),
+    )
+    op.create_index(op.f("ix_sales_card_id"), "sales", ["card_id"], unique=False)
+    op.create_index(
+        "ix_sales_pending",
+        "sales",
+        ["user_id", "sold_at"],
+        unique=False,
+        postgresql_where=sa.text("is_pending"),
+    )
+    op.create_index(
+        op.f("ix_sales_user_id_sold_at_id"),
+        "sales",
+        ["user_id", "sold_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "sale_cents",
+            "fee_cents",
+            "promo_fee_cents",
+            "shipping_cost_cents",
+            "is_pending",
+        ],
+    )
+    op.create_table(
+        "listing_tasks",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "publish",
+                "revise",
+                "end",
+                "promote",
+                name="taskaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="taskstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("card_version", sa.Integer(), nullable=True),
+        sa.Column(
+            "revision_json",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("is_shown_in_progress", sa.Boolean(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_leased", sa.Boolean(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "reauth",
+                "unavailable",
+                "unconfirmed",
+                "selling_limit",
+                "account",
+                "photo",
+                "refused",
+                "stopped",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_listing_tasks_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_listing_tasks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_tasks")),
+    )
+    op.create_index(
+        op.f("ix_listing_tasks_listing_id"), "listing_tasks", ["listing_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_listing_tasks_user_id_claimed_at"),
+        "listing_tasks",
+        ["user_id", "claimed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listing_tasks_user_id_due_at_id"),
+        "listing_tasks",
+        ["user_id", "due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_listing_tasks_pending_write",
+        "listing_tasks",
+        ["listing_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending' AND action <> 'promote'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_listing_tasks_pending_write",
+        table_name="listing_tasks",
+        postgresql_where=sa.text("status = 'pending' AND action <> 'promote'"),
+    )
+    op.drop_index(
+        op.f("ix_listing_tasks_user_id_due_at_id"),
+        table_name="listing_tasks",
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_listing_tasks_user_id_claimed_at"), table_name="listing_tasks")
+    op.drop_index(op.f("ix_listing_tasks_listing_id"), table_name="listing_tasks")
+    op.drop_table("listing_tasks")
+    op.drop_index(
+        op.f("ix_sales_user_id_sold_at_id"),
+        table_name="sales",
+        postgresql_include=[
+            "sale_cents",
+            "fee_cents",
+            "promo_fee_cents",
+            "shipping_cost_cents",
+            "is_pending",
+        ],
+    )
+    op.drop_index("ix_sales_pending", table_name="sales", postgresql_where=sa.text("is_pending"))
+    op.drop_index(op.f("ix_sales_card_id"), table_name="sales")
+    op.drop_table("sales")
+    op.drop_index(op.f("ix_listings_user_id_state"), table_name="listings")
+    op.drop_index(
+        op.f("ix_listings_check_due_at"),
+        table_name="listings",
+        postgresql_where=sa.text("check_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_listings_card_id"), table_name="listings")
+    op.drop_index(op.f("ix_listings_account_id"), table_name="listings")
+    op.drop_table("listings")
     op.drop_index(
         op.f("ix_stored_sales_user_id"),
         table_name="stored_sales",
@@ -635,8 +986,16 @@ def downgrade() -> None:
     op.drop_table("cards")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("selling_limit_readings")
+    op.drop_table("sales_sync_cursors")
     op.drop_index(op.f("ix_sale_imports_user_id_created_at_id"), table_name="sale_imports")
     op.drop_table("sale_imports")
+    op.drop_index(
+        op.f("ix_orders_user_id_ship_by"),
+        table_name="orders",
+        postgresql_where=sa.text("is_awaiting_shipment"),
+    )
+    op.drop_table("orders")
     op.drop_index(
         op.f("ix_marketplace_connections_setup_due_at"), table_name="marketplace_connections"
     )
