@@ -73,14 +73,15 @@ def _parse_date(text: str, date_order: DateOrder | None) -> date | None:
         return _SPREADSHEET_EPOCH + timedelta(days=int(serial[1]))
     try:
         if numeric := _NUMERIC_DATE.match(text):
-            return _build_numeric_date(*map(int, numeric.groups()), date_order=date_order)
+            return _build_numeric_date(numeric, date_order)
         first, second = (parser.parse(text, default=base, ignoretz=True) for base in _DEFAULTS)
     except (ValueError, OverflowError):
         return None
     return first.date() if first == second else None
 
 
-def _build_numeric_date(first: int, second: int, year: int, date_order: DateOrder | None) -> date:
+def _build_numeric_date(match: re.Match[str], date_order: DateOrder | None) -> date:
+    first, second, year = map(int, match.groups())
     is_day_first = date_order is DateOrder.DAY_FIRST if date_order else first > _MONTH_COUNT
     day, month = (first, second) if is_day_first else (second, first)
     return date(year + 2000 if year < 100 else year, month, day)

@@ -19,7 +19,7 @@ _DELIMITERS = ",\t;|"
 _MAX_LINES_BEFORE_HEADER = 50
 _MAX_HEADER_LENGTH = 10_000
 # An id that a spreadsheet rounded to 1.23E+11 does not match, and is dropped.
-_ITEM_ID = re.compile(r"(?:^'?|/itm/(?:[^/]+/)?)(\d{9,15})(?:$|[/?#])")
+_ITEM_ID = re.compile(r"(?:^'?|/itm/(?:[^/]+/)?)(\d{9,15})(?:$|[/?#]|\.0+$)")
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,8 @@
 """Compare a title's card numbers with a card's."""
 
 import re
-from enum import Enum, auto
+from operator import add
+from typing import Literal
 
 from flipstack.hobby.text import normalize_card_number
 from flipstack.pricing.matching.profile import CardProfile
@@ -11,42 +12,55 @@ _DIGITS = re.compile(r"\d+")
 _LETTERED_NUMBER = re.compile(r"([a-z]{2,4})\d{1,3}")
 # A shorter number without "#" is as likely to be a grade, a jersey number or a copy's index.
 _MIN_UNMARKED_LENGTH = 2
+_MAX_NUMBER_LENGTH = 3
 
 
-class NumberMatch(Enum):
-    ABSENT = auto()
-    DIFFERENT = auto()
-    SAME = auto()
-    # The same number with letters in it, such as US250, which also identifies the set.
-    SAME_LETTERED = auto()
-    # The card's number and another card's.
-    SEVERAL = auto()
+# "lettered" is the same number with letters in it, such as US250, which also identifies the set.
+# "several" is the card's number beside another card's.
+NumberMatch = Literal["absent", "different", "same", "lettered", "several"]
 
 
 def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
     expected = card.card_number
     if not expected:
-        return NumberMatch.ABSENT
-    marked = [_normalize_marked_number(text, expected) for text in title.card_numbers]
+        return "absent"
+    if title.card_numbers == [expected] and expected.isdigit():
+        return "same"
+    # Letters alone, as in "#NBA", are a hashtag.
+    marked = [
+        _normalize_marked_number(text, expected)
+        for text in title.card_numbers
+        if not text.isalpha() or expected.isalpha()
+    ]
     unmarked = _find_unmarked_numbers(title, expected)
     is_lettered = not expected.isdigit()
 
     if expected in marked or (expected in unmarked and _can_stand_unmarked(expected, marked)):
         if _has_second_number(title, expected, marked, unmarked):
-            return NumberMatch.SEVERAL
-        return NumberMatch.SAME_LETTERED if is_lettered else NumberMatch.SAME
+            return "several"
+        return "lettered" if is_lettered else "same"
     if marked:
         # Sellers shorten US250 to #250.
         is_shortened = is_lettered and _DIGITS.findall(expected) == marked[:1]
-        return NumberMatch.SAME if is_shortened else NumberMatch.DIFFERENT
-    if any(_LETTERED_NUMBER.fullmatch(number) for number in unmarked):
-        return NumberMatch.DIFFERENT
-    return NumberMatch.ABSENT
+        return "same" if is_shortened else "different"
+    has_lettered_number = any(_LETTERED_NUMBER.fullmatch(number) for number in unmarked)
+    return "different" if has_lettered_number or _has_number_before_name(title, card) else "absent"
+
+
+def _has_number_before_name(title: ParsedTitle, card: CardProfile) -> bool:
+    """Tell whether the title has a checklist's order, as in "Prizm 11 Ja Morant"."""
+    words = title.words
+    return any(
+        words[index].isdigit()
+        and len(words[index]) <= _MAX_NUMBER_LENGTH
+        and not card.player.words.isdisjoint(words[index + 1 : index + 2])
+        for index in title.wording.unknown_indexes
+    )
 
 
 def _normalize_marked_number(text: str, expected: str) -> str:
-    if text == expected:
-        return text
+    if text.replace("-", "") == expected:
+        return expected
     # In "#268-7" and "#268-Luka", what follows the hyphen is the seller's own text.
     head = text.partition("-")[0]
     return expected if head == expected else normalize_card_number(text)
@@ -56,10 +70,8 @@ def _find_unmarked_numbers(title: ParsedTitle, expected: str) -> list[str]:
     """Return the unknown words that hold a digit, and `expected` if two words spell it."""
     words = title.words
     numbers = [words[i] for i in title.wording.unknown_indexes if not words[i].isalpha()]
-    if not expected.isdigit():
-        joined = [first + second for first, second in zip(words, (*words[1:], ""), strict=False)]
-        if expected in joined or expected in words:
-            numbers.append(expected)
+    if not expected.isdigit() and (expected in words or expected in map(add, words, words[1:])):
+        numbers.append(expected)
     return numbers
 
 

@@ -8,7 +8,7 @@ from flipstack.pricing.matching.profile import CardProfile, build_card_profile
 from flipstack.pricing.matching.title import ParsedTitle
 from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
 
-_NUMBER_MATCHES = (NumberMatch.SAME, NumberMatch.SAME_LETTERED)
+_NUMBER_MATCHES = ("same", "lettered")
 # In order of precedence: a pick list often calls itself a lot.
 _LISTING_REASONS = (
     ExclusionReason.PICK_LIST,
@@ -18,6 +18,7 @@ _LISTING_REASONS = (
     ExclusionReason.LOT,
 )
 _GRADE_BY_PSA_VALUE = {9.0: CompGrade.G9, 10.0: CompGrade.G10}
+_SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
 _HIGH_GRADES = ("7", "8", "9", "10")
 # Insert sets are short, so a higher number cannot be shared with one.
 _MAX_INSERT_NUMBER = 50
@@ -50,9 +51,9 @@ def _check_listing(
         for reason in _LISTING_REASONS:
             if reason in evidence.reasons:
                 return reason
-    if title.has_quantity or number_match is NumberMatch.SEVERAL:
+    if title.has_quantity or number_match == "several":
         return ExclusionReason.LOT
-    if Kind.PACKAGING in evidence.kinds and number_match is NumberMatch.ABSENT:
+    if "packaging" in evidence.kinds and number_match == "absent":
         return ExclusionReason.SEALED_PRODUCT
     return None
 
@@ -92,7 +93,7 @@ def _check_set(
     card_set = card.card_set
     extra_words = evidence.line_words - card.parallel_keys - {"prizm"}
     differences = extra_words | (card_set.line_words - title.terms)
-    if number_match is NumberMatch.SAME_LETTERED:
+    if number_match == "lettered":
         differences -= card_set.implied_words
     if differences or not evidence.brands <= card_set.allowed_brands:
         return ExclusionReason.OTHER_SET
@@ -112,15 +113,15 @@ def _check_card(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
     """Exclude the player's other cards in the same product."""
-    if number_match is NumberMatch.SAME_LETTERED:
+    if number_match == "lettered":
         return None
-    if number_match is NumberMatch.DIFFERENT or not card.card_set.insert_words <= title.terms:
+    if number_match == "different" or not card.card_set.insert_words <= title.terms:
         return ExclusionReason.OTHER_CARD
-    if number_match is NumberMatch.ABSENT:
-        is_other_card = Kind.INSERT in evidence.kinds or Kind.SUBSET in evidence.kinds
+    if number_match == "absent":
+        is_other_card = "insert" in evidence.kinds or "subset" in evidence.kinds
     else:
         is_high_number = card.card_number.isdigit() and int(card.card_number) > _MAX_INSERT_NUMBER
-        is_other_card = Kind.INSERT in evidence.kinds and not is_high_number
+        is_other_card = "insert" in evidence.kinds and not is_high_number
     return ExclusionReason.OTHER_CARD if is_other_card else None
 
 
@@ -128,19 +129,18 @@ def _check_version(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
     """Exclude signed, memorabilia, parallel and damaged copies of the card."""
-    is_lettered = number_match is NumberMatch.SAME_LETTERED
-    for kind in (Kind.AUTOGRAPH, Kind.RELIC):
+    is_lettered = number_match == "lettered"
+    for kind in _SPECIAL_KINDS:
         if kind in evidence.kinds:
-            is_implied = kind is Kind.AUTOGRAPH and card.has_autograph_number
+            is_implied = kind == "autograph" and card.has_autograph_number
             if not ((card.kinds and (is_lettered or kind in card.kinds)) or is_implied):
                 return ExclusionReason.AUTOGRAPH_OR_RELIC
         elif kind in card.kinds and not is_lettered:
             return ExclusionReason.OTHER_CARD
     if not is_same_parallel(title, evidence, card):
         return ExclusionReason.OTHER_PARALLEL
-    if ExclusionReason.DAMAGED in evidence.reasons:
-        return ExclusionReason.DAMAGED
-    return None
+    # By now only DAMAGED and UNCLEAR can remain.
+    return evidence.reasons[0] if evidence.reasons else None
 
 
 def _check_detail(
@@ -151,7 +151,7 @@ def _check_detail(
         return None
     if card.year and set(title.years) != {card.year}:
         return ExclusionReason.UNCLEAR
-    if card.has_autograph_number and Kind.AUTOGRAPH not in evidence.kinds:
+    if card.has_autograph_number and "autograph" not in evidence.kinds:
         return ExclusionReason.UNCLEAR
     for index in evidence.unknown_indexes:
         if len(title.words[index]) >= _MIN_NAME_LENGTH and title.words[index].isalpha():
@@ -162,11 +162,13 @@ def _check_detail(
 def _classify_grade(
     title: ParsedTitle, evidence: Evidence, card: CardProfile
 ) -> CompGrade | ExclusionReason:
-    if Kind.UNGRADED in evidence.kinds:
-        return CompGrade.RAW
+    is_called_raw = "ungraded" in evidence.kinds
     if not title.grades:
-        is_graded = Kind.GRADED in evidence.kinds or _has_unknown_grader(title, evidence, card)
-        return ExclusionReason.OTHER_GRADER if is_graded else CompGrade.RAW
+        is_graded = "graded" in evidence.kinds or _has_unknown_grader(title, evidence, card)
+        return ExclusionReason.OTHER_GRADER if is_graded and not is_called_raw else CompGrade.RAW
+    # Raw is also a wrestling brand.
+    if is_called_raw and "wrestling" not in evidence.sports:
+        return ExclusionReason.UNCLEAR
     grades = {grade for grade in title.grades if grade.value} or set(title.grades)
     if any(grade.grader != "PSA" for grade in grades):
         return ExclusionReason.OTHER_GRADER

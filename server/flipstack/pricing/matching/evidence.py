@@ -36,21 +36,21 @@ def collect_evidence(title: ParsedTitle, card: CardProfile) -> Evidence:
     set_words = card.card_set.words
     for phrase in wording.phrases:
         kind = phrase.kind
-        if kind is Kind.PRODUCT:
+        if kind == "product":
             if phrase.brand:
                 evidence.brands.add(phrase.brand)
             evidence.line_words |= phrase.keys - set_words
-        elif kind is Kind.SUBSET and phrase.brand in card.card_set.allowed_brands:
+        elif kind == "subset" and phrase.brand in card.card_set.allowed_brands:
             evidence.subset_brands.add(phrase.brand)
-        elif kind is Kind.SPORT:
+        elif kind == "sport":
             evidence.sports |= phrase.keys
-        elif kind in (Kind.AUTOGRAPH, Kind.RELIC):
+        elif kind in ("autograph", "relic"):
             evidence.kinds.append(kind)
         elif set_words.issuperset(phrase.words) or (phrase.keys and phrase.keys <= set_words):
             continue
-        elif kind is Kind.PARALLEL:
+        elif kind == "parallel":
             evidence.parallel_keys |= phrase.keys
-        elif kind is Kind.SHORT_PRINT:
+        elif kind == "short_print":
             evidence.short_print_keys |= phrase.keys
         elif phrase.reason:
             evidence.reasons.append(phrase.reason)

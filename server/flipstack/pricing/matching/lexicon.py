@@ -1,32 +1,33 @@
 """The hobby's vocabularies compiled into one phrase table."""
 
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass
-from enum import Enum, auto
+from dataclasses import dataclass, field
 from functools import cache
+from typing import Literal
 
 from flipstack.hobby import vocabulary
 from flipstack.hobby.text import normalize_text, split_words
 from flipstack.hobby.vocabulary import Term
 from flipstack.pricing.matching.types import ExclusionReason
 
-
-class Kind(Enum):
-    NEUTRAL = auto()
-    NICKNAME = auto()
-    SPORT = auto()
-    PRODUCT = auto()
-    SUBSET = auto()
-    INSERT = auto()
-    PARALLEL = auto()
-    SHORT_PRINT = auto()
-    AUTOGRAPH = auto()
-    RELIC = auto()
-    GRADED = auto()
-    UNGRADED = auto()
-    NUMBERED = auto()
-    PACKAGING = auto()
-    EXCLUSION = auto()
+# Literals, not an Enum: on Python 3.11, Enum attribute look-ups took a fifth of the matching time.
+Kind = Literal[
+    "neutral",
+    "nickname",
+    "sport",
+    "product",
+    "subset",
+    "insert",
+    "parallel",
+    "short_print",
+    "autograph",
+    "relic",
+    "graded",
+    "ungraded",
+    "numbered",
+    "packaging",
+    "exclusion",
+]
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,13 +44,21 @@ class Phrase:
     reason: ExclusionReason | None = None
 
 
-_LISTING_WORD_KINDS = (
-    Kind.AUTOGRAPH,
-    Kind.RELIC,
-    Kind.GRADED,
-    Kind.UNGRADED,
-    Kind.NUMBERED,
-    Kind.PACKAGING,
+@dataclass(slots=True)
+class TrieNode:
+    """`phrase` is the phrase that ends at this word, if one does."""
+
+    phrase: Phrase | None = None
+    children: dict[str, "TrieNode"] = field(default_factory=dict)
+
+
+_LISTING_WORD_KINDS: tuple[Kind, ...] = (
+    "autograph",
+    "relic",
+    "graded",
+    "ungraded",
+    "numbered",
+    "packaging",
 )
 _LISTING_WORD_REASONS = (
     ExclusionReason.LOT,
@@ -58,6 +67,7 @@ _LISTING_WORD_REASONS = (
     ExclusionReason.SEALED_PRODUCT,
     ExclusionReason.DIGITAL,
     ExclusionReason.DAMAGED,
+    ExclusionReason.UNCLEAR,
 )
 
 
@@ -73,37 +83,35 @@ def collect_words(terms: Iterable[Term]) -> frozenset[str]:
 
 
 @cache
-def get_phrases_by_first_word() -> dict[str, list[Phrase]]:
-    """Return the phrases that start with each word, longest first."""
-    # Of two phrases with the same words, the later one wins.
-    phrases = {
-        phrase.words: phrase
-        for group in (
-            _build_insert_phrases(),
-            _build_neutral_phrases(),
-            _build_parallel_phrases(),
-            _build_team_phrases(),
-            _build_product_phrases(),
-            _build_listing_phrases(),
-        )
-        for phrase in group
-    }
-    table: dict[str, list[Phrase]] = {}
-    for words in sorted(phrases, key=len, reverse=True):
-        table.setdefault(words[0], []).append(phrases[words])
-    return table
+def get_phrase_trie() -> dict[str, TrieNode]:
+    """Return the trie's first level: a node for each word that starts a phrase."""
+    root = TrieNode()
+    for phrase in _get_phrases():
+        node = root
+        for word in phrase.words:
+            node = node.children.setdefault(word, TrieNode())
+        node.phrase = phrase
+    return root.children
 
 
 @cache
 def get_significant_words() -> frozenset[str]:
     """Return the words of every phrase that can change a verdict."""
-    return frozenset(
-        word
-        for phrases in get_phrases_by_first_word().values()
-        for phrase in phrases
-        if phrase.kind not in (Kind.NEUTRAL, Kind.NICKNAME)
-        for word in phrase.words
-    ) | collect_words(vocabulary.get_parallels().colors)
+    phrases = [phrase for phrase in _get_phrases() if phrase.kind not in ("neutral", "nickname")]
+    return frozenset(word for phrase in phrases for word in phrase.words)
+
+
+@cache
+def _get_phrases() -> tuple[Phrase, ...]:
+    """Return every phrase. Of two with the same words, the later one takes precedence."""
+    return (
+        *_build_insert_phrases(),
+        *_build_neutral_phrases(),
+        *_build_parallel_phrases(),
+        *_build_team_phrases(),
+        *_build_product_phrases(),
+        *_build_listing_phrases(),
+    )
 
 
 def _build_phrases(
@@ -116,11 +124,11 @@ def _build_phrases(
 
 
 def _build_insert_phrases() -> Iterator[Phrase]:
-    yield from _build_phrases(vocabulary.get_inserts(), Kind.INSERT)
+    yield from _build_phrases(vocabulary.get_inserts(), "insert")
     owners = {name: brand.term.name for brand in vocabulary.get_brands() for name in brand.subsets}
     for term in vocabulary.get_subsets():
-        for phrase in _build_phrases([term], Kind.SUBSET):
-            yield Phrase(phrase.words, Kind.SUBSET, phrase.keys, owners.get(term.name))
+        for phrase in _build_phrases([term], "subset"):
+            yield Phrase(phrase.words, "subset", phrase.keys, owners.get(term.name))
 
 
 def _build_neutral_phrases() -> Iterator[Phrase]:
@@ -131,29 +139,29 @@ def _build_neutral_phrases() -> Iterator[Phrase]:
         for color in vocabulary.get_parallels().colors
         for garment in vocabulary.get_listing_words("garments")
     ]
-    yield from (Phrase(words, Kind.NEUTRAL) for words in map(split_phrase, texts) if words)
+    yield from (Phrase(words, "neutral") for words in map(split_phrase, texts) if words)
     for player in vocabulary.get_player_nicknames():
         for alias in player.aliases:
-            yield Phrase(split_phrase(alias), Kind.NICKNAME, frozenset(split_phrase(player.name)))
+            yield Phrase(split_phrase(alias), "nickname", frozenset(split_phrase(player.name)))
 
 
 def _build_parallel_phrases() -> Iterator[Phrase]:
     parallels = vocabulary.get_parallels()
-    yield from _build_phrases(parallels.colors + parallels.finishes, Kind.PARALLEL)
+    yield from _build_phrases(parallels.colors + parallels.finishes, "parallel")
     yield from _build_phrases(
-        parallels.patterns + parallels.variations, Kind.PARALLEL, has_single_key=True
+        parallels.patterns + parallels.variations, "parallel", has_single_key=True
     )
-    yield from _build_phrases(parallels.short_prints, Kind.SHORT_PRINT)
+    yield from _build_phrases(parallels.short_prints, "short_print")
 
 
 def _build_team_phrases() -> Iterator[Phrase]:
     for team in vocabulary.get_teams():
         names = [f"{team.location} {nickname}" for nickname in team.nickname.spellings]
         for name in filter(None, [*names, *team.nickname.spellings, team.location]):
-            yield Phrase(split_phrase(name), Kind.NEUTRAL)
+            yield Phrase(split_phrase(name), "neutral")
     for sport, markers in vocabulary.get_sport_markers().items():
         for marker in markers:
-            yield Phrase(split_phrase(marker), Kind.SPORT, frozenset([sport]))
+            yield Phrase(split_phrase(marker), "sport", frozenset([sport]))
 
 
 def _build_product_phrases() -> Iterator[Phrase]:
@@ -162,21 +170,21 @@ def _build_product_phrases() -> Iterator[Phrase]:
     for brand in vocabulary.get_brands():
         brand_spellings = [split_phrase(spelling) for spelling in brand.term.spellings]
         for brand_words in brand_spellings:
-            yield Phrase(brand_words, Kind.PRODUCT, brand=brand.term.name)
+            yield Phrase(brand_words, "product", brand=brand.term.name)
         for line in brand.lines:
             keys = frozenset(split_phrase(line.term.name)) - optional_words
             for words in map(split_phrase, line.term.spellings):
                 if line.is_common_word or line.term.name in promotional_names:
                     for brand_words in brand_spellings:
-                        yield Phrase(brand_words + words, Kind.PRODUCT, keys, brand.term.name)
+                        yield Phrase(brand_words + words, "product", keys, brand.term.name)
                 else:
-                    yield Phrase(words, Kind.PRODUCT, keys)
+                    yield Phrase(words, "product", keys)
 
 
 def _build_listing_phrases() -> Iterator[Phrase]:
     for kind in _LISTING_WORD_KINDS:
-        for text in vocabulary.get_listing_words(kind.name.lower()):
+        for text in vocabulary.get_listing_words(kind):
             yield Phrase(split_phrase(text), kind)
     for reason in _LISTING_WORD_REASONS:
         for text in vocabulary.get_listing_words(reason.value):
-            yield Phrase(split_phrase(text), Kind.EXCLUSION, reason=reason)
+            yield Phrase(split_phrase(text), "exclusion", reason=reason)

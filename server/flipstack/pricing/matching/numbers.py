@@ -12,35 +12,41 @@ from flipstack.pricing.matching.wording import SEPARATOR
 _GAP = f" {SEPARATOR} "
 _HONORS = "|".join(honor.replace(" ", "[- ]") for honor in get_listing_words("honors"))
 
+# These patterns consume their first character and then look behind it, because `re` skips
+# quickly to a leading character class but tries a leading assertion at every position.
 _YEAR = re.compile(
-    r"(?=[12])(?<![\w#$])(?<!\d/)(?<![ #]/)(?<!project )(?P<year>(?:19|20)\d\d)"
-    r"(?:\s?[-/]\s?(?P<end>(?:19|20)?\d\d))?(?!\d)"
+    r"(?P<year>[12](?<![\w#$].)(?<![\d #]/.)(?<!project .)(?:(?<=1)9|(?<=2)0)\d\d)"
+    r"(?:(?:\s?[-/]\s?| (?=\d\d ))(?P<end>(?:19|20)?\d\d))?(?!\d)"
     rf"(?P<honor> (?:{_HONORS})\b)?"
 )
-_SHORT_SEASON = re.compile(r"(?=\d)(?<![\w#/-])(\d\d)([-/])(\d\d)(?![\w/-])")
-_SHORT_YEAR = re.compile(r"^\W*([5-9]\d|[012]\d) (?=topps|bowman|fleer|donruss|panini|upper|ud\b)")
+_SHORT_SEASON = re.compile(r"([0-9](?<![\w#/-].)\d)([-/])(\d\d)(?![\w/-])")
+_SHORT_YEAR = re.compile(
+    r"^\W*([5-9]\d|[012]\d) (?=topps|bowman|fleer|donruss|panini|prizm|upper|ud\b)"
+)
 _CENTURY_PIVOT = 40
 
 _PRINT_RUN = re.compile(
     r"(?:#d?\s?)?(?:(?<![\w.-])\d{1,4}/|(?<![\d.])/\s?|(?<=\d)/)(\d{1,4})(?![\w/.])|\b1\s?of\s?(1)\b"
 )
 _MARKED_NUMBER = re.compile(
-    r"(?:#\s?|\bno\.?\s?(?=\d))(?!d\b|ed\b)"
+    r"[#n](?:(?<=#)\s?|(?<=\bn)o\.?\s?(?=\d))(?!d\b|ed\b)"
     r"([a-z]{1,4} \d{1,3}(?![\w.])|[a-z0-9]+(?:-[a-z0-9]+)*)"
     r"(?P<rank> (?:overall|draft pick|pick|prospect in|ranked|seed)\b)?"
 )
 _QUANTITY = re.compile(
-    r"(?=[\d(xqt+])(?:"
-    r"(?<![\w.])(?<!series )(?:[2-9]|\d\d)\+?[- ]?(?:card|ct|count|pc|different)\b"
-    r"|(?<![\w.])(?<!series )(?:[2-9]|\d{2,4})\+?[- ]?(?:cards|rookies|rcs|copies)\b"
-    r"|\bx\s?(?:[2-9]|\d\d)\b"
-    rf"|\b(?:[2-9]|\d\d)\s?x\b(?!\s?(?:{_HONORS}|\d\b|fractor)|-fractor)"
-    r"|\b(?:qty|quantity)(?: of)?[\s:]*(?:[2-9]|\d\d)\b"
-    r"|\((?:[2-9]|\d\d)\)\s*(?:cards?|rookies?|rcs?)\b"
-    r"|(?<=\s)\+\s*(?!free|fast|ship|case|top|mag|one touch|sleeve|holder)[a-z0-9]"
+    r"[0-9](?<![\w.].)(?<!series .)(?:"
+    # "5 card", "100 cards", "3x" but not "3x MVP"
+    r"(?:(?<=[2-9])|\d)\+?[- ]?(?:card|ct|count|pc|different)\b"
+    r"|(?:(?<=[2-9])|\d{1,3})\+?[- ]?(?:cards|rookies|rcs|copies)\b"
+    rf"|(?:(?<=[2-9])|\d)\s?x\b(?![\s-]?(?:{_HONORS}|\d\b|fractor))"
+    # "(2)" unless it ends the title, where it is a copy's index; "x 3", "qty 2"
+    r"|(?<=\(.)(?:(?<=[2-9])|(?<=1)\d)\)\s*[a-z|]"
+    r"|(?:(?<=\bx .)|(?<=qty .)|(?<=qty: .)|(?<=quantity .))(?:(?<=[2-9])|\d)\b"
     r")"
 )
-_LEADING_QUANTITY = re.compile(r"\W*(?:[2-9]|[1-4]\d|two|three|four|five)[\s)\]]")
+_MULTIPLIER = re.compile(r"x(?<!\wx)(?:[2-9]|\d\d)\b")
+_ADDITION = re.compile(r" \+\s*(?!free|fast|ship|case|top|mag|one touch|sleeve|holder)[a-z0-9]")
+_LEADING_QUANTITY = re.compile(r"[^\w|]*(?:[2-9]|[1-4]\d|two|three|four|five)[\s)\]]")
 
 
 def extract_years(text: str) -> tuple[list[int], str]:
@@ -48,12 +54,13 @@ def extract_years(text: str) -> tuple[list[int], str]:
     years: list[int] = []
 
     def collect_year(match: re.Match[str]) -> str:
-        year, end = int(match["year"]), match["end"]
-        if not match["honor"] or match.start() == 0:
+        year_text, end, honor = match.groups("")
+        year = int(year_text)
+        if not honor or match.start() == 0:
             years.append(year)
         # In "2023 - 25 cards", the second number is no part of a season.
-        unused_end = end if end and int(end) % 100 != (year + 1) % 100 else ""
-        return f"{_GAP}{unused_end}{match['honor'] or ''}"
+        is_season = end and int(end) % 100 == (year + 1) % 100
+        return _GAP + ("" if is_season else end) + honor
 
     def collect_short_season(match: re.Match[str]) -> str:
         year = _expand_year(match[1])
@@ -64,7 +71,9 @@ def extract_years(text: str) -> tuple[list[int], str]:
         years.append(year)
         return _GAP
 
-    text = _SHORT_SEASON.sub(collect_short_season, _YEAR.sub(collect_year, text))
+    text = _YEAR.sub(collect_year, text)
+    if "-" in text or "/" in text:
+        text = _SHORT_SEASON.sub(collect_short_season, text)
     if not years and (match := _SHORT_YEAR.match(text)):
         return [_expand_year(match[1])], text[match.end() :]
     return years, text
@@ -76,7 +85,7 @@ def _expand_year(two_digits: str) -> int:
 
 def extract_print_run(text: str) -> tuple[int | None, str]:
     """Return 99 for "/99", "12/99" or "#'d 12/99", and 1 for "1 of 1"."""
-    match = _PRINT_RUN.search(text) if "/" in text or "of" in text else None
+    match = _PRINT_RUN.search(text) if "/" in text or "of 1" in text or "1of1" in text else None
     if match is None:
         return None, text
     return int(match[1] or match[2]), text[: match.start()] + _GAP + text[match.end() :]
@@ -96,4 +105,9 @@ def extract_card_numbers(text: str) -> tuple[list[str], str]:
 
 def has_quantity(text: str) -> bool:
     """Tell whether `text` counts several cards: "(3) ...", "x2", "5 cards", "... + more"."""
-    return bool(_LEADING_QUANTITY.match(text) or _QUANTITY.search(text))
+    return bool(
+        _LEADING_QUANTITY.match(text)
+        or _QUANTITY.search(text)
+        or ("x" in text and _MULTIPLIER.search(text))
+        or ("+" in text and _ADDITION.search(text))
+    )

@@ -4,7 +4,7 @@ from collections.abc import Set
 
 from flipstack.hobby.vocabulary import get_parallels
 from flipstack.pricing.matching.evidence import Evidence
-from flipstack.pricing.matching.lexicon import Kind, collect_words
+from flipstack.pricing.matching.lexicon import collect_words
 from flipstack.pricing.matching.profile import CardProfile
 from flipstack.pricing.matching.title import ParsedTitle
 
@@ -14,6 +14,8 @@ _FINISH_WORDS = collect_words(get_parallels().finishes)
 _COLOR_WORDS = collect_words(get_parallels().colors)
 # A plain refractor's print run is at least this; a lower one belongs to an unnamed colour.
 _MIN_PLAIN_PRINT_RUN = 250
+# Many base cards of these years are foil, and sellers say so.
+_FOIL_BASE_YEARS = range(1990, 2005)
 
 
 def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
@@ -23,6 +25,8 @@ def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) 
     keys = evidence.parallel_keys | (evidence.line_words & (card.parallel_keys | {"prizm"}))
     if "variation" in card.parallel_keys and evidence.short_print_keys:
         keys.add("variation")
+    if keys == {"foil"} and not card.parallel_keys and card.year in _FOIL_BASE_YEARS:
+        keys.clear()
     expected = _reduce_keys(card.parallel_keys, card)
     actual = _reduce_keys(keys, card)
     if card.parallel_words:
@@ -63,7 +67,7 @@ def _has_unknown_pattern(title: ParsedTitle, evidence: Evidence) -> bool:
 def _is_base(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
     if card.print_run or card.card_set.has_numbered_base or card.kinds:
         return _has_print_run(title, card)
-    if title.print_run or Kind.NUMBERED in evidence.kinds:
+    if title.print_run or "numbered" in evidence.kinds:
         return False
     # "SP" is common praise, but only a variation or an insert is called a super short print.
     return "ssp" not in evidence.short_print_keys or bool(card.card_set.insert_words)

@@ -15,6 +15,7 @@ from flipstack.pricing.matching.lexicon import (
 )
 from flipstack.pricing.matching.title import ParsedTitle, parse_title
 from flipstack.pricing.matching.types import CardIdentity
+from flipstack.pricing.matching.wording import SEPARATOR
 
 # Autograph sets are numbered with a prefix ending in A and the player's initials: CPA-RA.
 _AUTOGRAPH_NUMBER = re.compile(r"#?[a-z]+a-[a-z]+")
@@ -23,6 +24,7 @@ _SUFFIXES = collect_words(vocabulary.get_name_suffixes())
 _OPTIONAL_WORDS = collect_words(vocabulary.get_optional_set_words())
 _LETTERED_SET_WORDS = collect_words(vocabulary.get_lettered_set_words())
 _CHROMIUM_WORDS = collect_words(vocabulary.get_chromium_words())
+_NON_PRODUCT_KINDS = ("insert", "subset", "sport", "autograph", "relic")
 _BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
 
 
@@ -64,7 +66,7 @@ class CardProfile:
     parallel_words: frozenset[str]
     print_run: int | None
     sport: str | None
-    # AUTOGRAPH and RELIC, where the card is one.
+    # "autograph" and "relic", where the card is one.
     kinds: frozenset[Kind]
     has_autograph_number: bool
     known_words: frozenset[str]
@@ -88,7 +90,7 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
         parallel_words=_get_unknown_words(parallel_text),
         print_run=card.print_run or parallel_text.print_run,
         sport=sport if sport in vocabulary.get_sport_markers() else None,
-        kinds=frozenset({phrase.kind for phrase in phrases} & {Kind.AUTOGRAPH, Kind.RELIC}),
+        kinds=frozenset({phrase.kind for phrase in phrases} & {"autograph", "relic"}),
         has_autograph_number=bool(_AUTOGRAPH_NUMBER.fullmatch(fold_text(card.card_number or ""))),
         known_words=player.words | player.given_names | card_set.words | parallel_text.terms,
     )
@@ -116,33 +118,43 @@ def _build_set_profile(
     set_text: ParsedTitle, parallel_text: ParsedTitle, card_number: str
 ) -> SetProfile:
     set_phrases = set_text.wording.phrases
-    products = [phrase for phrase in set_phrases if phrase.kind is Kind.PRODUCT]
+    products = [phrase for phrase in set_phrases if phrase.kind == "product"]
     # Sellers and checklists put an insert's or a subset's name in either field.
     groups = [
-        phrase
-        for phrase in parallel_text.wording.phrases
-        if phrase.kind in (Kind.INSERT, Kind.SUBSET)
+        phrase for phrase in parallel_text.wording.phrases if phrase.kind in ("insert", "subset")
     ]
-    line_words = _collect_keys(products, Kind.PRODUCT) | {
-        word for phrase in set_phrases if phrase.kind is Kind.PARALLEL for word in phrase.words
+    line_words = _collect_keys(products, "product") | {
+        word for phrase in set_phrases if phrase.kind == "parallel" for word in phrase.words
     }
-    insert_words = _collect_keys(set_phrases + groups, Kind.INSERT) | _get_unknown_words(set_text)
+    insert_words = _collect_keys(set_phrases + groups, "insert") | _get_unknown_words(set_text)
     words = frozenset(set_text.terms).union(*[phrase.keys for phrase in groups])
 
-    owners = {owner for name, owner in _get_exclusive_lines().items() if name <= words}
     named_brands = {phrase.brand for phrase in products if phrase.brand}
-    makers = {maker for name in named_brands | owners for maker in _BRANDS[name].manufacturers}
+    lines = [(names, owners) for names, owners in _get_line_owners().items() if names <= words]
+    exclusive_owners = {
+        owners[0] for names, owners in lines if len(owners) == 1 and names <= line_words
+    }
+    brands = named_brands | exclusive_owners
+    if not brands:
+        # Only its own words identify a set such as "Ultra", or one in no vocabulary.
+        line_words |= frozenset(set_text.words) - _OPTIONAL_WORDS - {SEPARATOR}
+        line_words -= {
+            word for p in set_phrases if p.kind in _NON_PRODUCT_KINDS for word in p.words
+        }
+        brands = {owner for _, owners in lines for owner in owners}
+    makers = {maker for name in brands for maker in _BRANDS[name].manufacturers}
     # In "Panini Donruss", Panini is only the manufacturer.
     parents = {m for name in named_brands for m in _BRANDS[name].manufacturers if m != name}
-    prefix = re.sub(r"\d.*", "", card_number)
+    # Bowman's BCP and BDC numbers, unlike its BP and BD numbers, are Chrome cards.
+    has_chrome_number = "Bowman" in named_brands and card_number.startswith(("bc", "bdc"))
     return SetProfile(
         words=words,
         line_words=line_words,
         insert_words=insert_words - _OPTIONAL_WORDS,
-        implied_words=_LETTERED_SET_WORDS | ({"chrome"} if "c" in prefix else set()),
+        implied_words=_LETTERED_SET_WORDS | ({"chrome"} if has_chrome_number else set()),
         brands=frozenset(named_brands - parents or named_brands),
-        allowed_brands=frozenset(named_brands | owners | makers),
-        has_exclusive_line=bool(owners),
+        allowed_brands=frozenset(brands | makers),
+        has_exclusive_line=bool(exclusive_owners),
         is_chromium=not words.isdisjoint(_CHROMIUM_WORDS),
         has_numbered_base=any(
             words.issuperset(split_phrase(line.name)) for line in vocabulary.get_numbered_lines()
@@ -151,27 +163,27 @@ def _build_set_profile(
 
 
 @cache
-def _get_exclusive_lines() -> dict[frozenset[str], str]:
-    """Map the words of each line that only one brand has, such as Optic, to that brand."""
+def _get_line_owners() -> dict[frozenset[str], list[str]]:
+    """Map each line's words to the brands that have such a line: Optic is only Donruss's."""
     owners: dict[frozenset[str], list[str]] = {}
     for name, brand in _BRANDS.items():
         for line in brand.lines:
-            if not line.is_common_word:
-                owners.setdefault(frozenset(split_phrase(line.term.name)), []).append(name)
-    return {words: names[0] for words, names in owners.items() if len(names) == 1}
+            if words := frozenset(split_phrase(line.term.name)) - _OPTIONAL_WORDS:
+                owners.setdefault(words, []).append(name)
+    return {words: sorted(set(names)) for words, names in owners.items()}
 
 
 def _get_parallel_keys(parallel_text: ParsedTitle) -> frozenset[str]:
     phrases = parallel_text.wording.phrases
     # "Prizm", "Mosaic" and "Tiffany" name products and parallels.
-    keys = _collect_keys(phrases, Kind.PARALLEL) | _collect_keys(phrases, Kind.PRODUCT)
-    if not keys and _collect_keys(phrases, Kind.SHORT_PRINT):
+    keys = _collect_keys(phrases, "parallel") | _collect_keys(phrases, "product")
+    if not keys and _collect_keys(phrases, "short_print"):
         return frozenset({"variation"})
     return keys
 
 
 def _collect_keys(phrases: list[Phrase], kind: Kind) -> frozenset[str]:
-    return frozenset(key for phrase in phrases if phrase.kind is kind for key in phrase.keys)
+    return frozenset(key for phrase in phrases if phrase.kind == kind for key in phrase.keys)
 
 
 def _get_unknown_words(text: ParsedTitle) -> frozenset[str]:

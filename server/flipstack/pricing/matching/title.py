@@ -1,17 +1,17 @@
 """Parse a listing's title into fields, independently of any card."""
 
-import re
 from dataclasses import dataclass
+from string import ascii_lowercase, digits
 
 from flipstack.hobby.text import fold_text
 from flipstack.pricing.matching import numbers
 from flipstack.pricing.matching.grades import Grade, extract_grades
-from flipstack.pricing.matching.wording import SEPARATOR, Wording, scan_words
+from flipstack.pricing.matching.wording import SEPARATOR, Wording, build_ascii_filter, scan_words
 
-_WORD = re.compile(rf"[a-z0-9]+|{re.escape(SEPARATOR)}")
+_KEEP_WORDS = build_ascii_filter(ascii_lowercase + digits + SEPARATOR)
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class ParsedTitle:
     """A title's fields. `words` is the text that remains once the other fields are removed.
 
@@ -30,12 +30,12 @@ class ParsedTitle:
 
 
 def parse_title(title: str) -> ParsedTitle:
-    text = fold_text(title).replace(" and ", " & ")
+    text = fold_text(title).replace(" and ", " & ").replace(SEPARATOR, f" {SEPARATOR} ")
     years, text = numbers.extract_years(text)
     grades, text = extract_grades(text)
     print_run, text = numbers.extract_print_run(text)
     card_numbers, text = numbers.extract_card_numbers(text)
-    words = tuple(_WORD.findall(text))
+    words = tuple(text.encode().translate(_KEEP_WORDS).decode().split())
     wording = scan_words(words)
     return ParsedTitle(
         years=years,

@@ -42,5 +42,5 @@ class ExclusionReason(StrEnum):
     SEALED_PRODUCT = "sealed_product"
     DAMAGED = "damaged"
     DIGITAL = "digital"
-    # The title names nothing different, but too little to tell this card from the player's others.
+    # The title names nothing different, but does not say enough to be sure of the card.
     UNCLEAR = "unclear"

@@ -2,16 +2,16 @@
 
 from dataclasses import dataclass
 
-from flipstack.pricing.matching.lexicon import Kind, Phrase, get_phrases_by_first_word
+from flipstack.pricing.matching.lexicon import Phrase, get_phrase_trie
 
 # Replaces text that was parsed into a field, so that no phrase spans the gap.
 SEPARATOR = "|"
 
 _NEGATIONS = frozenset({"no", "non", "not", "without", "never"})
-_NEGATION_CONTINUATIONS = frozenset({"or", "a", "an", "the"})
+_ARTICLES_AND_OR = frozenset({"a", "an", "the", "or"})
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Wording:
     """The significant phrases of a text, and the indexes of words in no vocabulary."""
 
@@ -19,31 +19,45 @@ class Wording:
     unknown_indexes: list[int]
 
 
+def build_ascii_filter(kept_characters: str) -> bytes:
+    """Return a `bytes.translate` table that turns every other character into a space.
+
+    Translating and splitting a title is three times as fast as finding its words with `re`.
+    """
+    return bytes(code if chr(code) in kept_characters else ord(" ") for code in range(256))
+
+
 def scan_words(words: tuple[str, ...]) -> Wording:
     """Take the longest phrase at each index, dropping negated ones ("non auto", "no creases")."""
-    phrases_by_first_word = get_phrases_by_first_word()
+    trie = get_phrase_trie()
     phrases: list[Phrase] = []
     unknown_indexes: list[int] = []
     negated_index = -1
-    next_index = 0
+    phrase_end = 0
+    padded_words = (*words, SEPARATOR)
     for index, word in enumerate(words):
-        if index < next_index or word == SEPARATOR:
+        if index < phrase_end or word == SEPARATOR:
             continue
-        for phrase in phrases_by_first_word.get(word, ()):
-            next_index = index + len(phrase.words)
-            if words[index:next_index] == phrase.words:
-                if index == negated_index:
-                    if word in _NEGATION_CONTINUATIONS or words[next_index:][:1] == ("or",):
-                        negated_index = next_index
-                elif phrase.kind is not Kind.NEUTRAL:
-                    phrases.append(phrase)
-                break
-        else:
-            next_index = index + 1
+        phrase = None
+        node = trie.get(word)
+        cursor = index
+        while node is not None:
+            cursor += 1
+            if node.phrase is not None:
+                phrase, phrase_end = node.phrase, cursor
+            node = node.children.get(padded_words[cursor])
+
+        if phrase is None:
             if word in _NEGATIONS:
-                negated_index = next_index
+                negated_index = index + 1
             elif word.endswith("fractor"):
-                phrases.append(Phrase((word,), Kind.PARALLEL, frozenset([word])))
+                phrases.append(Phrase((word,), "parallel", frozenset([word])))
             else:
                 unknown_indexes.append(index)
+        elif index == negated_index:
+            # The negation carries on in "not a reprint" and "no creases or stains".
+            if word in _ARTICLES_AND_OR or padded_words[phrase_end] == "or":
+                negated_index = phrase_end
+        elif phrase.kind != "neutral":
+            phrases.append(phrase)
     return Wording(phrases, unknown_indexes)

@@ -1,0 +1,184 @@
+"""Whether a title names the card's player, year, set and number."""
+
+from dataclasses import replace
+
+import pytest
+
+from flipstack.pricing.matching import (
+    CardIdentity,
+    CompGrade,
+    ExclusionReason,
+    classify_title,
+    parse_title,
+)
+
+MORANT = CardIdentity("Ja Morant", 2019, "Panini Prizm", "249", sport="basketball")
+TROUT = CardIdentity("Mike Trout", 2011, "Topps Update", "US175", sport="baseball")
+GRIFFEY = CardIdentity("Ken Griffey Jr.", 1989, "Upper Deck", "1", sport="baseball")
+MCDAVID = CardIdentity("Connor McDavid", 2015, "Upper Deck", "201", sport="hockey")
+HERBERT = CardIdentity("Justin Herbert", 2020, "Donruss Optic", "153", sport="football")
+JORDAN = CardIdentity("Michael Jordan", 1986, "Fleer", "57", sport="basketball")
+WITT = CardIdentity("Bobby Witt Jr.", 2020, "Bowman Chrome Prospects", "BCP-25")
+DOWNTOWN = CardIdentity("Josh Allen", 2021, "Panini Donruss Downtown", "DT-7")
+
+
+def classify(title, card):
+    return classify_title(parse_title(title), card)
+
+
+@pytest.mark.parametrize(
+    ("player", "spelling"),
+    [
+        ("Nikola Jokić", "NIKOLA JOKIC"),
+        ("Martin Odegaard", "Martin Ødegaard"),
+        ("Ja'Marr Chase", "JaMarr Chase"),
+        ("C.J. Stroud", "CJ Stroud"),
+        ("CJ Stroud", "C.J. Stroud"),
+        ("Fernando Tatis Jr.", "Fernando Tatís"),
+        ("Stephen Curry", "Steph Curry"),
+        ("Shai Gilgeous-Alexander", "Shai Gilgeous Alexander"),
+        ("Shai Gilgeous-Alexander", "SGA"),
+        ("Shaquille O'Neal", "Shaq"),
+        ("Amon-Ra St. Brown", "Amon Ra St Brown"),
+        ("Derrick Rose", "Rose, Derrick"),
+        ("Tiger Woods", "Tiger Woods"),
+        ("Jalen Green", "Jalen Green"),
+        ("Vida Blue", "Vida Blue"),
+        ("Ryan Leaf", "Ryan Leaf"),
+        ("Chase Young", "Chase Young"),
+        ("Mike Read", "Mike Read"),
+    ],
+)
+def test_matches_spellings_of_player_name(player, spelling):
+    card = replace(MORANT, player=player)
+
+    assert classify(f"2019 Panini Prizm {spelling} RC", card) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "1989 Upper Deck Randy Johnson #25",
+        "1989 Upper Deck Craig Griffey",
+        "1989 Upper Deck Ken Griffey Sr.",
+    ],
+)
+def test_excludes_other_player(title):
+    assert classify(title, GRIFFEY) is ExclusionReason.OTHER_PLAYER
+
+
+@pytest.mark.parametrize(
+    "season", ["2019", "2019-20", "2019/20", "2019-2020", "2019 20", "19-20", "19/20"]
+)
+def test_reads_season_as_its_first_year(season):
+    assert classify(f"Ja Morant {season} Panini Prizm RC", MORANT) is CompGrade.RAW
+
+
+@pytest.mark.parametrize("season", ["2020", "2018-19", "20-21", "2020/2021"])
+def test_excludes_other_year(season):
+    assert classify(f"{season} Prizm Ja Morant #249", MORANT) is ExclusionReason.OTHER_YEAR
+
+
+def test_reads_two_digit_year_before_brand():
+    assert classify("'89 Upper Deck Ken Griffey Jr Star Rookie", GRIFFEY) is CompGrade.RAW
+
+
+def test_ignores_year_of_award():
+    assert classify("Mike Trout 2014 MVP 2011 Topps Update RC", TROUT) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("title", "card"),
+    [
+        ("2019 Prism Ja Morant #249", MORANT),
+        ("2019 Panini Prizm Ja Morant #249 Flawless condition", MORANT),
+        ("2011 Topps Mike Trout #US175", TROUT),
+        ("2011 Topps Update Series Mike Trout", TROUT),
+        ("2015-16 UD Series One Connor McDavid YG", MCDAVID),
+        ("2015-16 Young Guns Connor McDavid", MCDAVID),
+        ("2020 Panini Optic Justin Herbert Rated Rookie", HERBERT),
+        ("2020 Bowman Bobby Witt Jr 1st BCP25", WITT),
+        ("2020 Bowman Chrome Bobby Witt Jr 1st Prospect", WITT),
+        ("2021 Donruss Josh Allen Downtown! SSP Case Hit", DOWNTOWN),
+        ("2011 Topps Update Mike Trout US175", replace(TROUT, set_name="Topps")),
+        ("2020 Donruss Optic Justin Herbert #153", replace(HERBERT, set_name="Optic")),
+        ("1986 Fleer Ultra Michael Jordan", replace(JORDAN, set_name="Ultra")),
+        ("1986 Ultra Michael Jordan #57", replace(JORDAN, set_name="Fleer Ultra")),
+        ("1993 Upper Deck SP Foil Ken Griffey #1", replace(GRIFFEY, year=1993, set_name="SP")),
+    ],
+)
+def test_matches_spellings_of_set(title, card):
+    assert classify(title, card) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("title", "card"),
+    [
+        ("2019 Panini Prizm Draft Picks Ja Morant", MORANT),
+        ("2019 Panini Mosaic Ja Morant Prizm RC", MORANT),
+        ("2011 Topps Chrome Update Mike Trout #US175", TROUT),
+        ("2011 Bowman Mike Trout #175", TROUT),
+        ("1989 Donruss Ken Griffey Jr #1", GRIFFEY),
+        ("2015-16 Upper Deck MVP Connor McDavid", MCDAVID),
+        ("2015-16 O-Pee-Chee Connor McDavid #201", MCDAVID),
+        ("2020 Donruss Justin Herbert Rated Rookie #153", HERBERT),
+        ("2020 Contenders Optic Justin Herbert #153", HERBERT),
+        ("1986 Fleer Sticker Michael Jordan", JORDAN),
+        ("1986 Fleer Baseball Michael Jordan", JORDAN),
+        ("2020 Bowman Chrome Sapphire Bobby Witt Jr #BCP-25", WITT),
+    ],
+)
+def test_excludes_other_set(title, card):
+    assert classify(title, card) is ExclusionReason.OTHER_SET
+
+
+def test_matches_brand_in_no_vocabulary():
+    card = CardIdentity("Dario Venn", 2024, "Apex Chrome", "12")
+
+    assert classify("2024 Apex Chrome Dario Venn #12 RC", card) is CompGrade.RAW
+
+
+@pytest.mark.parametrize("set_name", ["Topps Chrome", "Summitry Chrome", "Apex"])
+def test_excludes_other_set_for_brand_in_no_vocabulary(set_name):
+    card = CardIdentity("Dario Venn", 2024, "Apex Chrome", "AC-12")
+
+    assert classify(f"2024 {set_name} Dario Venn #AC-12", card) is ExclusionReason.OTHER_SET
+
+
+@pytest.mark.parametrize(
+    "number", ["#US175", "# US175", "#US-175", "US 175", "#US 175", "us175", "#175", "No. 175"]
+)
+def test_matches_spellings_of_card_number(number):
+    assert classify(f"Topps Update Mike Trout {number} Millville", TROUT) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("title", "card"),
+    [
+        ("2019 Prizm Ja Morant #24", MORANT),
+        ("2019 Prizm 11 Ja Morant RC", MORANT),
+        ("2019 Prizm Emergent Ja Morant", MORANT),
+        ("2011 Topps Update Mike Trout US17", TROUT),
+        ("2015-16 Upper Deck Young Guns Checklist Connor McDavid", MCDAVID),
+        ("2021 Donruss Josh Allen Bills", DOWNTOWN),
+    ],
+)
+def test_excludes_other_card_of_same_set(title, card):
+    assert classify(title, card) is ExclusionReason.OTHER_CARD
+
+
+def test_draft_rank_is_not_card_number():
+    assert classify("2019 Prizm Ja Morant RC #2 Overall Pick", MORANT) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    "title", ["Ja Morant Panini Prizm Rookie", "2019 Panini Prizm Ja Morant Skywalkers"]
+)
+def test_title_without_number_needs_year_and_no_unknown_name(title):
+    assert classify(title, MORANT) is ExclusionReason.UNCLEAR
+
+
+def test_card_without_number_ignores_number_in_title():
+    card = replace(MORANT, card_number=None)
+
+    assert classify("2019 Prizm Ja Morant #249", card) is CompGrade.RAW

@@ -1,0 +1,145 @@
+"""Grades, and listings that are not one undamaged copy of the card."""
+
+import pytest
+
+from flipstack.pricing.matching import (
+    CardIdentity,
+    CompGrade,
+    ExclusionReason,
+    classify_title,
+    parse_title,
+)
+
+CARD = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307")
+TITLE = "2020 Panini Prizm Joe Burrow #307 RC"
+
+
+def classify(title, card=CARD):
+    return classify_title(parse_title(title), card)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("PSA 10", CompGrade.G10),
+        ("PSA10", CompGrade.G10),
+        ("PSA-10 Gem Mint", CompGrade.G10),
+        ("PSA GEM MT 10", CompGrade.G10),
+        ("PSA Graded 10 Pop 9", CompGrade.G10),
+        ("Gem Mint 10 PSA", CompGrade.G10),
+        ("PSA 💎 10", CompGrade.G10),
+        ("PSA 10 MVP?", CompGrade.G10),
+        ("PSA 10 Gem Mint Rookie Card Future MVP?", CompGrade.G10),
+        ("PSA 9 MINT", CompGrade.G9),
+        ("psa 9.0", CompGrade.G9),
+        ("PSA 9 St. Louis", CompGrade.G9),
+        ("PSA 9 looks like a 10", CompGrade.G9),
+        ("PSA 8", ExclusionReason.OTHER_GRADE),
+        ("PSA 8.5", ExclusionReason.OTHER_GRADE),
+        ("PSA 1", ExclusionReason.OTHER_GRADE),
+        ("PSA 9 (OC)", ExclusionReason.OTHER_GRADE),
+        ("PSA Authentic", ExclusionReason.OTHER_GRADE),
+        ("BGS 9.5", ExclusionReason.OTHER_GRADER),
+        ("Beckett 9", ExclusionReason.OTHER_GRADER),
+        ("CGC Pristine 10", ExclusionReason.OTHER_GRADER),
+        ("TAG 10", ExclusionReason.OTHER_GRADER),
+        ("SGC 10 PSA 10?", ExclusionReason.OTHER_GRADER),
+        ("SGC 10 = PSA 10", ExclusionReason.OTHER_GRADER),
+        ("SGC 96", ExclusionReason.OTHER_GRADER),
+        ("QRS 9", ExclusionReason.OTHER_GRADER),
+        ("Graded", ExclusionReason.OTHER_GRADER),
+        ("Gem Mint 10", ExclusionReason.OTHER_GRADER),
+    ],
+)
+def test_reads_grade(text, expected):
+    assert classify(f"{TITLE} {text}") is expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "PSA 10?",
+        "PSA 10 ??",
+        "PSA 9/10",
+        "PSA ready",
+        "PSA 10 candidate",
+        "Possible PSA 10",
+        "(possible PSA 10)",
+        "ready for PSA",
+        "Raw PSA 10 quality",
+        "not graded",
+        "Gem Mint",
+        "MNT",
+    ],
+)
+def test_guess_at_grade_is_raw(text):
+    assert classify(f"{TITLE} {text}") is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        (f"{TITLE} Lot of 3", ExclusionReason.LOT),
+        (f"(4) {TITLE}", ExclusionReason.LOT),
+        (f"3x {TITLE}", ExclusionReason.LOT),
+        (f"Joe Burrow (2) {TITLE}", ExclusionReason.LOT),
+        (f"{TITLE} READ", ExclusionReason.UNCLEAR),
+        (f"{TITLE} Raw PSA 10", ExclusionReason.UNCLEAR),
+        (f"{TITLE} x2", ExclusionReason.LOT),
+        (f"{TITLE} 5 cards", ExclusionReason.LOT),
+        (f"{TITLE} Qty 3", ExclusionReason.LOT),
+        (f"{TITLE} + Tee Higgins", ExclusionReason.LOT),
+        (f"{TITLE} & Tua #339", ExclusionReason.LOT),
+        (f"{TITLE} You Pick", ExclusionReason.PICK_LIST),
+        (f"{TITLE} Complete Your Set", ExclusionReason.PICK_LIST),
+        (f"{TITLE} Reprint", ExclusionReason.REPRINT),
+        (f"{TITLE} Facsimile Auto", ExclusionReason.REPRINT),
+        (f"{TITLE} Mystery Pack", ExclusionReason.SEALED_PRODUCT),
+        ("2020 Panini Prizm Blaster Box Joe Burrow RC Year", ExclusionReason.SEALED_PRODUCT),
+        (f"{TITLE} Digital", ExclusionReason.DIGITAL),
+        (f"{TITLE} creased", ExclusionReason.DAMAGED),
+        (f"{TITLE} PSA 10 cracked slab", ExclusionReason.DAMAGED),
+        (f"{TITLE} Signed", ExclusionReason.AUTOGRAPH_OR_RELIC),
+        (f"{TITLE} PSA/DNA 10", ExclusionReason.AUTOGRAPH_OR_RELIC),
+        (f"{TITLE} Jersey Patch", ExclusionReason.AUTOGRAPH_OR_RELIC),
+    ],
+)
+def test_names_reason_for_exclusion(title, expected):
+    assert classify(title) is expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2x Pro Bowl",
+        "#1 Pick",
+        "#NFL",
+        "(3)",
+        "+ Free Shipping",
+        "Set Break",
+        "Pack Fresh",
+        "Non Auto",
+        "not a reprint",
+        "no creases or stains",
+    ],
+)
+def test_sellers_remark_excludes_nothing(text):
+    assert classify(f"{TITLE} {text}") is CompGrade.RAW
+
+
+def test_autographed_card_matches_autographed_title():
+    card = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307", "Rookie Autographs")
+
+    assert classify(f"{TITLE} Auto", card) is CompGrade.RAW
+
+
+def test_autographed_card_excludes_unsigned_title():
+    card = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307", "Rookie Autographs")
+
+    assert classify(TITLE, card) is ExclusionReason.OTHER_CARD
+
+
+def test_autograph_set_is_recognised_by_card_number():
+    card = CardIdentity("Sam Ortega", 2023, "Bowman Chrome", "CPA-SO")
+
+    assert classify("2023 Bowman Chrome Sam Ortega 1st Auto #CPA-SO", card) is CompGrade.RAW

@@ -1,0 +1,142 @@
+import pytest
+
+from flipstack.pricing.matching import (
+    CardIdentity,
+    CompGrade,
+    ExclusionReason,
+    classify_title,
+    parse_title,
+)
+
+
+def classify(set_name, parallel, description, print_run=None, player="Sam Ortega"):
+    card = CardIdentity(player, 2022, set_name, "88", parallel, print_run=print_run)
+    return classify_title(parse_title(f"2022 {set_name} #88 {player} {description}"), card)
+
+
+@pytest.mark.parametrize(
+    "description",
+    [
+        "Base RC",
+        "Red Sox",
+        "Toronto Blue Jays",
+        "Green Bay Packers",
+        "Golden State Warriors",
+        "Tampa Bay Lightning",
+        "Phoenix Suns",
+        "New Jersey Devils",
+        "White Jersey",
+        "Gold Glove Silver Slugger",
+        "not silver",
+        "SP",
+    ],
+)
+def test_base_card_matches_words_that_name_no_parallel(description):
+    assert classify("Panini Prizm", None, description) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    "description",
+    [
+        "Silver",
+        "Holo",
+        "RWB",
+        "Red Ice Red Sox",
+        "Cracked Ice",
+        "Photo Variation",
+        "SSP",
+        "/99",
+        "12/99",
+        "#'d /199",
+        "1/1",
+        "1 of 1",
+        "Tundra Prizm",
+        "Cactusfractor",
+    ],
+)
+def test_base_card_excludes_parallel(description):
+    assert classify("Panini Prizm", None, description) is ExclusionReason.OTHER_PARALLEL
+
+
+@pytest.mark.parametrize(
+    ("set_name", "parallel", "description"),
+    [
+        ("Panini Prizm", "Base", "RC"),
+        ("Panini Prizm", "Silver", "Silver Prizm"),
+        ("Panini Prizm", "Silver Prizm", "Silver Holo Refractor"),
+        ("Panini Prizm", "Prizm", "Silver"),
+        ("Panini Prizm", "Red White & Blue", "RWB Prizm"),
+        ("Panini Prizm", "Red White and Blue Prizm", "Red, White & Blue"),
+        ("Panini Prizm", "Red Ice", "Red Cracked Ice"),
+        ("Panini Prizm", "Tundra", "Tundra Prizm"),
+        ("Panini Mosaic", "Green", "Green Mosaic Prizm"),
+        ("Donruss Optic", "Holo", "Silver Prizm"),
+        ("Donruss Optic", "Hyper Pink", "Pink Hyper Prizm"),
+        ("Topps Chrome", "Refractor", "Silver Refractor"),
+        ("Topps Chrome", "X-Fractor", "Xfractor Refractor"),
+        ("Topps Chrome", "Prism Refractor", "Prizm Refractor"),
+        ("Topps Chrome", "Gold Refractor", "Gold 12/50"),
+        ("Topps Chrome Sapphire", None, "RC"),
+        ("Topps Chrome Sapphire", "Orange", "Orange Sapphire /25"),
+        ("Topps Chrome Black", None, "RC"),
+        ("Bowman Chrome", "Refractor", "Refractor /499"),
+        ("Bowman Chrome", "Mojo Refractor", "Mega Box Mojo"),
+        ("Topps", "Gold", "Gold 1987/2022"),
+        ("Topps", "Gold", "Gold /2022"),
+        ("Topps", "Black", "Topps Black /71"),
+        ("Topps", "Rainbow Foil", "Rainbow Foil Parallel"),
+        ("Topps", "SP", "Image Variation"),
+        ("Upper Deck", "Young Guns", "YG"),
+        ("Upper Deck", "Outburst Silver", "Young Guns Outburst"),
+        ("Panini National Treasures", None, "/99"),
+    ],
+)
+def test_matches_spellings_of_parallel(set_name, parallel, description):
+    assert classify(set_name, parallel, description) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("set_name", "parallel", "description"),
+    [
+        ("Panini Prizm", "Silver", "RC"),
+        ("Panini Prizm", "Silver", "Silver Wave"),
+        ("Panini Prizm", "Green", "Green Pulsar"),
+        ("Panini Prizm", "Green Pulsar", "Green Prizm"),
+        ("Panini Prizm", "Blue", "Light Blue"),
+        ("Panini Prizm", "Tundra", "Silver"),
+        ("Donruss Optic", None, "Prizm"),
+        ("Topps Chrome", "Refractor", "Pink Refractor"),
+        ("Topps Chrome", "Refractor", "Prism Refractor"),
+        ("Topps Chrome", "Refractor", "Tundra Refractor"),
+        ("Topps Chrome", "Refractor", "Refractor /50"),
+        ("Topps Chrome Sapphire", None, "Orange"),
+        ("Topps", "Gold", "Gold Foil"),
+    ],
+)
+def test_excludes_other_parallel(set_name, parallel, description):
+    assert classify(set_name, parallel, description) is ExclusionReason.OTHER_PARALLEL
+
+
+def test_excludes_other_print_run():
+    verdict = classify("Panini Prizm", "Blue", "Blue /25", print_run=199)
+
+    assert verdict is ExclusionReason.OTHER_PARALLEL
+
+
+def test_numbered_base_card_matches_its_print_run():
+    assert classify("Panini Spectra", None, "07/75", print_run=75) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("player", "description"), [("Jalen Green", "Green Prizm"), ("Derrick Rose", "Gold")]
+)
+def test_player_named_after_color_does_not_hide_parallel(player, description):
+    verdict = classify("Panini Prizm", None, description, player=player)
+
+    assert verdict is ExclusionReason.OTHER_PARALLEL
+
+
+def test_player_named_after_color_is_not_that_parallel():
+    verdict = classify("Panini Prizm", "Green", "RC", player="Jalen Green")
+
+    assert verdict is ExclusionReason.OTHER_PARALLEL
