@@ -1018,6 +1018,10 @@ export type GradeSummaries = {
   g9: CompsSummary | null;
   g10: CompsSummary | null;
 };
+export type SuggestedPrices = {
+  fixed: number | null;
+  auction: number | null;
+};
 export type SaleFormat = "auction" | "fixed_price" | "best_offer";
 export type CompRecord = {
   id: string;
@@ -1069,6 +1073,7 @@ export type CardComps = {
   windowStart: string;
   windowEnd: string;
   summaries: GradeSummaries;
+  suggestedPriceCents: SuggestedPrices;
   /** The counted sales, newest first. */
   comps: CompRecord[];
   olderComps: CompRecord[];
