@@ -73,7 +73,9 @@ def _record_result(
     connection.setup_due_at = now + poll_interval if poll_interval else None
     connection.applied_postal_code = request.postal_code
     connection.applied_handling_days = request.handling_days
-    connection.location_key = result.location_key
-    connection.auction_payment_policy_id = result.auction_payment_policy_id
-    connection.set_policies(result.policies)
+    # After a failure the previous policies stay visible, so that the seller can replace one.
+    if result.state is ConnectionState.READY:
+        connection.location_key = result.location_key
+        connection.auction_payment_policy_id = result.auction_payment_policy_id
+        connection.set_policies(result.policies)
     publish_event(connection.user_id, "me")

@@ -4,6 +4,7 @@ from flipstack.connections.credentials import get_marketplace
 from flipstack.connections.service import remove_account_connections
 from flipstack.database import db
 from flipstack.errors import ApiError
+from flipstack.listings.closed_accounts import unlink_account_listings
 from flipstack.marketplace import InvalidSignatureError
 from flipstack.sales.sync import erase_account_id
 
@@ -17,5 +18,6 @@ def handle_deletion_notification(body: bytes, signature: str) -> None:
     if deletion is None:
         return
     remove_account_connections(deletion.account_id)
+    unlink_account_listings(deletion.account_id)
     erase_account_id(deletion.account_id)
     db.session.commit()

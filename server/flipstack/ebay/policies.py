@@ -175,15 +175,14 @@ def _ensure_policy(
     }
     url = f"{client.hosts.api}/sell/account/v1/{_CREATE_PATHS[kind]}"
     try:
-        return parse_response(_Policy, client.send("POST", url, seller, json=payload)).to_policy(
-            kind
-        )
+        response = client.send("POST", url, seller, json=payload)
     except EbayApiError as error:
         # A concurrent or retried request created it, or the seller has one with the same terms.
         duplicate_id = error.find_parameter("duplicatePolicyId", "DuplicateProfileId")
         if reusable := find_reusable(list_policies(client, seller, kind), duplicate_id):
             return reusable
         raise
+    return parse_response(_Policy, response).to_policy(kind)
 
 
 def _choose_unused_name(name: str, used_names: set[str]) -> str:

@@ -3,11 +3,19 @@ import hashlib
 import json
 
 import pytest
+from sqlalchemy import select
 
 from dev.ebay import connect_seller, create_ebay_settings
 from dev.fake_ebay import Fault
+from flipstack.cards.states import CardStatus
+from flipstack.connections.credentials import get_seller_credentials
 from flipstack.connections.queries import find_connection
-from tests.factories import create_user
+from flipstack.database import Base, db
+from flipstack.listings.models import Listing
+from flipstack.listings.states import ListingState
+from flipstack.sales.sync import sync_sales
+from tests.ebay.support import create_content
+from tests.factories import create_ready_card, create_user
 
 PATH = "/ebay/account-deletion"
 
@@ -29,6 +37,33 @@ def replace_key_id(signature, key_id):
     return base64.b64encode(json.dumps(header).encode()).decode()
 
 
+def create_listed_card(marketplace, user):
+    seller = get_seller_credentials(user.id)
+    content = create_content(marketplace, seller)
+    listing_id = marketplace.publish_listing(seller, content).listing_id
+    card = create_ready_card(user, status=CardStatus.LISTED, sku=content.sku, listing_id=listing_id)
+    listing = Listing(
+        user_id=user.id,
+        card_id=card.id,
+        account_id=seller.account_id,
+        state=ListingState.ACTIVE,
+        content=content,
+        shipping_charge_cents=150,
+        marketplace_listing_id=listing_id,
+    )
+    db.session.add(listing)
+    db.session.commit()
+    return card
+
+
+def find_tables_containing(text):
+    return {
+        table.name
+        for table in Base.metadata.sorted_tables
+        if text in str(db.session.execute(select(table)).all())
+    }
+
+
 def test_challenge_hashes_the_registered_url_and_not_the_requests(anonymous_client, fake_ebay):
     settings = create_ebay_settings(fake_ebay.keyset)
     text = f"abc{settings.deletion_verification_token}{settings.deletion_endpoint_url}"
@@ -45,6 +80,29 @@ def test_notification_removes_the_tokens_and_identifiers(anonymous_client, user,
     assert response.status_code == 204
     assert find_connection(user.id) is None
     assert (user.marketplace_connected, user.ground_policy_id) == (False, None)
+
+
+def test_no_table_keeps_the_closed_accounts_id(
+    anonymous_client, marketplace, fake_ebay, user, notification
+):
+    account_id = fake_ebay.get_seller().user_id
+    fake_ebay.orders.buy(create_listed_card(marketplace, user).listing_id)
+    sync_sales(user.id)
+    assert {"listings", "orders"} <= find_tables_containing(account_id)
+
+    post_notification(anonymous_client, *notification)
+
+    assert find_tables_containing(account_id) == set()
+
+
+def test_closed_accounts_listed_card_becomes_ended(
+    anonymous_client, marketplace, user, notification
+):
+    card = create_listed_card(marketplace, user)
+
+    post_notification(anonymous_client, *notification)
+
+    assert card.status is CardStatus.ENDED
 
 
 def test_notification_leaves_other_sellers_connected(anonymous_client, fake_ebay, notification):
