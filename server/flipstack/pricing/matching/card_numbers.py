@@ -24,8 +24,8 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
     expected = card.card_number
     if not expected:
         return "absent"
-    if title.card_numbers == [expected] and expected.isdigit():
-        return "same"
+    if title.card_numbers == [expected] and not title.has_conjunction:
+        return "same" if expected.isdigit() else "lettered"
     # Letters alone, as in "#NBA", are a hashtag.
     marked = [
         _normalize_marked_number(text, expected)

@@ -17,7 +17,7 @@ _LISTING_REASONS = (
     ExclusionReason.SEALED_PRODUCT,
     ExclusionReason.LOT,
 )
-_GRADE_BY_PSA_VALUE = {9.0: CompGrade.G9, 10.0: CompGrade.G10}
+_GRADE_BY_PSA_VALUE: dict[float | None, CompGrade] = {9: CompGrade.G9, 10: CompGrade.G10}
 _SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
 _HIGH_GRADES = ("7", "8", "9", "10")
 # Insert sets are short, so a higher number cannot be shared with one.
@@ -129,18 +129,28 @@ def _check_version(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
     """Exclude signed, memorabilia, parallel and damaged copies of the card."""
-    is_lettered = number_match == "lettered"
-    for kind in _SPECIAL_KINDS:
-        if kind in evidence.kinds:
-            is_implied = kind == "autograph" and card.has_autograph_number
-            if not ((card.kinds and (is_lettered or kind in card.kinds)) or is_implied):
-                return ExclusionReason.AUTOGRAPH_OR_RELIC
-        elif kind in card.kinds and not is_lettered:
-            return ExclusionReason.OTHER_CARD
+    if evidence.kinds or card.kinds:
+        reason = _check_autograph_and_relic(evidence, card, number_match)
+        if reason:
+            return reason
     if not is_same_parallel(title, evidence, card):
         return ExclusionReason.OTHER_PARALLEL
     # By now only DAMAGED and UNCLEAR can remain.
     return evidence.reasons[0] if evidence.reasons else None
+
+
+def _check_autograph_and_relic(
+    evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> ExclusionReason | None:
+    if card.kinds and number_match == "lettered":
+        return None
+    for kind in _SPECIAL_KINDS:
+        is_implied = kind == "autograph" and card.has_autograph_number
+        if kind in evidence.kinds and kind not in card.kinds and not is_implied:
+            return ExclusionReason.AUTOGRAPH_OR_RELIC
+        if kind in card.kinds and kind not in evidence.kinds:
+            return ExclusionReason.OTHER_CARD
+    return None
 
 
 def _check_detail(
@@ -169,13 +179,15 @@ def _classify_grade(
     # Raw is also a wrestling brand.
     if is_called_raw and "wrestling" not in evidence.sports:
         return ExclusionReason.UNCLEAR
-    grades = {grade for grade in title.grades if grade.value} or set(title.grades)
-    if any(grade.grader != "PSA" for grade in grades):
-        return ExclusionReason.OTHER_GRADER
-    grade = grades.pop()
-    if grades or grade.has_qualifier or grade.value is None:
-        return ExclusionReason.OTHER_GRADE
-    return _GRADE_BY_PSA_VALUE.get(grade.value, ExclusionReason.OTHER_GRADE)
+    grade = title.grades[0]
+    for other_grade in title.grades:
+        if other_grade.grader != "PSA":
+            return ExclusionReason.OTHER_GRADER
+        if grade.value is None:
+            grade = other_grade
+        if other_grade.has_qualifier or other_grade.value not in (None, grade.value):
+            return ExclusionReason.OTHER_GRADE
+    return _GRADE_BY_PSA_VALUE.get(grade.value) or ExclusionReason.OTHER_GRADE
 
 
 def _has_unknown_grader(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:

@@ -1,5 +1,8 @@
 """Read a grading company and its grade from a folded title."""
 
+# Otherwise the nested functions' annotations are evaluated again for every title.
+from __future__ import annotations
+
 import re
 from string import ascii_lowercase
 from typing import NamedTuple

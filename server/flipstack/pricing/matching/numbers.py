@@ -4,6 +4,9 @@ Each `extract_` function returns its values and the text without them. Call them
 order: "2018/19" must be taken as a season before "/19" can be taken as a print run.
 """
 
+# Otherwise the nested functions' annotations are evaluated again for every title.
+from __future__ import annotations
+
 import re
 
 from flipstack.hobby.vocabulary import get_listing_words
@@ -28,10 +31,11 @@ _CENTURY_PIVOT = 40
 _PRINT_RUN = re.compile(
     r"(?:#d?\s?)?(?:(?<![\w.-])\d{1,4}/|(?<![\d.])/\s?|(?<=\d)/)(\d{1,4})(?![\w/.])|\b1\s?of\s?(1)\b"
 )
+_NUMBER_ABBREVIATION = re.compile(r"no(?<!\wno)\.?\s?(?=\d)")
 _MARKED_NUMBER = re.compile(
-    r"[#n](?:(?<=#)\s?|(?<=\bn)o\.?\s?(?=\d))(?!d\b|ed\b)"
+    r"#\s?(?!d\b|ed\b)"
+    r"(?!\d+ (?:overall|draft pick|pick|prospect in|ranked|seed)\b)"
     r"([a-z]{1,4} \d{1,3}(?![\w.])|[a-z0-9]+(?:-[a-z0-9]+)*)"
-    r"(?P<rank> (?:overall|draft pick|pick|prospect in|ranked|seed)\b)?"
 )
 _QUANTITY = re.compile(
     r"[0-9](?<![\w.].)(?<!series .)(?:"
@@ -93,14 +97,8 @@ def extract_print_run(text: str) -> tuple[int | None, str]:
 
 def extract_card_numbers(text: str) -> tuple[list[str], str]:
     """Return the numbers marked with "#" or "No.", as written. "#1 overall" is a draft rank."""
-    card_numbers: list[str] = []
-
-    def collect_card_number(match: re.Match[str]) -> str:
-        if not match["rank"]:
-            card_numbers.append(match[1])
-        return _GAP
-
-    return card_numbers, _MARKED_NUMBER.sub(collect_card_number, text)
+    parts = _MARKED_NUMBER.split(_NUMBER_ABBREVIATION.sub("#", text) if "no" in text else text)
+    return parts[1::2], _GAP.join(parts[::2])
 
 
 def has_quantity(text: str) -> bool:

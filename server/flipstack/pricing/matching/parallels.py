@@ -21,6 +21,10 @@ _FOIL_BASE_YEARS = range(1990, 2005)
 def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
     if not card.parallel_words <= title.terms or _has_unknown_pattern(title, evidence):
         return False
+    if not (
+        card.parallel_keys or card.parallel_words or evidence.parallel_keys or evidence.line_words
+    ):
+        return _is_base(title, evidence, card)
     # "Prizm" in an Optic title and "Black" in "Topps Chrome Black Refractor" are parallel words.
     keys = evidence.parallel_keys | (evidence.line_words & (card.parallel_keys | {"prizm"}))
     if "variation" in card.parallel_keys and evidence.short_print_keys:

@@ -137,10 +137,13 @@ def _build_set_profile(
     brands = named_brands | exclusive_owners
     if not brands:
         # Only its own words identify a set such as "Ultra", or one in no vocabulary.
-        line_words |= frozenset(set_text.words) - _OPTIONAL_WORDS - {SEPARATOR}
-        line_words -= {
-            word for p in set_phrases if p.kind in _NON_PRODUCT_KINDS for word in p.words
+        other_words = {
+            word
+            for phrase in set_phrases
+            if phrase.kind in _NON_PRODUCT_KINDS
+            for word in phrase.words
         }
+        line_words |= frozenset(set_text.words) - other_words - _OPTIONAL_WORDS - {SEPARATOR}
         brands = {owner for _, owners in lines for owner in owners}
     makers = {maker for name in brands for maker in _BRANDS[name].manufacturers}
     # In "Panini Donruss", Panini is only the manufacturer.

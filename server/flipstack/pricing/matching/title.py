@@ -30,13 +30,16 @@ class ParsedTitle:
 
 
 def parse_title(title: str) -> ParsedTitle:
-    text = fold_text(title).replace(" and ", " & ").replace(SEPARATOR, f" {SEPARATOR} ")
+    text = fold_text(title).replace(" and ", " & ").replace(SEPARATOR, " ")
     years, text = numbers.extract_years(text)
     grades, text = extract_grades(text)
     print_run, text = numbers.extract_print_run(text)
     card_numbers, text = numbers.extract_card_numbers(text)
     words = tuple(text.encode().translate(_KEEP_WORDS).decode().split())
     wording = scan_words(words)
+    terms = set(words)
+    for phrase in wording.phrases:
+        terms |= phrase.keys
     return ParsedTitle(
         years=years,
         card_numbers=card_numbers,
@@ -46,5 +49,5 @@ def parse_title(title: str) -> ParsedTitle:
         has_conjunction="&" in text,
         words=words,
         wording=wording,
-        terms=set(words).union(*[phrase.keys for phrase in wording.phrases]),
+        terms=terms,
     )

@@ -36,16 +36,20 @@ def scan_words(words: tuple[str, ...]) -> Wording:
     phrase_end = 0
     padded_words = (*words, SEPARATOR)
     for index, word in enumerate(words):
-        if index < phrase_end or word == SEPARATOR:
+        if index < phrase_end:
             continue
         phrase = None
-        node = trie.get(word)
-        cursor = index
-        while node is not None:
-            cursor += 1
-            if node.phrase is not None:
-                phrase, phrase_end = node.phrase, cursor
-            node = node.children.get(padded_words[cursor])
+        if word in trie:
+            node = trie[word]
+            phrase = node.phrase
+            cursor = phrase_end = index + 1
+            while padded_words[cursor] in node.children:
+                node = node.children[padded_words[cursor]]
+                cursor += 1
+                if node.phrase is not None:
+                    phrase, phrase_end = node.phrase, cursor
+        elif word == SEPARATOR:
+            continue
 
         if phrase is None:
             if word in _NEGATIONS:
