@@ -30,13 +30,14 @@ NEXT_STATUSES: dict[CardStatus, set[CardStatus]] = {
     CardStatus.SCANNING: {CardStatus.IDENTIFIED, CardStatus.NEEDS_REVIEW, CardStatus.READY},
     CardStatus.IDENTIFIED: {CardStatus.SCANNING, CardStatus.READY},
     CardStatus.NEEDS_REVIEW: {CardStatus.SCANNING, CardStatus.READY},
-    # An order for an ended listing can arrive after its card has returned to ready or failed.
-    CardStatus.READY: {CardStatus.PUBLISHING, CardStatus.SOLD},
-    CardStatus.FAILED: {CardStatus.READY, CardStatus.SOLD},
-    CardStatus.PUBLISHING: {CardStatus.LISTED, CardStatus.FAILED},
+    # A publish attempt can prove to be live, and an order for an earlier listing can arrive,
+    # after the card has moved on.
+    CardStatus.READY: {CardStatus.PUBLISHING, CardStatus.LISTED, CardStatus.SOLD},
+    CardStatus.FAILED: {CardStatus.READY, CardStatus.LISTED, CardStatus.SOLD},
+    CardStatus.PUBLISHING: {CardStatus.LISTED, CardStatus.FAILED, CardStatus.SOLD},
     CardStatus.LISTED: {CardStatus.SOLD, CardStatus.ENDED},
     # A won auction ends before its order exists.
-    CardStatus.ENDED: {CardStatus.SOLD, CardStatus.READY},
+    CardStatus.ENDED: {CardStatus.SOLD, CardStatus.READY, CardStatus.LISTED},
     # A cancelled order leaves the card with the seller.
     CardStatus.SOLD: {CardStatus.ENDED},
 }
