@@ -11,6 +11,7 @@ from flipstack.cards import field_types
 from flipstack.cards.attributes import CompsStatus, Condition, GradingCompany, ImageSide, Sport
 from flipstack.cards.drafts import suggest_price
 from flipstack.cards.image_urls import build_image_url, build_thumbnail_url
+from flipstack.cards.price_flags import suggest_new_price
 from flipstack.cards.states import CardStatus, InventoryTab
 from flipstack.listing_options import ListingFormat, PriceCents, PromoteRate, ShippingMethod
 
@@ -96,6 +97,12 @@ class CardResponse(ApiModel):
     @computed_field
     def suggested_auction_price_cents(self) -> int | None:
         return suggest_price(self.median_cents, ListingFormat.AUCTION)
+
+    @computed_field(description="Set when a live fixed price is far from the current comps.")
+    def suggested_live_price_cents(self) -> int | None:
+        if self.status is not CardStatus.LISTED or self.format is not ListingFormat.FIXED:
+            return None
+        return suggest_new_price(self.price_cents, self.median_cents, self.comp_count)
 
     @computed_field
     def front_image_url(self) -> str | None:

@@ -4,6 +4,7 @@ from flipstack.cards.models import Card
 from flipstack.cards.search import build_search_text
 from flipstack.cards.service import record_card_change
 from flipstack.cards.states import CardStatus
+from flipstack.events import publish_event
 from flipstack.listings.models import Listing
 from flipstack.marketplace import Auction
 
@@ -45,6 +46,17 @@ def return_card_to_ready(card: Card) -> None:
     """Clear what the card shows of its last listing. It keeps the SKU, which links the two."""
     if card.status is not CardStatus.READY:
         card.change_status(CardStatus.READY)
-    card.listing_id = card.offer_id = card.listing_url = None
+    clear_listing_links(card)
     card.listed_at = card.listing_ends_at = None
     card.listing_notice = card.error_message = None
+
+
+def clear_listing_links(card: Card) -> None:
+    card.listing_id = card.offer_id = card.listing_url = None
+
+
+def set_card_notice(card: Card, notice: str | None) -> None:
+    """A notice is not one of the card's terms, so its version stays."""
+    if card.listing_notice != notice:
+        card.listing_notice = notice
+        publish_event(card.user_id, "cards", [card.id])

@@ -35,6 +35,8 @@ class Listing(Base):
     account_id: Mapped[str] = mapped_column(index=True)
     state: Mapped[ListingState] = mapped_column(default=ListingState.PUBLISHING)
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+    # The card version that the seller confirmed, which identifies a repeated request.
+    card_version: Mapped[int] = mapped_column(default=0)
 
     # Assigning `content` writes these six columns.
     content_json: Mapped[dict[str, Any]] = mapped_column(JSONB)
@@ -48,6 +50,7 @@ class Listing(Base):
     # The rate that the seller confirmed; `is_promoted` says whether the marketplace accepted it.
     promote_rate: Mapped[float | None]
     is_promoted: Mapped[bool] = mapped_column(default=False)
+    promotion_error: Mapped[str | None]
 
     # Committed before the first publish request. While it is None, the listing cannot be live.
     sent_at: Mapped[datetime | None]
@@ -76,6 +79,11 @@ class Listing(Base):
         self.format = ListingFormat.AUCTION if is_auction else ListingFormat.FIXED
         self.shipping_method = ShippingMethod(content.terms.shipping_service)
 
+    def request_check(self) -> None:
+        """Make the monitor's check due now. A task owns a publishing listing; a sale is final."""
+        if self.state not in {ListingState.PUBLISHING, ListingState.SOLD}:
+            self.check_due_at = get_utc_now()
+
 
 class ListingTask(Base):
     """One marketplace write: queued work while it is pending, and then its result."""
@@ -99,8 +107,6 @@ class ListingTask(Base):
     )
     action: Mapped[TaskAction]
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.PENDING)
-    # The card version that the seller confirmed, which identifies a repeated request.
-    card_version: Mapped[int | None]
     revision_json: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     is_shown_in_progress: Mapped[bool] = mapped_column(default=True)
 

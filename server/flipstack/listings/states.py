@@ -17,6 +17,7 @@ class ListingState(StrEnum):
 
 # The states in which a buyer may be able to buy the card.
 OPEN_STATES = frozenset({ListingState.PUBLISHING, ListingState.UNCONFIRMED, ListingState.ACTIVE})
+ENDABLE_STATES = OPEN_STATES - {ListingState.PUBLISHING}
 
 
 class TaskAction(StrEnum):
