@@ -816,6 +816,8 @@ export type CardRead = {
   errorMessage: string | null;
   suggestedFixedPriceCents: number | null;
   suggestedAuctionPriceCents: number | null;
+  /** Set when a live fixed price is far from the current comps. */
+  suggestedLivePriceCents: number | null;
   frontImageUrl: string | null;
   backImageUrl: string | null;
   frontThumbnailUrl: string | null;
@@ -954,6 +956,8 @@ export type CardRead2 = {
   errorMessage: string | null;
   suggestedFixedPriceCents: number | null;
   suggestedAuctionPriceCents: number | null;
+  /** Set when a live fixed price is far from the current comps. */
+  suggestedLivePriceCents: number | null;
   frontImageUrl: string | null;
   backImageUrl: string | null;
   frontThumbnailUrl: string | null;

@@ -682,6 +682,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("card_version", sa.Integer(), nullable=False),
         sa.Column("content_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("sku", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -699,6 +700,7 @@ def upgrade() -> None:
         sa.Column("shipping_charge_cents", sa.Integer(), nullable=False),
         sa.Column("promote_rate", sa.Double(), nullable=True),
         sa.Column("is_promoted", sa.Boolean(), nullable=False),
+        sa.Column("promotion_error", sa.Text(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("offer_id", sa.Text(), nullable=True),
         sa.Column("marketplace_listing_id", sa.Text(), nullable=True),
@@ -852,7 +854,6 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("card_version", sa.Integer(), nullable=True),
         sa.Column(
             "revision_json",
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
