@@ -19,6 +19,7 @@ from flipstack.errors import register_error_handlers, render_validation_error
 from flipstack.external_services import ExternalServices
 from flipstack.identification import routes as catalog_routes
 from flipstack.identification.catalog.commands import catalog_commands
+from flipstack.listings import routes as listing_routes
 from flipstack.live_updates import LiveUpdates
 from flipstack.logs import register_request_logging
 from flipstack.pricing import routes as pricing_routes
@@ -39,6 +40,7 @@ BLUEPRINTS = [
     pricing_routes.blueprint,
     connection_routes.blueprint,
     connection_routes.public_blueprint,
+    listing_routes.blueprint,
     ebay_routes.public_blueprint,
     sale_routes.blueprint,
 ]

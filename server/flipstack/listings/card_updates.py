@@ -46,13 +46,9 @@ def return_card_to_ready(card: Card) -> None:
     """Clear what the card shows of its last listing. It keeps the SKU, which links the two."""
     if card.status is not CardStatus.READY:
         card.change_status(CardStatus.READY)
-    clear_listing_links(card)
+    card.listing_id = card.offer_id = card.listing_url = None
     card.listed_at = card.listing_ends_at = None
     card.listing_notice = card.error_message = None
-
-
-def clear_listing_links(card: Card) -> None:
-    card.listing_id = card.offer_id = card.listing_url = None
 
 
 def set_card_notice(card: Card, notice: str | None) -> None:

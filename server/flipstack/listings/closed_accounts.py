@@ -29,7 +29,7 @@ def _unlink_listing(listing: Listing) -> None:
     listing.account_id, listing.check_due_at = "", None
     if listing.state is ListingState.UNCONFIRMED:
         listing.state = ListingState.FAILED
-    elif listing.state is ListingState.ACTIVE:
+    elif listing.state in {ListingState.ACTIVE, ListingState.WON}:
         listing.state, listing.ended_at = ListingState.ENDED, get_utc_now()
         if card := find_tracking_card(listing):
             copy_listing_to_card(listing, card, CardStatus.ENDED, CLOSED_ACCOUNT_NOTICE)

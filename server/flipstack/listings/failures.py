@@ -78,11 +78,9 @@ def _record_change_failure(task: ListingTask, error: MarketplaceError) -> None:
     else:
         # The listing may have sold, or an attempt with an unknown outcome may have ended it.
         listing.request_check()
-    is_reported_in_response = (
-        task.action is not TaskAction.PROMOTE and not task.is_shown_in_progress
-    )
     card = find_tracking_card(listing)
-    if card and not is_reported_in_response:
+    # The failure of an immediate change is in the request's response instead.
+    if card and (task.is_shown_in_progress or task.action is TaskAction.PROMOTE):
         set_card_notice(card, notice)
 
 

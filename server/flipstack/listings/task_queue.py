@@ -14,7 +14,7 @@ from flipstack.listings.queries import find_card_of, lock_listing
 from flipstack.listings.states import FailureCode, TaskAction, TaskStatus
 from flipstack.marketplace import ListingContent
 
-# An attempt that outlasts its lease is harmless: the next one has the same SKU, and adopts its work.
+# An attempt that outlasts its lease is harmless, because the next one has the same SKU.
 LEASE_DURATION = timedelta(minutes=3)
 # The delay after each failed attempt. The claim after the last one only records the failure.
 RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (5, 20, 60, 120))

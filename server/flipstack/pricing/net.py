@@ -20,6 +20,8 @@ class SaleTerms:
     format: ListingFormat = ListingFormat.FIXED
     promote_rate: float | None = None
     is_graded: bool = False
+    # The charge of the seller's own shipping policy, which replaces the one in their settings.
+    shipping_charge_cents: int | None = None
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -41,6 +43,8 @@ def estimate_net(terms: SaleTerms, user: User, rates: FeeRates) -> NetEstimate:
         charge_cents, postage_cents = user.envelope_charge_cents, rates.envelope_postage_cents
     else:
         charge_cents, postage_cents = user.ground_charge_cents, rates.ground_postage_cents
+    if terms.shipping_charge_cents is not None:
+        charge_cents = terms.shipping_charge_cents
     # eBay remits the sales tax, but charges its fees on the total that includes it.
     total_cents = terms.price_cents + charge_cents
     total_cents += calculate_percentage(total_cents, rates.estimated_sales_tax_percent)
@@ -54,7 +58,9 @@ def estimate_net(terms: SaleTerms, user: User, rates: FeeRates) -> NetEstimate:
     )
 
 
-def estimate_card_net(card: Card, user: User) -> NetEstimate:
+def estimate_card_net(
+    card: Card, user: User, shipping_charge_cents: int | None = None
+) -> NetEstimate:
     """Estimate a sale of `card` at its price or starting bid, with the configured rates."""
     if card.price_cents is None:
         raise ValueError(f"card {card.id} has no price_cents")
@@ -64,6 +70,7 @@ def estimate_card_net(card: Card, user: User) -> NetEstimate:
         format=card.format,
         promote_rate=card.promote_rate if card.promote else None,
         is_graded=card.is_graded,
+        shipping_charge_cents=shipping_charge_cents,
     )
     return estimate_net(terms, user, get_settings())
 
