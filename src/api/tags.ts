@@ -28,12 +28,27 @@ export const TAGS_BY_TOPIC: Partial<Record<string, TagType[]>> = {
   sales: ['Sales'],
 };
 
+function provideCardComps(
+  _result: unknown,
+  _error: unknown,
+  {cardId}: {cardId: string},
+) {
+  return [{type: 'Comps' as const, id: cardId}];
+}
+
 /** Adds cache tags to the generated endpoints in place, so their hooks use them. */
 export const api = generatedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
   endpoints: {
     getMe: {providesTags: ['User']},
     updateMe: {invalidatesTags: ['User']},
+    getComps: {providesTags: provideCardComps},
+    getGradeComparison: {providesTags: provideCardComps},
+    getNetEstimate: {providesTags: ['User']},
+    listSaleImports: {providesTags: ['Comps']},
+    saveSaleImport: {invalidatesTags: ['Comps']},
+    deleteSaleImport: {invalidatesTags: ['Comps']},
+    deleteAddedSale: {invalidatesTags: ['Comps']},
     getBatch: {providesTags: ['CardTotals']},
     getInventorySummary: {providesTags: ['CardTotals']},
   },

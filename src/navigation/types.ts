@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ListingFormat} from '../api/generated';
 
 export type CardSide = 'front' | 'back';
 
@@ -22,9 +23,15 @@ export type RootStackParamList = {
     | {batchId?: string; retake?: {cardId: string; side: CardSide}}
     | undefined;
   BatchReview: {batchId: string};
-  CardDetail: {cardId: string; reviewCardIds?: string[]};
+  /** Comps returns `chosenPriceCents`; the form takes it and clears the param. */
+  CardDetail: {
+    cardId: string;
+    reviewCardIds?: string[];
+    chosenPriceCents?: number;
+  };
   CardPhotos: {cardId: string; side: CardSide};
-  Comps: {cardId: string};
+  /** `format` is the one in Card Detail's unsaved form. */
+  Comps: {cardId: string; format?: ListingFormat};
   AddSales: {cardId?: string} | undefined;
   PriceTheRest: {cardIds: string[]};
   GradeCompare: {cardId: string};

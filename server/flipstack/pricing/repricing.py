@@ -45,6 +45,11 @@ class CardPricing:
     comps: list[Comp]
     summaries: dict[CompGrade, PriceSummary | None]
 
+    @property
+    def summary(self) -> PriceSummary | None:
+        """The statistics that price the card."""
+        return self.summaries[self.pricing_grade] if self.pricing_grade else None
+
 
 def get_local_date(user: User) -> date:
     return get_utc_now().astimezone(ZoneInfo(user.time_zone)).date()
@@ -76,7 +81,7 @@ def price_card(user: User, card_id: UUID) -> CardPricing:
 
 
 def _write_median(card: Card, user: User, pricing: CardPricing) -> None:
-    summary = pricing.summaries[pricing.pricing_grade] if pricing.pricing_grade else None
+    summary = pricing.summary
     is_unavailable = pricing.source_result.status is SourceStatus.UNAVAILABLE
     values = (
         CompsStatus.UNAVAILABLE if is_unavailable else CompsStatus.AVAILABLE,

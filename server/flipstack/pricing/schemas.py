@@ -73,6 +73,11 @@ class GradeSummaries(ApiModel):
     g10: CompsSummary | None
 
 
+class SuggestedPrices(ApiModel):
+    fixed: int | None
+    auction: int | None
+
+
 class CardComps(ApiModel):
     card_id: UUID
     is_identified: bool = Field(description="False until the card has a player and a set.")
@@ -81,6 +86,7 @@ class CardComps(ApiModel):
     window_start: date
     window_end: date
     summaries: GradeSummaries
+    suggested_price_cents: SuggestedPrices
     comps: list[CompRecord] = Field(description="The counted sales, newest first.")
     older_comps: list[CompRecord]
     excluded_sales: list[ExcludedSaleRecord]

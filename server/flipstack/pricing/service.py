@@ -7,10 +7,12 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from flipstack.accounts.models import User
+from flipstack.cards.drafts import suggest_price
 from flipstack.cards.models import Card
 from flipstack.config import get_settings
 from flipstack.database import acquire_transaction_lock, db
 from flipstack.errors import NotFoundError
+from flipstack.listing_options import ListingFormat
 from flipstack.pricing import schemas
 from flipstack.pricing.bulk_prices import BulkPriceRule, apply_price_rule
 from flipstack.pricing.comps import Comp
@@ -36,6 +38,7 @@ def get_comps(user: User, card_id: UUID) -> schemas.CardComps:
     pricing = price_card(user, card_id)
     db.session.commit()
     window_start = get_window_start(pricing.today)
+    median_cents = pricing.summary.median_cents if pricing.summary else None
     records = [
         schemas.CompRecord(
             grade=comp.grade,
@@ -60,6 +63,10 @@ def get_comps(user: User, card_id: UUID) -> schemas.CardComps:
         window_start=window_start,
         window_end=pricing.today,
         summaries=schemas.GradeSummaries.model_validate(pricing.summaries),
+        suggested_price_cents=schemas.SuggestedPrices(
+            fixed=suggest_price(median_cents, ListingFormat.FIXED),
+            auction=suggest_price(median_cents, ListingFormat.AUCTION),
+        ),
         comps=[record for record in records if record.sold_at >= window_start],
         older_comps=[record for record in records if record.sold_at < window_start],
         excluded_sales=[

@@ -1,0 +1,39 @@
+import type {CompGrade} from '../../api/generated';
+import type {Card} from '../../api/types';
+import {useSnackbar} from '../../components';
+import {useDeviceServices} from '../../services/DeviceServicesContext';
+import {describeCondition} from '../../utils/cardLabels';
+import {joinParts} from '../../utils/text';
+import {GRADE_LABELS} from './labels';
+
+const SEARCH_URL = 'https://www.ebay.com/sch/i.html';
+const SOLD_SPORTS_CARDS_QUERY = '_sacat=261328&LH_Sold=1&LH_Complete=1';
+
+/** Without `grade`, a graded card is searched in its own grade. */
+export function buildSoldSearchUrl(card?: Card, grade?: CompGrade): string {
+  const ownGrade = card?.gradingCompany && describeCondition(card);
+  const chosenGrade = grade && grade !== 'raw' && GRADE_LABELS[grade];
+  const keywords = joinParts(
+    [
+      card?.year,
+      card?.set,
+      card?.player,
+      card?.parallel,
+      card?.cardNumber,
+      chosenGrade ?? ownGrade,
+    ],
+    ' ',
+  );
+  const encodedKeywords = encodeURIComponent(keywords);
+  return `${SEARCH_URL}?_nkw=${encodedKeywords}&${SOLD_SPORTS_CARDS_QUERY}`;
+}
+
+/** Returns a function that opens eBay's sold search in the system browser. */
+export function useSoldSearch() {
+  const {links} = useDeviceServices();
+  const showSnackbar = useSnackbar();
+  return (card?: Card, grade?: CompGrade) =>
+    links
+      .openUrl(buildSoldSearchUrl(card, grade))
+      .catch(() => showSnackbar({message: 'Couldn’t open your browser.'}));
+}
