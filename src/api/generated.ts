@@ -90,21 +90,13 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getCard: build.query<GetCardApiResponse, GetCardApiArg>({
-      query: (queryArg) => ({ url: `/cards/${queryArg.cardId}` }),
-    }),
-    createCard: build.mutation<CreateCardApiResponse, CreateCardApiArg>({
+    deleteCard: build.mutation<DeleteCardApiResponse, DeleteCardApiArg>({
       query: (queryArg) => ({
         url: `/cards/${queryArg.cardId}`,
-        method: "PUT",
-        body: queryArg.cardCreation,
-      }),
-    }),
-    editCard: build.mutation<EditCardApiResponse, EditCardApiArg>({
-      query: (queryArg) => ({
-        url: `/cards/${queryArg.cardId}`,
-        method: "PATCH",
-        body: queryArg.cardEdit,
+        method: "DELETE",
+        params: {
+          draftOnly: queryArg.draftOnly,
+        },
       }),
     }),
     uploadCardImage: build.mutation<
@@ -300,6 +292,109 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.policyChoice,
       }),
     }),
+    previewPublish: build.mutation<
+      PreviewPublishApiResponse,
+      PreviewPublishApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/listings/preview`,
+        method: "POST",
+        body: queryArg.publishSelection,
+      }),
+    }),
+    publishCards: build.mutation<PublishCardsApiResponse, PublishCardsApiArg>({
+      query: (queryArg) => ({
+        url: `/listings/publish`,
+        method: "POST",
+        body: queryArg.publishRequest,
+      }),
+    }),
+    getPublishProgress: build.query<
+      GetPublishProgressApiResponse,
+      GetPublishProgressApiArg
+    >({
+      query: () => ({ url: `/listings/progress` }),
+    }),
+    dismissPublishResults: build.mutation<
+      DismissPublishResultsApiResponse,
+      DismissPublishResultsApiArg
+    >({
+      query: () => ({ url: `/listings/progress`, method: "DELETE" }),
+    }),
+    stopPublishing: build.mutation<
+      StopPublishingApiResponse,
+      StopPublishingApiArg
+    >({
+      query: () => ({ url: `/listings/stop`, method: "POST" }),
+    }),
+    reopenCards: build.mutation<ReopenCardsApiResponse, ReopenCardsApiArg>({
+      query: (queryArg) => ({
+        url: `/listings/reopen`,
+        method: "POST",
+        body: queryArg.publishSelection,
+      }),
+    }),
+    previewMarkdown: build.mutation<
+      PreviewMarkdownApiResponse,
+      PreviewMarkdownApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/listings/markdown/preview`,
+        method: "POST",
+        body: queryArg.markdownRule,
+      }),
+    }),
+    reviseListings: build.mutation<
+      ReviseListingsApiResponse,
+      ReviseListingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/listings/revise`,
+        method: "POST",
+        body: queryArg.bulkRevision,
+      }),
+    }),
+    endListings: build.mutation<EndListingsApiResponse, EndListingsApiArg>({
+      query: (queryArg) => ({
+        url: `/listings/end`,
+        method: "POST",
+        body: queryArg.bulkSelection,
+      }),
+    }),
+    endAllListings: build.mutation<
+      EndAllListingsApiResponse,
+      EndAllListingsApiArg
+    >({
+      query: () => ({ url: `/listings/end-all`, method: "POST" }),
+    }),
+    getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+      query: (queryArg) => ({ url: `/cards/${queryArg.cardId}/listing` }),
+    }),
+    reviseListing: build.mutation<
+      ReviseListingApiResponse,
+      ReviseListingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}/listing`,
+        method: "PATCH",
+        body: queryArg.listingEdit,
+      }),
+    }),
+    endListing: build.mutation<EndListingApiResponse, EndListingApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}/listing/end`,
+        method: "POST",
+      }),
+    }),
+    forgetListing: build.mutation<
+      ForgetListingApiResponse,
+      ForgetListingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}/listing/forget`,
+        method: "POST",
+      }),
+    }),
     syncSales: build.mutation<SyncSalesApiResponse, SyncSalesApiArg>({
       query: () => ({ url: `/sales/sync`, method: "POST" }),
     }),
@@ -423,19 +518,11 @@ export type GetInventorySummaryApiResponse =
 export type GetInventorySummaryApiArg = {
   q?: string;
 };
-export type GetCardApiResponse = /** status 200 OK */ CardRead2;
-export type GetCardApiArg = {
+export type DeleteCardApiResponse = unknown;
+export type DeleteCardApiArg = {
   cardId: string;
-};
-export type CreateCardApiResponse = /** status 200 OK */ CardRead2;
-export type CreateCardApiArg = {
-  cardId: string;
-  cardCreation: CardCreation;
-};
-export type EditCardApiResponse = /** status 200 OK */ CardRead2;
-export type EditCardApiArg = {
-  cardId: string;
-  cardEdit: CardEdit;
+  /** Refuse a published card with 409. */
+  draftOnly?: boolean;
 };
 export type UploadCardImageApiResponse = /** status 200 OK */ CardRead2;
 export type UploadCardImageApiArg = {
@@ -539,6 +626,57 @@ export type ChooseMarketplacePolicyApiResponse =
 export type ChooseMarketplacePolicyApiArg = {
   slot: PolicySlot;
   policyChoice: PolicyChoice;
+};
+export type PreviewPublishApiResponse = /** status 200 OK */ PublishPreviewRead;
+export type PreviewPublishApiArg = {
+  publishSelection: PublishSelection;
+};
+export type PublishCardsApiResponse =
+  /** status 202 Accepted */ PublishProgress;
+export type PublishCardsApiArg = {
+  publishRequest: PublishRequest;
+};
+export type GetPublishProgressApiResponse =
+  /** status 200 OK */ PublishProgress;
+export type GetPublishProgressApiArg = void;
+export type DismissPublishResultsApiResponse = unknown;
+export type DismissPublishResultsApiArg = void;
+export type StopPublishingApiResponse = /** status 200 OK */ PublishProgress;
+export type StopPublishingApiArg = void;
+export type ReopenCardsApiResponse = /** status 200 OK */ BulkResult;
+export type ReopenCardsApiArg = {
+  publishSelection: PublishSelection;
+};
+export type PreviewMarkdownApiResponse = /** status 200 OK */ MarkdownPreview;
+export type PreviewMarkdownApiArg = {
+  markdownRule: MarkdownRule;
+};
+export type ReviseListingsApiResponse = /** status 202 Accepted */ BulkResult;
+export type ReviseListingsApiArg = {
+  bulkRevision: BulkRevision;
+};
+export type EndListingsApiResponse = /** status 202 Accepted */ BulkResult;
+export type EndListingsApiArg = {
+  bulkSelection: BulkSelection;
+};
+export type EndAllListingsApiResponse = /** status 202 Accepted */ BulkResult;
+export type EndAllListingsApiArg = void;
+export type GetListingApiResponse = /** status 200 OK */ ListingDetail;
+export type GetListingApiArg = {
+  cardId: string;
+};
+export type ReviseListingApiResponse = /** status 200 OK */ CardRead2;
+export type ReviseListingApiArg = {
+  cardId: string;
+  listingEdit: ListingEdit;
+};
+export type EndListingApiResponse = /** status 200 OK */ CardRead2;
+export type EndListingApiArg = {
+  cardId: string;
+};
+export type ForgetListingApiResponse = /** status 200 OK */ CardRead2;
+export type ForgetListingApiArg = {
+  cardId: string;
 };
 export type SyncSalesApiResponse = /** status 200 OK */ SyncResult;
 export type SyncSalesApiArg = void;
@@ -963,39 +1101,6 @@ export type CardRead2 = {
   frontThumbnailUrl: string | null;
   backThumbnailUrl: string | null;
 };
-export type CardCreation = {
-  batchId: string;
-  /** The zero-based index in the batch. */
-  scanIndex: number;
-};
-export type CardEdit = {
-  player?: string;
-  set?: string;
-  year?: number | null;
-  parallel?: string;
-  cardNumber?: string;
-  sport?: Sport | null;
-  team?: string;
-  isRookie?: boolean;
-  printRun?: number | null;
-  gradingCompany?: GradingCompany | null;
-  gradeValue?: number | null;
-  certNumber?: string;
-  condition?: Condition;
-  title?: string | null;
-  format?: ListingFormat;
-  priceCents?: number | null;
-  auctionDays?: 1 | 3 | 5 | 7 | 10;
-  shippingMethod?: ShippingMethod | null;
-  promote?: boolean;
-  promoteRate?: number;
-  bestOffer?: boolean;
-  autoDeclineCents?: number | null;
-  /** The back's key swaps the two sides. */
-  frontImageKey?: string;
-  /** Save the card as reviewed. */
-  markReady?: boolean;
-};
 export type ImageSide = "front" | "back";
 export type ImageUpload = {
   image: Blob;
@@ -1256,6 +1361,195 @@ export type PolicyChoice = {
   /** Null returns to Flipstack's policy. */
   policyId: string | null;
 };
+export type MarketplaceConnection2 = {
+  state: ConnectionState;
+  canPublish: boolean;
+  /** Explains `state` to the seller. */
+  message: string;
+  /** eBay's reason, for `setup_failed` and `envelope_refused`. */
+  detail: string | null;
+  username: string | null;
+  policies: PolicyInUse[];
+};
+export type BlockerCode =
+  | "publishing_not_set_up"
+  | "not_connected"
+  | "reauth"
+  | "connection_not_ready"
+  | "not_ready"
+  | "already_published"
+  | "awaiting_payment"
+  | "unconfirmed"
+  | "missing_sport"
+  | "missing_photo"
+  | "envelope_cap"
+  | "envelope_policy_refused"
+  | "selling_limit";
+export type PublishBlocker = {
+  code: BlockerCode;
+  message: string;
+};
+export type ShippingSummary = {
+  method: ShippingMethod;
+  cardCount: number;
+  /** Null until the account is ready. */
+  policy: PolicyInUse | null;
+};
+export type PublishPreviewItem = {
+  card: Card;
+  shippingChargeCents: number | null;
+  estimatedNetCents: number | null;
+  blockers: PublishBlocker[];
+};
+export type PublishPreviewItemRead = {
+  card: CardRead;
+  shippingChargeCents: number | null;
+  estimatedNetCents: number | null;
+  blockers: PublishBlocker[];
+};
+export type PublishPreview = {
+  connection: MarketplaceConnection2;
+  /** Blocks every card. */
+  accountBlocker: PublishBlocker | null;
+  /** Identifies the account, policies and charges shown. */
+  termsVersion: string;
+  publishableCount: number;
+  blockedCount: number;
+  promotedCount: number;
+  auctionCount: number;
+  askingValueCents: number;
+  estimatedNetCents: number;
+  shipping: ShippingSummary[];
+  items: PublishPreviewItem[];
+};
+export type PublishPreviewRead = {
+  connection: MarketplaceConnection2;
+  /** Blocks every card. */
+  accountBlocker: PublishBlocker | null;
+  /** Identifies the account, policies and charges shown. */
+  termsVersion: string;
+  publishableCount: number;
+  blockedCount: number;
+  promotedCount: number;
+  auctionCount: number;
+  askingValueCents: number;
+  estimatedNetCents: number;
+  shipping: ShippingSummary[];
+  items: PublishPreviewItemRead[];
+};
+export type PublishSelection = {
+  /** Ready, failed or ended cards. */
+  cardIds: string[];
+};
+export type TaskAction = "publish" | "revise" | "end" | "promote";
+export type TaskStatus = "pending" | "succeeded" | "failed";
+export type FailureCode =
+  | "reauth"
+  | "unavailable"
+  | "unconfirmed"
+  | "selling_limit"
+  | "account"
+  | "photo"
+  | "refused"
+  | "stopped";
+export type ProgressItem = {
+  cardId: string;
+  action: TaskAction;
+  status: TaskStatus;
+  /** False for a pending task that is waiting for its turn. */
+  isRunning: boolean;
+  title: string;
+  priceCents: number;
+  thumbnailUrl: string | null;
+  listingUrl: string | null;
+  failureCode: FailureCode | null;
+  /** Why it failed or is delayed, or a notice such as a failed promotion. */
+  message: string | null;
+};
+export type PublishProgress = {
+  totalCount: number;
+  pendingCount: number;
+  succeededCount: number;
+  failedCount: number;
+  /** Up to 500: failures first, then in request order. */
+  items: ProgressItem[];
+};
+export type CardVersion = {
+  cardId: string;
+  version: number;
+};
+export type PublishRequest = {
+  cards: CardVersion[];
+  /** From the preview that was confirmed. */
+  termsVersion: string;
+};
+export type BulkResult = {
+  acceptedCount: number;
+  /** Cards that changed meanwhile, or are being changed. */
+  skippedCount: number;
+};
+export type MarkdownChange = {
+  cardId: string;
+  version: number;
+  priceCents: number;
+};
+export type MarkdownPreview = {
+  count: number;
+  /** Auctions, and listings at the lowest price. */
+  skippedCount: number;
+  currentValueCents: number;
+  newValueCents: number;
+  /** Listings whose shipping method would change. */
+  shippingChangeCount: number;
+  /** Send these to POST /listings/revise. */
+  changes: MarkdownChange[];
+};
+export type MarkdownRule = {
+  percent: number;
+  olderThanDays?: number;
+  /** Null means every live listing. */
+  cardIds?: string[] | null;
+};
+export type ListingChange = {
+  cardId: string;
+  version: number;
+  title?: string | null;
+  priceCents?: number | null;
+};
+export type BulkRevision = {
+  changes: ListingChange[];
+};
+export type BulkSelection = {
+  cardIds: string[];
+};
+export type ListingState =
+  "publishing" | "unconfirmed" | "failed" | "active" | "won" | "sold" | "ended";
+export type ListingDetail = {
+  state: ListingState;
+  title: string;
+  format: ListingFormat;
+  priceCents: number;
+  shippingMethod: ShippingMethod;
+  shippingChargeCents: number;
+  promoteRate: number | null;
+  isPromoted: boolean;
+  url: string | null;
+  listedAt: string | null;
+  endsAt: string | null;
+  endedAt: string | null;
+  checkedAt: string | null;
+  pendingAction: TaskAction | null;
+  /** Whether this listing's eBay account is. */
+  isAccountConnected: boolean;
+  canRevise: boolean;
+  canEnd: boolean;
+  canRelist: boolean;
+  canForget: boolean;
+};
+export type ListingEdit = {
+  title?: string | null;
+  priceCents?: number | null;
+};
 export type SyncResult = {
   newSaleCount: number;
   /** Null when there was nothing to read. */
@@ -1433,10 +1727,7 @@ export const {
   useLookUpCardsMutation,
   useGetInventorySummaryQuery,
   useLazyGetInventorySummaryQuery,
-  useGetCardQuery,
-  useLazyGetCardQuery,
-  useCreateCardMutation,
-  useEditCardMutation,
+  useDeleteCardMutation,
   useUploadCardImageMutation,
   useIdentifyCardMutation,
   useGetImageQuery,
@@ -1466,6 +1757,22 @@ export const {
   useListMarketplacePoliciesQuery,
   useLazyListMarketplacePoliciesQuery,
   useChooseMarketplacePolicyMutation,
+  usePreviewPublishMutation,
+  usePublishCardsMutation,
+  useGetPublishProgressQuery,
+  useLazyGetPublishProgressQuery,
+  useDismissPublishResultsMutation,
+  useStopPublishingMutation,
+  useReopenCardsMutation,
+  usePreviewMarkdownMutation,
+  useReviseListingsMutation,
+  useEndListingsMutation,
+  useEndAllListingsMutation,
+  useGetListingQuery,
+  useLazyGetListingQuery,
+  useReviseListingMutation,
+  useEndListingMutation,
+  useForgetListingMutation,
   useSyncSalesMutation,
   useListSalesQuery,
   useLazyListSalesQuery,
