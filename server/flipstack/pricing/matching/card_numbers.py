@@ -26,11 +26,11 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
         return "absent"
     if title.card_numbers == [expected] and not title.has_conjunction:
         return "same" if expected.isdigit() else "lettered"
-    # Letters alone, as in "#NBA", are a hashtag.
+    # Letters alone are a hashtag, as in "#NBA", or half of a number, as in "#CPA RA".
     marked = [
         _normalize_marked_number(text, expected)
         for text in title.card_numbers
-        if not text.isalpha() or expected.isalpha()
+        if not text.isalpha() or text == expected
     ]
     unmarked = _find_unmarked_numbers(title, expected)
     is_lettered = not expected.isdigit()
@@ -43,26 +43,26 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
         # Sellers shorten US250 to #250.
         is_shortened = is_lettered and _DIGITS.findall(expected) == marked[:1]
         return "same" if is_shortened else "different"
-    has_lettered_number = any(_LETTERED_NUMBER.fullmatch(number) for number in unmarked)
-    return "different" if has_lettered_number or _has_number_before_name(title, card) else "absent"
+    if number := _find_number_before_name(title, card):
+        return "same" if [number.lstrip("0")] == _DIGITS.findall(expected) else "different"
+    return "different" if any(map(_LETTERED_NUMBER.fullmatch, unmarked)) else "absent"
 
 
-def _has_number_before_name(title: ParsedTitle, card: CardProfile) -> bool:
-    """Tell whether the title has a checklist's order, as in "Prizm 11 Ja Morant"."""
-    words = title.words
-    return any(
-        words[index].isdigit()
-        and len(words[index]) <= _MAX_NUMBER_LENGTH
-        and not card.player.words.isdisjoint(words[index + 1 : index + 2])
-        for index in title.wording.unknown_indexes
-    )
+def _find_number_before_name(title: ParsedTitle, card: CardProfile) -> str | None:
+    """Return the number of a title in a checklist's order, such as "Prizm 11 Ja Morant"."""
+    for index in title.wording.unknown_indexes:
+        word, *following = title.words[index : index + 2]
+        is_number = word.isdigit() and len(word) <= _MAX_NUMBER_LENGTH
+        if is_number and not card.player.words.isdisjoint(following):
+            return word
+    return None
 
 
 def _normalize_marked_number(text: str, expected: str) -> str:
     if text.replace("-", "") == expected:
         return expected
-    # In "#268-7" and "#268-Luka", what follows the hyphen is the seller's own text.
-    head = text.partition("-")[0]
+    # In "#268-7" and "#268RC", what follows the number is the seller's own text.
+    head = text.partition("-")[0].removesuffix("rc")
     return expected if head == expected else normalize_card_number(text)
 
 

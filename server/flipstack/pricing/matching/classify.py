@@ -19,6 +19,7 @@ _LISTING_REASONS = (
 )
 _GRADE_BY_PSA_VALUE: dict[float | None, CompGrade] = {9: CompGrade.G9, 10: CompGrade.G10}
 _SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
+_SEASON_SPORTS = ("basketball", "hockey", "soccer")
 _HIGH_GRADES = ("7", "8", "9", "10")
 # Insert sets are short, so a higher number cannot be shared with one.
 _MAX_INSERT_NUMBER = 50
@@ -53,7 +54,9 @@ def _check_listing(
                 return reason
     if title.has_quantity or number_match == "several":
         return ExclusionReason.LOT
-    if "packaging" in evidence.kinds and number_match == "absent":
+    # A parallel or a grade shows that "Mega Box" only says where a single card came from.
+    is_single_card = number_match != "absent" or title.grades or evidence.parallel_keys
+    if "packaging" in evidence.kinds and not is_single_card:
         return ExclusionReason.SEALED_PRODUCT
     return None
 
@@ -81,9 +84,13 @@ def _check_year(
 ) -> ExclusionReason | None:
     if card.year is None or not title.years or title.years[0] == card.year:
         return None
-    # A throwback design's year can come first: "1989 Design 2024 Topps".
-    if max(title.years) == card.year and number_match in _NUMBER_MATCHES:
-        return None
+    if number_match in _NUMBER_MATCHES:
+        # A throwback design's year can come first: "1989 Design 2024 Topps".
+        if max(title.years) == card.year:
+            return None
+        # Sellers also name a season by its second year.
+        if card.sport in _SEASON_SPORTS and title.years == [card.year + 1] and not title.has_season:
+            return None
     return ExclusionReason.OTHER_YEAR
 
 
@@ -113,15 +120,16 @@ def _check_card(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
     """Exclude the player's other cards in the same product."""
-    if number_match == "lettered":
-        return None
-    if number_match == "different" or not card.card_set.insert_words <= title.terms:
+    if number_match == "different":
         return ExclusionReason.OTHER_CARD
-    if number_match == "absent":
-        is_other_card = "insert" in evidence.kinds or "subset" in evidence.kinds
-    else:
-        is_high_number = card.card_number.isdigit() and int(card.card_number) > _MAX_INSERT_NUMBER
-        is_other_card = "insert" in evidence.kinds and not is_high_number
+    is_high_number = card.card_number.isdigit() and int(card.card_number) > _MAX_INSERT_NUMBER
+    if number_match == "lettered" or (number_match == "same" and is_high_number):
+        return None
+    is_other_card = (
+        not card.card_set.insert_words <= title.terms
+        or "insert" in evidence.kinds
+        or ("subset" in evidence.kinds and number_match == "absent")
+    )
     return ExclusionReason.OTHER_CARD if is_other_card else None
 
 
@@ -163,6 +171,9 @@ def _check_detail(
         return ExclusionReason.UNCLEAR
     if card.has_autograph_number and "autograph" not in evidence.kinds:
         return ExclusionReason.UNCLEAR
+    # A title that names the insert, the subset or the base set has said which card it is.
+    if card.card_set.insert_words or evidence.subset_brands or "base" in title.terms:
+        return None
     for index in evidence.unknown_indexes:
         if len(title.words[index]) >= _MIN_NAME_LENGTH and title.words[index].isalpha():
             return ExclusionReason.UNCLEAR
@@ -179,14 +190,13 @@ def _classify_grade(
     # Raw is also a wrestling brand.
     if is_called_raw and "wrestling" not in evidence.sports:
         return ExclusionReason.UNCLEAR
-    grade = title.grades[0]
-    for other_grade in title.grades:
-        if other_grade.grader != "PSA":
-            return ExclusionReason.OTHER_GRADER
-        if grade.value is None:
-            grade = other_grade
-        if other_grade.has_qualifier or other_grade.value not in (None, grade.value):
-            return ExclusionReason.OTHER_GRADE
+    # A company without a number is a search keyword when another has one: "PSA 10 BGS SGC".
+    grades = {grade for grade in title.grades if grade.value} or set(title.grades)
+    if {grade.grader for grade in grades} != {"PSA"}:
+        return ExclusionReason.OTHER_GRADER
+    grade, *conflicting_grades = grades
+    if grade.has_qualifier or conflicting_grades:
+        return ExclusionReason.OTHER_GRADE
     return _GRADE_BY_PSA_VALUE.get(grade.value) or ExclusionReason.OTHER_GRADE
 
 

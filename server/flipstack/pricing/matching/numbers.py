@@ -31,6 +31,8 @@ _CENTURY_PIVOT = 40
 _PRINT_RUN = re.compile(
     r"(?:#d?\s?)?(?:(?<![\w.-])\d{1,4}/|(?<![\d.])/\s?|(?<=\d)/)(\d{1,4})(?![\w/.])|\b1\s?of\s?(1)\b"
 )
+# Home runs and stolen bases in a season.
+_BASEBALL_FEATS = ("30/30", "40/40", "50/50", "40/70")
 _NUMBER_ABBREVIATION = re.compile(r"no(?<!\wno)\.?\s?(?=\d)")
 _MARKED_NUMBER = re.compile(
     r"#\s?(?!d\b|ed\b)"
@@ -53,9 +55,10 @@ _ADDITION = re.compile(r" \+\s*(?!free|fast|ship|case|top|mag|one touch|sleeve|h
 _LEADING_QUANTITY = re.compile(r"[^\w|]*(?:[2-9]|[1-4]\d|two|three|four|five)[\s)\]]")
 
 
-def extract_years(text: str) -> tuple[list[int], str]:
-    """Return the years in order of appearance. A season counts as its first year."""
+def extract_years(text: str) -> tuple[list[int], bool, str]:
+    """Return the years in order, and whether any is a season, which counts as its first year."""
     years: list[int] = []
+    seasons: list[int] = []
 
     def collect_year(match: re.Match[str]) -> str:
         year_text, end, honor = match.groups("")
@@ -63,8 +66,10 @@ def extract_years(text: str) -> tuple[list[int], str]:
         if not honor or match.start() == 0:
             years.append(year)
         # In "2023 - 25 cards", the second number is no part of a season.
-        is_season = end and int(end) % 100 == (year + 1) % 100
-        return _GAP + ("" if is_season else end) + honor
+        if not end or int(end) % 100 != (year + 1) % 100:
+            return _GAP + end + honor
+        seasons.append(year)
+        return _GAP + honor
 
     def collect_short_season(match: re.Match[str]) -> str:
         year = _expand_year(match[1])
@@ -73,14 +78,15 @@ def extract_years(text: str) -> tuple[list[int], str]:
         if not is_season or (match[2] == "/" and years and year not in years):
             return match[0]
         years.append(year)
+        seasons.append(year)
         return _GAP
 
     text = _YEAR.sub(collect_year, text)
     if "-" in text or "/" in text:
         text = _SHORT_SEASON.sub(collect_short_season, text)
     if not years and (match := _SHORT_YEAR.match(text)):
-        return [_expand_year(match[1])], text[match.end() :]
-    return years, text
+        return [_expand_year(match[1])], False, text[match.end() :]
+    return years, bool(seasons), text
 
 
 def _expand_year(two_digits: str) -> int:
@@ -90,7 +96,7 @@ def _expand_year(two_digits: str) -> int:
 def extract_print_run(text: str) -> tuple[int | None, str]:
     """Return 99 for "/99", "12/99" or "#'d 12/99", and 1 for "1 of 1"."""
     match = _PRINT_RUN.search(text) if "/" in text or "of 1" in text or "1of1" in text else None
-    if match is None:
+    if match is None or match[0] in _BASEBALL_FEATS:
         return None, text
     return int(match[1] or match[2]), text[: match.start()] + _GAP + text[match.end() :]
 

@@ -150,6 +150,10 @@ def _build_set_profile(
     parents = {m for name in named_brands for m in _BRANDS[name].manufacturers if m != name}
     # Bowman's BCP and BDC numbers, unlike its BP and BD numbers, are Chrome cards.
     has_chrome_number = "Bowman" in named_brands and card_number.startswith(("bc", "bdc"))
+    # Sellers add or omit "Chrome" beside another chromium name, such as Sapphire or Finest.
+    if words & (_CHROMIUM_WORDS - {"chrome"}):
+        words |= {"chrome"}
+        line_words -= {"chrome"}
     return SetProfile(
         words=words,
         line_words=line_words,

@@ -19,6 +19,7 @@ class ParsedTitle:
     """
 
     years: list[int]
+    has_season: bool
     card_numbers: list[str]
     print_run: int | None
     grades: list[Grade]
@@ -31,7 +32,7 @@ class ParsedTitle:
 
 def parse_title(title: str) -> ParsedTitle:
     text = fold_text(title).replace(" and ", " & ").replace(SEPARATOR, " ")
-    years, text = numbers.extract_years(text)
+    years, has_season, text = numbers.extract_years(text)
     grades, text = extract_grades(text)
     print_run, text = numbers.extract_print_run(text)
     card_numbers, text = numbers.extract_card_numbers(text)
@@ -42,6 +43,7 @@ def parse_title(title: str) -> ParsedTitle:
         terms |= phrase.keys
     return ParsedTitle(
         years=years,
+        has_season=has_season,
         card_numbers=card_numbers,
         print_run=print_run,
         grades=grades,

@@ -27,6 +27,7 @@ def classify(set_name, parallel, description, print_run=None, player="Sam Ortega
         "New Jersey Devils",
         "White Jersey",
         "Gold Glove Silver Slugger",
+        "50/50 Club",
         "not silver",
         "SP",
     ],
