@@ -41,6 +41,8 @@ const PLACEHOLDER_ROUTES: RouteName[] = [
   'PublishConfirm',
   'PublishProgress',
   'ConnectAccount',
+  'Policies',
+  'Sales',
   'ListingDetail',
   'ToShip',
   'SaleDetail',

@@ -1,3 +1,4 @@
+import {cacheConnection, cacheUser} from './cacheResponses';
 import {generatedApi} from './generated';
 
 /**
@@ -36,12 +37,29 @@ function provideCardComps(
   return [{type: 'Comps' as const, id: cardId}];
 }
 
+const connectionChange = {
+  invalidatesTags: ['User' as const],
+  onQueryStarted: cacheConnection,
+};
+
 /** Adds cache tags to the generated endpoints in place, so their hooks use them. */
 export const api = generatedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
   endpoints: {
     getMe: {providesTags: ['User']},
-    updateMe: {invalidatesTags: ['User']},
+    updateMe: {invalidatesTags: ['User', 'Sales'], onQueryStarted: cacheUser},
+    getMarketplaceConnection: {providesTags: ['User']},
+    completeMarketplaceAuthorization: connectionChange,
+    retryMarketplaceSetup: connectionChange,
+    chooseMarketplacePolicy: connectionChange,
+    disconnectMarketplace: connectionChange,
+    syncSales: {invalidatesTags: ['Sales']},
+    setSalePostage: {invalidatesTags: ['Sales']},
+    getDashboard: {providesTags: ['Sales']},
+    getSale: {providesTags: ['Sales']},
+    listSales: {providesTags: ['Sales']},
+    listOrdersToShip: {providesTags: ['Sales']},
+    getExportSummary: {providesTags: ['Sales']},
     getComps: {providesTags: provideCardComps},
     getGradeComparison: {providesTags: provideCardComps},
     getNetEstimate: {providesTags: ['User']},

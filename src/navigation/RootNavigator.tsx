@@ -1,10 +1,19 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
 import {useIsSignedIn} from '../hooks/useSession';
+import {ConnectAccountScreen} from '../screens/connect/ConnectAccountScreen';
+import {AddSalesScreen} from '../screens/pricing/addSales/AddSalesScreen';
+import {CompsScreen} from '../screens/pricing/CompsScreen';
+import {GradeCompareScreen} from '../screens/pricing/GradeCompareScreen';
+import {PriceTheRestScreen} from '../screens/pricing/PriceTheRestScreen';
 import {CameraScreen} from '../screens/scan/CameraScreen';
+import {CardDetailScreen} from '../screens/card/CardDetailScreen';
+import {CardPhotosScreen} from '../screens/card/CardPhotosScreen';
+import {BatchReviewScreen} from '../screens/review/BatchReviewScreen';
 import {SignInCodeScreen} from '../screens/signIn/SignInCodeScreen';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
 import {HomeTabs} from './HomeTabs';
+import {SignedInEffects} from './SignedInEffects';
 import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -12,18 +21,36 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator() {
   const isSignedIn = useIsSignedIn();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      {isSignedIn ? (
-        <>
-          <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Screen name="Camera" component={CameraScreen} />
-        </>
-      ) : (
-        <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-        </>
-      )}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="BatchReview" component={BatchReviewScreen} />
+            <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+            <Stack.Screen
+              name="CardPhotos"
+              component={CardPhotosScreen}
+              options={{animation: 'fade'}}
+            />
+            <Stack.Screen name="Camera" component={CameraScreen} />
+          <Stack.Screen name="Comps" component={CompsScreen} />
+          <Stack.Screen name="AddSales" component={AddSalesScreen} />
+          <Stack.Screen name="PriceTheRest" component={PriceTheRestScreen} />
+          <Stack.Screen name="GradeCompare" component={GradeCompareScreen} />
+            <Stack.Screen
+              name="ConnectAccount"
+              component={ConnectAccountScreen}
+            />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+      {isSignedIn && <SignedInEffects />}
+    </>
   );
 }

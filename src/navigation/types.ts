@@ -8,6 +8,9 @@ import type {ListingFormat} from '../api/generated';
 
 export type CardSide = 'front' | 'back';
 
+/** The query of the link that ends eBay's consent page. */
+export type ConsentResult = {state: string; code?: string; error?: string};
+
 export type HomeTabParamList = {
   Scan: undefined;
   Inventory: undefined;
@@ -37,7 +40,13 @@ export type RootStackParamList = {
   GradeCompare: {cardId: string};
   PublishConfirm: {cardIds: string[]};
   PublishProgress: undefined;
-  ConnectAccount: undefined;
+  ConnectAccount: Partial<ConsentResult> | undefined;
+  Policies: undefined;
+  StoredData: undefined;
+  DeleteAccount: undefined;
+  Sales:
+    | {startDate?: string; endDate?: string; isPending?: boolean}
+    | undefined;
   ListingDetail: {cardId: string};
   ToShip: undefined;
   SaleDetail: {saleId: string};

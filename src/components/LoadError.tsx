@@ -1,0 +1,22 @@
+import React from 'react';
+import {getErrorCode, getErrorMessage} from '../api/errors';
+import {ErrorState} from './EmptyState';
+
+type LoadErrorProps = {title: string; error: unknown; onRetry: () => void};
+
+/** The ErrorState for a query that failed with nothing cached. */
+export function LoadError({title, error, onRetry}: LoadErrorProps) {
+  const isOffline = getErrorCode(error) === 'offline';
+  return (
+    <ErrorState
+      title={title}
+      isOffline={isOffline}
+      message={
+        isOffline
+          ? 'Check your connection and try again.'
+          : getErrorMessage(error)
+      }
+      onRetry={onRetry}
+    />
+  );
+}
