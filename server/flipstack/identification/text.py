@@ -1,29 +1,23 @@
 """Recognised text with its position on the card: the input of every parser."""
 
 import math
-import re
-import unicodedata
 from dataclasses import dataclass
 from functools import cached_property
 
+from flipstack.hobby.text import split_words
+
 # Allows for an outline that follows the printed frame instead of the card's edge.
-CARD_MARGIN = 0.1
-
-
-def fold_text(text: str) -> str:
-    """Return `text` in upper case without accents."""
-    decomposed = unicodedata.normalize("NFD", text.replace("’", "'").replace("–", "-"))
-    return "".join(char for char in decomposed if not unicodedata.combining(char)).upper()
+CARD_MARGIN = 0.12
 
 
 def compact_text(text: str) -> str:
     """Return only the folded letters and digits of `text`, since OCR misplaces spaces."""
-    return re.sub(r"[^A-Z0-9]", "", fold_text(text))
+    return "".join(split_words(text))
 
 
 @dataclass(frozen=True)
 class TextLine:
-    """Lengths are fractions of the card's long side, from the upright card's top-left corner."""
+    """Lengths are fractions of the card's long side. `x` and `y` locate the line's centre."""
 
     text: str
     score: float
@@ -33,14 +27,15 @@ class TextLine:
     height: float
     angle: float = 0.0
     """The reading direction, in radians clockwise from left-to-right."""
+    is_table_cell: bool = False
 
     @cached_property
-    def folded(self) -> str:
-        return fold_text(self.text)
+    def words(self) -> list[str]:
+        return split_words(self.text)
 
     @cached_property
     def compact(self) -> str:
-        return compact_text(self.text)
+        return "".join(self.words)
 
     def measure_offset(self, other: "TextLine") -> tuple[float, float]:
         """Return how far `other`'s centre lies ahead of and below this line's centre."""
@@ -51,10 +46,19 @@ class TextLine:
     def is_parallel_to(self, other: "TextLine") -> bool:
         return math.cos(self.angle - other.angle) > 0.9
 
-    def overlaps(self, other: "TextLine") -> bool:
+    def contains(self, other: "TextLine") -> bool:
         """Return whether `other`'s centre is inside this line's box."""
         ahead, below = self.measure_offset(other)
         return abs(ahead) < self.length / 2 and abs(below) < self.height / 2
+
+    def is_followed_by(self, other: "TextLine") -> bool:
+        """Return whether `other` is next in reading order: just ahead, or just below."""
+        ahead, below = self.measure_offset(other)
+        height = (self.height + other.height) / 2
+        reach = (self.length + other.length) / 2
+        is_ahead = abs(below) < height / 2 and reach - height < ahead < reach + 1.5 * height
+        is_below = height / 2 <= below < 1.6 * height and abs(ahead) < reach
+        return self.is_parallel_to(other) and (is_ahead or is_below)
 
 
 @dataclass(frozen=True)
@@ -66,10 +70,10 @@ class SideText:
 
     @cached_property
     def lines(self) -> list[TextLine]:
-        """The lines on the card itself."""
+        """The lines on the card itself, from top to bottom."""
         return [
             line
-            for line in self.all_lines
+            for line in sorted(self.all_lines, key=lambda line: line.y)
             if -CARD_MARGIN < line.x < self.width + CARD_MARGIN
             and -CARD_MARGIN < line.y < self.height + CARD_MARGIN
         ]

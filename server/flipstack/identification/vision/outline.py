@@ -27,6 +27,9 @@ MIN_AREA_SHARE = 0.06
 AREA_EXPONENT = 0.1
 MIN_OUTLINE_SCORE = 0.1
 SHORTLIST_SIZE = 800
+SCAN_ASPECT_RATIO_TOLERANCE = 0.015
+MIN_FRAME_AREA_SHARE = 0.7
+MAX_FRAME_AREA_SHARE = 0.89
 
 
 @dataclass(frozen=True)
@@ -59,7 +62,17 @@ def find_card_outline(image: Image, text_boxes: list[Quad]) -> Quad | None:
     scores = scores * _measure_enclosed_text(quads, text_boxes) ** 2
     if scores.max() < MIN_OUTLINE_SCORE:
         return None
-    return np.clip(quads[scores.argmax()], 0, get_image_quad(image)[2]).astype(np.float32)
+    whole_image = get_image_quad(image)
+    outline = np.clip(quads[scores.argmax()], 0, whole_image[2]).astype(np.float32)
+    return whole_image if _is_printed_frame(outline, whole_image) else outline
+
+
+def _is_printed_frame(outline: Quad, whole_image: Quad) -> bool:
+    """Return whether the image is cropped to the card, so that `outline` is part of its design."""
+    short_side, long_side = sorted(measure_quad(whole_image))
+    has_card_shape = abs(short_side / long_side - CARD_ASPECT_RATIO) < SCAN_ASPECT_RATIO_TOLERANCE
+    area_share = cv2.contourArea(outline) / (short_side * long_side)
+    return has_card_shape and MIN_FRAME_AREA_SHARE < area_share < MAX_FRAME_AREA_SHARE
 
 
 def _find_lines(image: Image) -> _Lines:
@@ -167,4 +180,4 @@ def _measure_enclosed_text(quads: Image, text_boxes: list[Quad]) -> Image:
     edges = (np.roll(quads, -1, axis=1) - quads)[:, :, np.newaxis]
     offsets = centers - quads[:, :, np.newaxis]
     is_inside = (edges[..., 0] * offsets[..., 1] > edges[..., 1] * offsets[..., 0]).all(axis=1)
-    return np.asarray(is_inside @ weights / weights.sum())
+    return np.asarray((is_inside * weights).sum(axis=1) / weights.sum())

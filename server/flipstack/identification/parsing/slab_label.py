@@ -1,0 +1,173 @@
+"""Reads a grading company's label, whose left column gives the product, player and variety."""
+
+import re
+from dataclasses import dataclass
+
+from flipstack.cards.attributes import GradingCompany
+from flipstack.hobby import vocabulary
+from flipstack.identification.interfaces import Grade, Reading
+from flipstack.identification.parsing import lexicon
+from flipstack.identification.parsing.names import format_name, split_name_runs
+from flipstack.identification.parsing.set_names import resolve_set_name
+from flipstack.identification.parsing.year import is_plausible_year
+from flipstack.identification.text import CardText, TextLine, compact_text
+
+# The label's extent around its product row, in that row's heights.
+ROWS_ABOVE = 3.0
+ROWS_BELOW = 5.5
+MAX_INDENT = 1.2
+RELIABLE_SCORE = 0.9
+
+GRADE_BY_WORD = {
+    "pristine": 10, "gemmt": 10, "gemmint": 10, "gem": 10, "gm": 10, "mint": 9, "mt": 9, "nmmt": 8,
+    "nmmint": 8, "nm": 7, "nearmint": 7, "exmt": 6, "exnm": 6, "ex": 5, "excellent": 5, "vgex": 4,
+    "vg": 3, "good": 2, "fr": 1.5, "fair": 1.5, "pr": 1, "poor": 1, "authentic": None,
+}  # fmt: skip
+SUBGRADE_WORDS = {"centering", "corners", "edges", "surface"}
+
+_PRODUCT_ROW = re.compile(r"((?:18|19|20)\d\d)(?:[-/]\d\d)?\s*([A-Za-z0][^#]*[A-Za-z][^#]*)(#.*)?")
+_NUMBER = re.compile(r"#\s?([A-Za-z0-9-]{1,15})\s*(.*)")
+_CERT_NUMBER = re.compile(r"\d{7,12}(?:-\d{3})?")
+_GRADE_VALUE = re.compile(r"(?:^|[A-Za-z+]\s*)(10|[1-9](?:\.5)?)$")
+
+
+@dataclass(frozen=True)
+class SlabLabel:
+    player: Reading[str]
+    year: Reading[int]
+    set_name: Reading[str]
+    card_number: Reading[str]
+    parallel: Reading[str]
+    is_rookie: bool
+    grade: Grade
+
+
+def parse_slab_label(text: CardText) -> SlabLabel | None:
+    for line in text.front.all_lines:
+        match = _PRODUCT_ROW.fullmatch(line.text)
+        if match is None or not is_plausible_year(int(match[1])):
+            continue
+        label_lines = [other for other in text.front.all_lines if _is_on_label(line, other)]
+        has_cert_number = any(_CERT_NUMBER.search(other.text) for other in label_lines)
+        has_grade_word = any(_get_grade_word(other) in GRADE_BY_WORD for other in label_lines)
+        has_number = any(_NUMBER.search(other.text) for other in label_lines)
+        if has_cert_number + has_grade_word + has_number >= 2:
+            return _parse_rows(text, line, match, label_lines)
+    return None
+
+
+def _is_on_label(product_row: TextLine, line: TextLine) -> bool:
+    ahead, below = product_row.measure_offset(line)
+    is_near = -ROWS_ABOVE < below / product_row.height < ROWS_BELOW
+    return is_near and ahead > -product_row.length and product_row.is_parallel_to(line)
+
+
+def _parse_rows(
+    text: CardText, product_row: TextLine, product: re.Match[str], lines: list[TextLine]
+) -> SlabLabel:
+    rows = _list_left_rows(product_row, lines)
+    number_line = next((line for line in lines if _NUMBER.search(line.text)), None)
+    number = _NUMBER.search(number_line.text) if number_line else None
+    # PSA puts the number at the right. The other companies put it before the player.
+    is_number_first = bool(number_line in rows and number and number[2])
+    player_row = number_line if is_number_first else next(iter(rows), None)
+    player_text = number[2] if number and is_number_first else player_row.text if player_row else ""
+    varieties = [_expand_abbreviations(row.text) for row in rows if row is not player_row]
+    set_name, is_known = resolve_set_name(_expand_abbreviations(product[2]))
+    name_runs = split_name_runs(re.sub(r"\bRC\b", "", player_text))
+    return SlabLabel(
+        player=_create_reading(format_name(name_runs[0]) if name_runs else None, player_row),
+        year=Reading(int(product[1]), _rate_line(product_row)),
+        set_name=Reading(set_name, _rate_line(product_row) if is_known else 0.65),
+        card_number=_create_reading(number[1].upper() if number else None, number_line),
+        parallel=_parse_variety(" - ".join(varieties)),
+        is_rookie=any({"rookie", "rc"} & set(row.words) for row in rows),
+        grade=_parse_grade(text, [line for line in lines if line not in rows], is_number_first),
+    )
+
+
+def _list_left_rows(product_row: TextLine, lines: list[TextLine]) -> list[TextLine]:
+    """Return the consecutive rows of words that are left-aligned below `product_row`."""
+    rows: list[TextLine] = []
+    previous_offset = 0.0
+    for line in sorted(lines, key=lambda line: product_row.measure_offset(line)[1]):
+        ahead, below = (offset / product_row.height for offset in product_row.measure_offset(line))
+        indent = ahead + (product_row.length - line.length) / 2 / product_row.height
+        is_words = re.search("[A-Za-z]{2}", line.text) and not SUBGRADE_WORDS & set(line.words)
+        if abs(indent) < MAX_INDENT and 0.5 < below - previous_offset < 1.8 and is_words:
+            rows.append(line)
+            previous_offset = below
+    return rows
+
+
+def _rate_line(line: TextLine) -> float:
+    return 0.97 if line.score >= RELIABLE_SCORE else 0.5
+
+
+def _create_reading(value: str | None, line: TextLine | None) -> Reading[str]:
+    return Reading(value, _rate_line(line)) if value and line else Reading()
+
+
+def _expand_abbreviations(text: str) -> str:
+    abbreviations = lexicon.get_label_abbreviations()
+    expanded = re.sub(
+        r"([A-Za-z]+)\.?", lambda match: abbreviations.get(match[1].lower(), match[1]) + " ", text
+    )
+    return re.sub(r" (?=[-'/\d])(?<! {2})", "", expanded).strip()
+
+
+def _parse_variety(variety: str) -> Reading[str]:
+    """Separate a parallel's name from the insert, subset and rookie wording beside it."""
+    terms = (*vocabulary.get_subsets(), *vocabulary.get_inserts())
+    phrases = [name for term in terms for name in term.spellings]
+    phrases += lexicon.get_phrases("label_notes")
+    pattern = "|".join(map(re.escape, sorted(phrases, key=len, reverse=True)))
+    remainder = re.sub(rf"\b({pattern})\b|#?\d*/\d+", " ", variety, flags=re.IGNORECASE)
+    name = lexicon.format_title(re.sub(r"(?<!\bX)-", " ", remainder))
+    if not compact_text(name):
+        return Reading(None, 0.9)
+    parallels = vocabulary.get_parallels()
+    known_terms = (*parallels.colors, *parallels.finishes, *parallels.patterns)
+    is_known = any(re.search(rf"\b{re.escape(term.name)}\b", name) for term in known_terms)
+    return Reading(name, 0.95 if is_known else 0.5)
+
+
+def _get_grade_word(line: TextLine) -> str:
+    return line.compact.rstrip("0123456789")
+
+
+def _parse_grade(text: CardText, lines: list[TextLine], is_number_first: bool) -> Grade:
+    cert_numbers = (match[0] for line in lines if (match := _CERT_NUMBER.search(line.text)))
+    word_grades = [
+        GRADE_BY_WORD[word] for word in map(_get_grade_word, lines) if word in GRADE_BY_WORD
+    ]
+    numbers = [
+        float(match[1])
+        for line in sorted(lines, key=lambda line: -line.height)
+        if (match := _GRADE_VALUE.search(line.text))
+        and _get_grade_word(line) in ("", *GRADE_BY_WORD)
+    ]
+    word_grade = next(iter(word_grades), None)
+    agreeing = [number for number in numbers if word_grade and abs(number - word_grade) <= 0.5]
+    value = next(iter(agreeing or numbers), word_grade)
+    company = _find_company(text, is_number_first)
+    confidence = 0.97 if company and agreeing else 0.5
+    return Grade(company, value, next(cert_numbers, ""), confidence)
+
+
+def _find_company(text: CardText, is_number_first: bool) -> GradingCompany | None:
+    """Return None for a company that listings cannot name."""
+    lines = (*text.front.all_lines, *text.back.all_lines)
+    for grader in vocabulary.get_graders():
+        is_named = any(
+            (not grader.is_common_word and grader.code.lower() in line.words and not line.words[3:])
+            or any(
+                lexicon.contains_similar(line.compact, name)
+                for name in (grader.name, *grader.aliases)
+            )
+            for line in lines
+        )
+        if is_named:
+            return GradingCompany(grader.code) if grader.code in list(GradingCompany) else None
+    # PSA's logo is a hologram that OCR often misreads, but its layout is its own.
+    return None if is_number_first else GradingCompany.PSA

@@ -1,0 +1,134 @@
+"""Infers the set's year from the copyright line and the last season of statistics."""
+
+import re
+from collections import Counter
+
+from flipstack.cards.attributes import Sport
+from flipstack.database import get_utc_now
+from flipstack.identification.interfaces import Reading
+from flipstack.identification.parsing.line_kinds import (
+    is_legal,
+    is_prose,
+    is_vitals,
+    join_legal_text,
+)
+from flipstack.identification.text import CardText, TextLine
+
+FIRST_YEAR = 1900
+SPLIT_SEASON_SPORTS = {Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER}
+# Since this year, most products of a split season have been printed in its second calendar year.
+FIRST_LATE_PRINTING_YEAR = 2000
+RELIABLE_SCORE = 0.88
+
+_YEAR = re.compile(r"(?<![\d/#])(?:19|20)\d\d(?![\d/])")
+_LETTER_O_IN_YEAR = re.compile(r"\b2[O0][O\d]{2}\b")
+_SPLIT_SEASON = re.compile(r"'?((?:19|20)?\d\d)\s?[-–./]\s?'?((?:19|20)?\d\d)(?![\d./-])")
+_FULL_YEAR_ROW = re.compile(r"((?:19|20)\d\d)(?!\d)")
+_SHORT_YEAR_ROW = re.compile(r"'?(\d\d)(?![\d.])")
+_YEAR_HEADINGS = {"yr", "year", "season", "yrclub", "yearclub", "yrteam", "yearteam"}
+
+
+def is_plausible_year(year: int) -> bool:
+    return FIRST_YEAR <= year <= get_utc_now().year
+
+
+def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
+    """Infer the year of a card that prints no product line."""
+    copyright_year = parse_copyright_year(text)
+    statistics_years = _list_statistics_years(text.back.lines)
+    if copyright_year.value is None:
+        return _create_reading(max(statistics_years, default=None), 0.5)
+    year = copyright_year.value
+    if season := _find_printed_season(text, year):
+        return _create_reading(season, 0.85)
+    following_year = max((value for value in statistics_years if value <= year + 1), default=0)
+    if following_year == year:
+        return _create_reading(year, 0.97)
+    if following_year == year + 1 and _is_printed_early(text, year):
+        return _create_reading(year + 1, 0.8)
+    if sport is Sport.BASEBALL:
+        is_consistent = following_year != year + 1 or year >= FIRST_LATE_PRINTING_YEAR
+        return _create_reading(year, copyright_year.confidence if is_consistent else 0.5)
+    if following_year == year - 1:
+        return _create_reading(year - 1, 0.8 if sport else 0.5)
+    if (
+        sport in SPLIT_SEASON_SPORTS
+        and year >= FIRST_LATE_PRINTING_YEAR
+        and not following_year > year
+    ):
+        return _create_reading(year - 1, 0.45)
+    is_calendar_season = sport is not None and sport not in SPLIT_SEASON_SPORTS
+    return _create_reading(
+        year, min(copyright_year.confidence, 0.65 if is_calendar_season else 0.5)
+    )
+
+
+def parse_copyright_year(text: CardText) -> Reading[int]:
+    """Return the year that the small print gives most often."""
+    votes: Counter[int] = Counter()
+    is_reliable = False
+    for line in filter(is_legal, text.lines):
+        repaired = _LETTER_O_IN_YEAR.sub(lambda match: match[0].replace("O", "0"), line.text)
+        years = [year for year in map(int, _YEAR.findall(repaired)) if is_plausible_year(year)]
+        votes.update(years * (2 if line.score >= RELIABLE_SCORE else 1))
+        is_reliable |= bool(years) and line.score >= RELIABLE_SCORE
+    if not votes:
+        return Reading()
+    year = max(votes, key=lambda value: (votes[value], value))
+    return Reading(year, 0.8 if is_reliable and len(votes) == 1 else 0.5)
+
+
+def _create_reading(year: int | None, confidence: float) -> Reading[int]:
+    if year is None or not is_plausible_year(year):
+        return Reading()
+    return Reading(year, confidence, tuple(filter(is_plausible_year, (year - 1, year + 1))))
+
+
+def _is_printed_early(text: CardText, copyright_year: int) -> bool:
+    """Donruss printed each baseball set in the autumn before its year, under Leaf's copyright."""
+    legal_text = join_legal_text(text.lines)
+    return copyright_year < FIRST_LATE_PRINTING_YEAR and bool(re.search("leaf|donruss", legal_text))
+
+
+def _find_printed_season(text: CardText, copyright_year: int) -> int | None:
+    """Return the first year of a season that a logo prints, if it starts in the copyright year."""
+    for line in text.lines:
+        match = _SPLIT_SEASON.fullmatch(line.text)
+        if match and not line.is_table_cell and _parse_season_end(match) == copyright_year + 1:
+            return copyright_year
+    return None
+
+
+def _list_statistics_years(lines: list[TextLine]) -> list[int]:
+    """Return, for each season in the statistics, the year in which the next season starts."""
+    rows = [line for line in lines if not (is_legal(line) or is_vitals(line) or is_prose(line))]
+    headings = [line for line in rows if line.words and line.words[0] in _YEAR_HEADINGS]
+    years = []
+    for line in rows:
+        is_in_year_column = any(_is_in_column(heading, line) for heading in headings)
+        if (match := _SPLIT_SEASON.match(line.text)) and (end := _parse_season_end(match)):
+            years.append(end)
+        elif match := _FULL_YEAR_ROW.match(line.text):
+            if is_in_year_column or not headings:
+                years.append(int(match[1]) + 1)
+        elif is_in_year_column and (match := _SHORT_YEAR_ROW.match(line.text)):
+            years.append(_expand_year(match[1]) + 1)
+    return [year for year in years if is_plausible_year(year)]
+
+
+def _is_in_column(heading: TextLine, line: TextLine) -> bool:
+    ahead, below = heading.measure_offset(line)
+    left_offset = ahead - line.length / 2 + heading.length / 2
+    return below > 0 and abs(left_offset) < 1.2 * heading.height
+
+
+def _parse_season_end(match: re.Match[str]) -> int | None:
+    start, end = _expand_year(match[1]), _expand_year(match[2])
+    return end if end == start + 1 else None
+
+
+def _expand_year(digits: str) -> int:
+    if len(digits) == 4:
+        return int(digits)
+    year = 2000 + int(digits)
+    return year if year <= get_utc_now().year + 1 else year - 100

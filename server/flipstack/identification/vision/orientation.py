@@ -1,0 +1,50 @@
+"""Decides which way up a card's text is."""
+
+from flipstack.identification.vision.geometry import Image, Quad, get_subregion, rotate_quad
+from flipstack.identification.vision.layout import get_elongation, is_vertical
+from flipstack.identification.vision.ocr_engine import OcrEngine
+
+MIN_LINE_ELONGATION = 2.5
+CLASSIFIER_SAMPLE_SIZE = 9
+RECOGNIZER_SAMPLE_SIZE = 3
+RECOGNIZER_SAMPLE_ELONGATION = 8
+CLEAR_MAJORITY_RATIO = 4
+
+
+def find_quarter_turns(engine: OcrEngine, image: Image, text_boxes: list[Quad]) -> int:
+    """Return how many clockwise quarter turns the majority of the text has been rotated by."""
+    boxes = [box for box in text_boxes if get_elongation(box) >= MIN_LINE_ELONGATION]
+    boxes.sort(key=get_elongation, reverse=True)
+    lines_by_axis = [
+        [box for box in boxes if not is_vertical(box)],
+        [rotate_quad(box, 1) for box in boxes if is_vertical(box)],
+    ]
+    lengths = [sum(map(get_elongation, lines)) for lines in lines_by_axis]
+    half_turns = [2 * _is_inverted(engine, image, lines) for lines in lines_by_axis]
+    if max(lengths) < CLEAR_MAJORITY_RATIO * min(lengths):
+        # At low resolution a table's columns are detected as lines, which are then illegible.
+        lengths = [
+            length * _measure_legibility(engine, image, [rotate_quad(box, turns) for box in lines])
+            for length, lines, turns in zip(lengths, lines_by_axis, half_turns, strict=True)
+        ]
+    axis = int(lengths[1] > lengths[0])
+    return axis + half_turns[axis]
+
+
+def _is_inverted(engine: OcrEngine, image: Image, lines: list[Quad]) -> bool:
+    votes = (
+        engine.estimate_inversion(image, box)
+        - engine.estimate_inversion(image, rotate_quad(box, 2))
+        for box in lines[:CLASSIFIER_SAMPLE_SIZE]
+    )
+    return sum(votes) > 0
+
+
+def _measure_legibility(engine: OcrEngine, image: Image, lines: list[Quad]) -> float:
+    """Return the expected count of letters in the starts of the longest lines."""
+    starts = (
+        get_subregion(box, 0, 0, min(1, RECOGNIZER_SAMPLE_ELONGATION / get_elongation(box)), 1)
+        for box in lines[:RECOGNIZER_SAMPLE_SIZE]
+    )
+    readings = (engine.recognize_line(image, start) for start in starts)
+    return sum(sum(map(str.isalpha, text)) * score**2 for text, score in readings)
