@@ -90,6 +90,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getCard: build.query<GetCardApiResponse, GetCardApiArg>({
+      query: (queryArg) => ({ url: `/cards/${queryArg.cardId}` }),
+    }),
+    createCard: build.mutation<CreateCardApiResponse, CreateCardApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}`,
+        method: "PUT",
+        body: queryArg.cardCreation,
+      }),
+    }),
     deleteCard: build.mutation<DeleteCardApiResponse, DeleteCardApiArg>({
       query: (queryArg) => ({
         url: `/cards/${queryArg.cardId}`,
@@ -97,6 +107,13 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           draftOnly: queryArg.draftOnly,
         },
+      }),
+    }),
+    editCard: build.mutation<EditCardApiResponse, EditCardApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}`,
+        method: "PATCH",
+        body: queryArg.cardEdit,
       }),
     }),
     uploadCardImage: build.mutation<
@@ -518,11 +535,25 @@ export type GetInventorySummaryApiResponse =
 export type GetInventorySummaryApiArg = {
   q?: string;
 };
+export type GetCardApiResponse = /** status 200 OK */ CardRead2;
+export type GetCardApiArg = {
+  cardId: string;
+};
+export type CreateCardApiResponse = /** status 200 OK */ CardRead2;
+export type CreateCardApiArg = {
+  cardId: string;
+  cardCreation: CardCreation;
+};
 export type DeleteCardApiResponse = unknown;
 export type DeleteCardApiArg = {
   cardId: string;
   /** Refuse a published card with 409. */
   draftOnly?: boolean;
+};
+export type EditCardApiResponse = /** status 200 OK */ CardRead2;
+export type EditCardApiArg = {
+  cardId: string;
+  cardEdit: CardEdit;
 };
 export type UploadCardImageApiResponse = /** status 200 OK */ CardRead2;
 export type UploadCardImageApiArg = {
@@ -1100,6 +1131,39 @@ export type CardRead2 = {
   backImageUrl: string | null;
   frontThumbnailUrl: string | null;
   backThumbnailUrl: string | null;
+};
+export type CardCreation = {
+  batchId: string;
+  /** The zero-based index in the batch. */
+  scanIndex: number;
+};
+export type CardEdit = {
+  player?: string;
+  set?: string;
+  year?: number | null;
+  parallel?: string;
+  cardNumber?: string;
+  sport?: Sport | null;
+  team?: string;
+  isRookie?: boolean;
+  printRun?: number | null;
+  gradingCompany?: GradingCompany | null;
+  gradeValue?: number | null;
+  certNumber?: string;
+  condition?: Condition;
+  title?: string | null;
+  format?: ListingFormat;
+  priceCents?: number | null;
+  auctionDays?: 1 | 3 | 5 | 7 | 10;
+  shippingMethod?: ShippingMethod | null;
+  promote?: boolean;
+  promoteRate?: number;
+  bestOffer?: boolean;
+  autoDeclineCents?: number | null;
+  /** The back's key swaps the two sides. */
+  frontImageKey?: string;
+  /** Save the card as reviewed. */
+  markReady?: boolean;
 };
 export type ImageSide = "front" | "back";
 export type ImageUpload = {
@@ -1727,7 +1791,11 @@ export const {
   useLookUpCardsMutation,
   useGetInventorySummaryQuery,
   useLazyGetInventorySummaryQuery,
+  useGetCardQuery,
+  useLazyGetCardQuery,
+  useCreateCardMutation,
   useDeleteCardMutation,
+  useEditCardMutation,
   useUploadCardImageMutation,
   useIdentifyCardMutation,
   useGetImageQuery,
