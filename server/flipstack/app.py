@@ -80,7 +80,12 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
     register_error_handlers(app)
     app.before_request(authenticate_request)
     for blueprint in BLUEPRINTS:
+        # register_api replaces the documented methods of a path that two blueprints share.
+        earlier_paths = dict(app.paths)
         app.register_api(blueprint)
+        for path in earlier_paths.keys() & blueprint.paths.keys():
+            earlier_methods = {name: value for name, value in earlier_paths[path] if value}
+            app.paths[path] = app.paths[path].model_copy(update=earlier_methods)
     app.cli.add_command(catalog_commands)
     app.cli.add_command(sales_feed)
     LiveUpdates(app, settings.database_url)
