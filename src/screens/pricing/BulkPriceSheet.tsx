@@ -16,12 +16,11 @@ import {
 import {useCardActions} from '../../hooks/useCardActions';
 import {useCards} from '../../hooks/useCards';
 import {useCurrentUser} from '../../hooks/useSession';
-import {isCardEditable} from '../../store/cardView';
 import {FORMAT_LABELS, toOptions} from '../../utils/cardLabels';
 import {MIN_PRICE_CENTS} from '../../utils/draftRules';
 import {formatMoney} from '../../utils/money';
 import {joinParts, pluralize} from '../../utils/text';
-import {buildBulkEdits, buildUndoEdit} from './bulkEdits';
+import {buildBulkEdits, buildUndoEdit, isCardPriceable} from './bulkEdits';
 import {parsePrice, PRICE_ERROR} from './priceInput';
 import {Stepper} from './Stepper';
 import {useBulkPrices} from './useBulkPrices';
@@ -49,10 +48,7 @@ function BulkPriceForm({
   cardIds,
   onDismiss,
 }: Omit<BulkPriceSheetProps, 'isVisible'>) {
-  // An edit would stop a scanning card from being identified.
-  const cards = useCards(cardIds).cards.filter(
-    card => isCardEditable(card) && card.status !== 'scanning',
-  );
+  const cards = useCards(cardIds).cards.filter(isCardPriceable);
   const defaultPromoteRate = useCurrentUser()?.defaultPromoteRate;
   const {editCards} = useCardActions();
   const showSnackbar = useSnackbar();

@@ -1,0 +1,43 @@
+import type {Card} from '../../src/api/generated';
+import {expect, test} from '../support';
+import {findDraftCard, SOLD_PAGE_TEXT} from '../support/pricing';
+
+test.beforeEach(({app}) => app.signIn('demo'));
+
+test('prices a card without comps from a pasted page', async ({api, page}) => {
+  const card = await findDraftCard(api, 'Derek Sato');
+  await page.goto(`/cards/${card.id}/comps`);
+
+  await page.getByRole('button', {name: 'Add sales'}).first().click();
+  await page.getByRole('textbox', {name: 'Page text'}).fill(SOLD_PAGE_TEXT);
+  await page.getByRole('button', {name: 'Preview'}).click();
+  await page.getByRole('button', {name: 'Add 4 sales'}).click();
+
+  await expect(page.getByRole('button', {name: 'Use $3.25'})).toBeVisible();
+  await expect
+    .poll(async () => (await api.get<Card>(`/cards/${card.id}`)).priceCents)
+    .toBe(325);
+});
+
+test('keeps a dropped sale dropped after a restart', async ({api, page}) => {
+  const card = await findDraftCard(api, 'Mateo Vargas');
+  await page.goto(`/cards/${card.id}/comps`);
+
+  await page.getByRole('checkbox').first().click();
+  await expect(page.getByText(/sale dropped/)).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByRole('radio', {name: 'Raw · 13'})).toBeVisible();
+});
+
+test('remembers the grading fee', async ({api, page}) => {
+  const card = await findDraftCard(api, 'Andre Whitlock');
+  await page.goto(`/cards/${card.id}/grade`);
+  await expect(page.getByText('−$5.00')).toBeVisible();
+
+  await page.getByRole('textbox', {name: 'Grading fee'}).fill('15');
+  await expect(page.getByText('$80.00')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByText('Worth grading')).toBeVisible();
+});

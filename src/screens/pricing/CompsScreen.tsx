@@ -1,0 +1,197 @@
+import React, {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {getErrorMessage} from '../../api/errors';
+import type {CardComps, CompGrade} from '../../api/generated';
+import {
+  Button,
+  EmptyState,
+  HeaderAction,
+  IconButton,
+  Notice,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+  useSnackbar,
+} from '../../components';
+import {useCardActions} from '../../hooks/useCardActions';
+import {useCard} from '../../hooks/useCards';
+import type {RootScreenProps} from '../../navigation/types';
+import {isCardEditable} from '../../store/cardView';
+import {radii, spacing, useLayoutSize} from '../../theme';
+import {toOptions} from '../../utils/cardLabels';
+import {formatMoney} from '../../utils/money';
+import {formatCount} from '../../utils/text';
+import {CompsOverview} from './CompsOverview';
+import {GRADE_LABELS} from './labels';
+import {LoadFailure} from './LoadFailure';
+import {SaleList} from './SaleList';
+import {SourceUnavailableNotice} from './SourceUnavailableNotice';
+import {useComps} from './useComps';
+import {useCompSections} from './useCompSections';
+import {useSoldSearch} from './useSoldSearch';
+
+export function CompsScreen({navigation, route}: RootScreenProps<'Comps'>) {
+  const {cardId} = route.params;
+  const {card} = useCard(cardId);
+  const {comps, error, refetch} = useComps(cardId);
+  const {editCard} = useCardActions();
+  const {isLargeText} = useLayoutSize();
+  const showSnackbar = useSnackbar();
+  const openSoldSearch = useSoldSearch();
+  const [chosenGrade, setChosenGrade] = useState<CompGrade>();
+
+  const grade = chosenGrade ?? comps?.pricingGrade ?? 'raw';
+  const format = route.params.format ?? card?.format ?? 'fixed';
+  const canUsePrice =
+    card !== undefined && isCardEditable(card) && grade === comps?.pricingGrade;
+  const priceCents = canUsePrice ? comps.suggestedPriceCents[format] : null;
+  const openAddSales = () => navigation.navigate('AddSales', {cardId});
+
+  async function applyPrice(chosenPriceCents: number) {
+    const {routes, index} = navigation.getState();
+    if (routes[index - 1]?.name === 'CardDetail') {
+      navigation.popTo('CardDetail', {cardId, chosenPriceCents}, {merge: true});
+    } else {
+      await editCard(cardId, {priceCents: chosenPriceCents});
+      navigation.goBack();
+    }
+  }
+
+  const footer =
+    priceCents === null ? (
+      <Button
+        label="Find sold listings"
+        icon="open-in-new"
+        variant="secondary"
+        onPress={() => openSoldSearch(card, chosenGrade)}
+      />
+    ) : (
+      <Button
+        label={`${format === 'auction' ? 'Start at' : 'Use'} ${formatMoney(
+          priceCents,
+        )}`}
+        onPress={() =>
+          applyPrice(priceCents).catch(saveError =>
+            showSnackbar({message: getErrorMessage(saveError)}),
+          )
+        }
+      />
+    );
+
+  return (
+    <Screen
+      title="Sold comps"
+      isScrollable={!comps}
+      headerRight={
+        isLargeText ? (
+          <IconButton
+            icon="plus"
+            label="Add sales"
+            color="primary"
+            onPress={openAddSales}
+          />
+        ) : (
+          <HeaderAction label="Add sales" onPress={openAddSales} />
+        )
+      }
+      footer={comps && card && footer}>
+      {comps && (
+        <GradeSales
+          comps={comps}
+          grade={grade}
+          onChangeGrade={setChosenGrade}
+          onAddSales={openAddSales}
+          onRetry={refetch}
+        />
+      )}
+      {!comps &&
+        (error ? (
+          <LoadFailure error={error} onRetry={refetch} />
+        ) : (
+          <CompsSkeleton />
+        ))}
+    </Screen>
+  );
+}
+
+type GradeSalesProps = {
+  comps: CardComps;
+  grade: CompGrade;
+  onChangeGrade: (grade: CompGrade) => void;
+  onAddSales: () => void;
+  onRetry: () => void;
+};
+
+function GradeSales({
+  comps,
+  grade,
+  onChangeGrade,
+  onAddSales,
+  onRetry,
+}: GradeSalesProps) {
+  const sections = useCompSections(comps, grade);
+  const summary = comps.summaries[grade];
+  const isUnavailable = comps.sourceStatus === 'unavailable';
+  const gradeOptions = toOptions(GRADE_LABELS).map(({value, label}) => {
+    const saleCount = comps.summaries[value]?.saleCount ?? 0;
+    const isUnknown = isUnavailable && saleCount === 0;
+    return {
+      value,
+      label: isUnknown ? label : `${label} · ${formatCount(saleCount)}`,
+    };
+  });
+
+  const header = (
+    <>
+      <SegmentedControl
+        label="Grade"
+        options={gradeOptions}
+        value={grade}
+        onChange={onChangeGrade}
+      />
+      {comps.pricingGrade === null && (
+        <Notice message="Your card is in another grade, so these sales are only a guide." />
+      )}
+      {isUnavailable && (
+        <SourceUnavailableNotice
+          hasSales={summary !== null}
+          onRetry={onRetry}
+        />
+      )}
+      {summary && (
+        <CompsOverview comps={comps} grade={grade} summary={summary} />
+      )}
+      {!summary && !isUnavailable && (
+        <EmptyState
+          icon="chart-scatter-plot"
+          title={
+            comps.sourceStatus === 'not_configured'
+              ? 'No recent sales added yet'
+              : 'No sales in the last 90 days'
+          }
+          message={
+            comps.isIdentified
+              ? 'Find this card’s sold listings on eBay, then paste them here.'
+              : 'Save the card’s player and set first, so we know what to look for.'
+          }
+          action={{label: 'Add sales', onPress: onAddSales}}
+        />
+      )}
+    </>
+  );
+  return <SaleList header={header} sections={sections} />;
+}
+
+function CompsSkeleton() {
+  return (
+    <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
+      <Skeleton height={44} radius={radii.md} />
+      <Skeleton height={260} radius={radii.md} />
+      <Skeleton width={96} />
+      <Skeleton height={220} radius={radii.md} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({skeleton: {gap: spacing.md}});

@@ -1,0 +1,102 @@
+import React from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import type {Card} from '../../api/types';
+import {Button, Chip, Text} from '../../components';
+import {useDeviceServices} from '../../services/DeviceServicesContext';
+import {spacing} from '../../theme';
+import {formatMoney} from '../../utils/money';
+import {CardHeading} from './CardHeading';
+import {applyKey, Keypad} from './Keypad';
+import {useSoldSearch} from './useSoldSearch';
+
+const TALL_SCREEN_HEIGHT = 740;
+
+type PriceEntryProps = {
+  card: Card;
+  text: string;
+  error?: string;
+  previousPriceCents?: number;
+  onChangeText: (text: string) => void;
+  onUsePrice: (priceCents: number) => void;
+};
+
+export function PriceEntry({
+  card,
+  text,
+  error,
+  previousPriceCents,
+  onChangeText,
+  onUsePrice,
+}: PriceEntryProps) {
+  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const {haptics} = useDeviceServices();
+  const openSoldSearch = useSoldSearch();
+  const label = card.format === 'auction' ? 'Starting bid' : 'Price';
+  const amount = text ? `$${text}` : formatMoney(card.priceCents ?? 0);
+
+  return (
+    <>
+      <CardHeading card={card} thumbnailWidth={isTall ? 112 : 64}>
+        <Button
+          label="Find sold listings"
+          icon="open-in-new"
+          variant="text"
+          onPress={() => openSoldSearch(card)}
+          style={styles.link}
+        />
+      </CardHeading>
+      <View style={[styles.amountArea, isTall && styles.tallAmountArea]}>
+        <View accessible aria-live="polite" style={styles.amount}>
+          <Text
+            role={error ? 'alert' : undefined}
+            variant="caption"
+            color={error ? 'error' : 'textSecondary'}
+            align={isTall ? 'center' : 'left'}>
+            {error ?? label}
+          </Text>
+          <Text
+            variant="display"
+            color={text || card.priceCents ? 'text' : 'textSecondary'}
+            align={isTall ? 'center' : 'left'}
+            style={isTall && styles.largeAmount}>
+            {amount}
+          </Text>
+        </View>
+        {previousPriceCents !== undefined && (
+          <Chip
+            icon="repeat"
+            label={`${formatMoney(previousPriceCents)} again`}
+            onPress={() => onUsePrice(previousPriceCents)}
+          />
+        )}
+      </View>
+      <Keypad
+        onPressKey={key => {
+          haptics.trigger('selection');
+          onChangeText(applyKey(text, key));
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {paddingHorizontal: 0},
+  amountArea: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  tallAmountArea: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    justifyContent: 'center',
+  },
+  amount: {flexShrink: 1},
+  largeAmount: {fontSize: 44, lineHeight: 54},
+});
