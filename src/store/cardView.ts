@@ -1,6 +1,7 @@
 import {CARD_SIDES, type Card, type CardChanges} from '../api/types';
 import {
   buildTitle,
+  changesPricedIdentity,
   chooseShippingMethod,
   ENVELOPE_CAP_CENTS,
 } from '../utils/draftRules';
@@ -69,6 +70,15 @@ function deriveDraft(card: Card, envelopeThresholdCents: number): Card {
   };
 }
 
+/** The server discards the comps of a card whose identity is corrected. */
+const NO_COMPS = {
+  compsStatus: 'pending',
+  medianCents: null,
+  compCount: 0,
+  suggestedFixedPriceCents: null,
+  suggestedAuctionPriceCents: null,
+} as const;
+
 function applyChanges(card: Card, changes: CardChanges): Card {
   const {
     markReady,
@@ -79,7 +89,11 @@ function applyChanges(card: Card, changes: CardChanges): Card {
     ...plainChanges
   } = changes;
   const isSwapped = frontImageKey && frontImageKey === card.backImageKey;
-  const editedCard = {...(isSwapped ? swapSides(card) : card), ...plainChanges};
+  const editedCard = {
+    ...(isSwapped ? swapSides(card) : card),
+    ...plainChanges,
+    ...(changesPricedIdentity(card, changes) && NO_COMPS),
+  };
   // null returns a field to its derived value.
   if (title !== undefined) {
     editedCard.isTitleCustom = title !== null;

@@ -3,7 +3,7 @@
  * they update offline. Both sides are tested against
  * server/tests/cards/draft_rule_cases.json.
  */
-import type {Card} from '../api/types';
+import type {Card, CardChanges} from '../api/types';
 import {describeCondition} from './cardLabels';
 import {formatMoney} from './money';
 
@@ -74,4 +74,27 @@ export function findEnvelopeRefusal(
     return `eBay’s envelope is only for cards under ${cap}.`;
   }
   return null;
+}
+
+/** The fields that decide which sold listings are comparable. */
+const PRICED_IDENTITY_FIELDS = [
+  'player',
+  'set',
+  'year',
+  'parallel',
+  'cardNumber',
+  'sport',
+  'printRun',
+  'gradingCompany',
+  'gradeValue',
+] as const;
+
+/** True when `changes` make the card's comps and suggested price obsolete. */
+export function changesPricedIdentity(
+  card: Card,
+  changes: CardChanges,
+): boolean {
+  return PRICED_IDENTITY_FIELDS.some(
+    name => changes[name] !== undefined && changes[name] !== card[name],
+  );
 }

@@ -1,0 +1,71 @@
+import type {Card} from '../../src/api/generated';
+import {createBatch, expect, test} from '../support';
+
+test('corrects, prices and saves a stack of cards', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.signIn();
+  const {batchId, cards} = await createBatch(api, [0.4, 0.94]);
+  await page.goto(`/batches/${batchId}`);
+  const publishButton = page.getByRole('button', {name: /^Publish selected/});
+  await expect(page.getByText('Needs review · 40%')).toBeVisible();
+  await expect(publishButton).toBeDisabled();
+
+  await page.getByRole('button', {name: 'Review next'}).click();
+  await page.getByRole('button', {name: 'Parallel: Gold'}).click();
+  await page.getByRole('textbox', {name: 'Price'}).fill('12');
+  await expect(page.getByLabel(/^Shipping, Envelope/)).toBeVisible();
+  await page.getByRole('textbox', {name: 'Price'}).fill('45');
+  await expect(page.getByLabel(/^Shipping, Ground/)).toBeVisible();
+  await page.getByRole('button', {name: 'Save and next'}).click();
+  await expect(page.getByText('Card 2 of 2')).toBeVisible();
+  await page.getByRole('textbox', {name: 'Price'}).fill('9,5');
+  await page.getByRole('button', {name: 'Save', exact: true}).click();
+
+  await expect(page.getByText('2 of 2 ready')).toBeVisible();
+  await expect(publishButton).toBeEnabled();
+  expect(await api.get<Card>(`/cards/${cards[0].id}`)).toMatchObject({
+    status: 'ready',
+    title: '2023 Apex Chrome Mateo Vargas Gold #27 Near Mint',
+    priceCents: 4500,
+    shippingMethod: 'ground',
+  });
+});
+
+test('sends a card saved offline when the connection returns', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.signIn();
+  const {batchId, cards} = await createBatch(api, [0.94]);
+  await page.goto(`/batches/${batchId}`);
+  await page.getByRole('button', {name: 'Review next'}).click();
+  await app.setOffline(true);
+  await page.getByRole('textbox', {name: 'Price'}).fill('7.25');
+  await page.getByRole('button', {name: 'Save', exact: true}).click();
+  await expect(page.getByText('1 of 1 ready')).toBeVisible();
+
+  await app.setOffline(false);
+
+  await expect
+    .poll(() => api.get<Card>(`/cards/${cards[0].id}`))
+    .toMatchObject({status: 'ready', priceCents: 725});
+});
+
+test('zooms into a photo on a double tap', async ({app, api, page}) => {
+  await app.signIn();
+  const {cards} = await createBatch(api, [0.94]);
+  await page.goto(`/cards/${cards[0].id}`);
+  await page.getByRole('button', {name: 'Flip to the back'}).click();
+  await page.getByRole('button', {name: 'Open the back full screen'}).click();
+  const photo = page.getByRole('img', {name: 'Back of Mateo Vargas'});
+
+  await photo.dblclick({delay: 40});
+
+  await expect
+    .poll(async () => (await photo.locator('img').boundingBox())?.width)
+    .toBeGreaterThan(1000);
+});

@@ -1,0 +1,74 @@
+import {randomUUID} from 'node:crypto';
+import {expect, test} from '../support';
+import {EXTREME_CARD_CHANGES, getDemoDrafts, scrollToText} from './reviewData';
+
+test('batch review with cards', async ({app, api, page}) => {
+  const pressButton = (name: string | RegExp) =>
+    page.getByRole('button', {name}).first().click();
+  await app.signIn('demo');
+  const {batchId, cards} = await getDemoDrafts(api);
+  await page.goto(`/batches/${batchId}`);
+  await expect(page.getByText('Asking value')).toBeVisible();
+  await app.capture('batch-review-default');
+
+  await pressButton(/^Sort/);
+  await page.getByRole('radio', {name: 'Needs attention'}).click();
+  await app.setOffline(true);
+  await app.capture('batch-review-offline');
+  await app.setOffline(false);
+
+  await app.setFontScale(2);
+  await app.capture(
+    'batch-review-large-text',
+    scrollToText(page, 'Needs attention'),
+  );
+  await app.setFontScale(1);
+
+  await pressButton('Edit many');
+  await pressButton('Select all');
+  await app.capture('batch-review-editing', scrollToText(page, 'Asking value'));
+
+  await pressButton('Details');
+  await page.getByRole('tab', {name: 'Sport'}).click();
+  await page.getByRole('radio', {name: 'Baseball'}).click();
+  await app.capture('batch-review-bulk-edit');
+  await pressButton(/^Apply to/);
+  await app.capture('batch-review-undo');
+
+  await pressButton('Done');
+  await app.failRequests('PATCH /cards', {
+    status: 422,
+    code: 'invalid_fields',
+    message: 'Enter a year from 1900 to this year.',
+  });
+  await pressButton(/^Approve/);
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await app.capture('batch-review-rejected');
+  await pressButton('Discard');
+
+  await api.patch(`/cards/${cards[0].id}`, EXTREME_CARD_CHANGES);
+  await api.patch(`/cards/${cards[2].id}`, {
+    gradingCompany: 'SGC',
+    gradeValue: 8,
+  });
+  await api.put(`/cards/${randomUUID()}`, {batchId, scanIndex: cards.length});
+  await page.reload();
+  await expect(page.getByText('Price the rest')).toBeVisible();
+  await app.capture('batch-review-extremes');
+});
+
+test('batch review without cards', async ({app, page}) => {
+  await app.signIn();
+  const releaseRequests = await app.holdRequests('GET /cards?');
+  await page.goto(`/batches/${randomUUID()}`);
+  await app.capture('batch-review-loading');
+
+  await releaseRequests();
+  await expect(page.getByText('No cards in this batch')).toBeVisible();
+  await app.capture('batch-review-empty');
+
+  await app.failRequests('GET /cards?');
+  await page.goto(`/batches/${randomUUID()}`);
+  await expect(page.getByText('Couldn’t load this batch')).toBeVisible();
+  await app.capture('batch-review-error');
+});
