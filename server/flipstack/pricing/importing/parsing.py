@@ -2,6 +2,7 @@
 
 import io
 from datetime import UTC, date, datetime
+from itertools import islice
 
 import charset_normalizer
 
@@ -24,12 +25,14 @@ from flipstack.pricing.importing.types import (
 
 # What Excel, Numbers and Google Sheets save in the United States.
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The work grows with lines, not bytes, so the size limit also sets a line limit.
+_MIN_BYTES_PER_LINE = 50
 
 
 def parse_pasted_text(text: str, *, date_order: DateOrder | None = None) -> ImportResult:
     """Read an eBay or 130point results page, or cells copied from a spreadsheet."""
     _require_size_within(len(text.encode(errors="replace")), MAX_IMPORT_BYTES)
-    return _parse_text(text, date_order)
+    return _parse_lines(_split_lines(text, MAX_IMPORT_BYTES), date_order)
 
 
 def parse_csv(
@@ -43,7 +46,7 @@ def parse_csv(
             ImportErrorCode.UNREADABLE,
             "This file isn’t a CSV. In your spreadsheet app, save it as CSV and try again.",
         )
-    return _parse_text(str(decoded), date_order)
+    return _parse_lines(_split_lines(str(decoded), max_bytes), date_order)
 
 
 def _require_size_within(byte_count: int, max_bytes: int) -> None:
@@ -55,8 +58,21 @@ def _require_size_within(byte_count: int, max_bytes: int) -> None:
         )
 
 
-def _parse_text(text: str, date_order: DateOrder | None) -> ImportResult:
-    records = _read_records(io.StringIO(text.lstrip("\ufeff"), newline=None).readlines())
+def _split_lines(text: str, max_bytes: int) -> list[str]:
+    max_line_count = max_bytes // _MIN_BYTES_PER_LINE
+    stream = io.StringIO(text.lstrip("\ufeff"), newline=None)
+    lines = list(islice(stream, max_line_count + 1))
+    if len(lines) > max_line_count:
+        raise SaleImportError(
+            ImportErrorCode.TOO_LARGE,
+            f"That’s more than the {max_line_count:,} lines that one import can take. "
+            "Split it into smaller parts.",
+        )
+    return lines
+
+
+def _parse_lines(lines: list[str], date_order: DateOrder | None) -> ImportResult:
+    records = _read_records(lines)
     date_order = date_order or infer_date_order(records)
     today = datetime.now(UTC).date()
     result = ImportResult(sales=[], skipped_rows=[])

@@ -228,6 +228,11 @@ def test_refuses_file_over_size_limit():
         parse_csv(b"x" * 1_000_001, max_bytes=1_000_000)
 
 
+def test_refuses_file_over_line_limit():
+    with pytest.raises(SaleImportError, match="more than the 100,000 lines"):
+        parse_csv(b"x\n" * 100_001)
+
+
 @given(st.text(), st.text())
 def test_any_cell_text_is_read_or_skipped(price_text, date_text):
     cells = ['"{}"'.format(text.replace('"', '""')) for text in (price_text, date_text)]
