@@ -39,6 +39,10 @@ textarea {
   zoom: min(var(--font-scale, 1), 1.5);
 }
 
+[data-testid='viewfinder'] [dir='auto']:not([style*='MaterialDesignIcons']) {
+  zoom: min(var(--font-scale, 1), 1.3);
+}
+
 /* react-native-safe-area-context measures the padding of this element. */
 body > div[style*='safe-area-inset'] {
   padding-top: var(--top-inset, env(safe-area-inset-top)) !important;

@@ -44,6 +44,7 @@ export function createLocalCard(
     priceCents: null,
     suggestedFixedPriceCents: null,
     suggestedAuctionPriceCents: null,
+    suggestedLivePriceCents: null,
     auctionDays: 7,
     shippingMethod: 'envelope',
     promote: false,

@@ -12,6 +12,7 @@ import {startQueryCache} from './offlineCache/queryCache';
 import {deleteOrphanedPhotos} from './outbox/persistence';
 import {startOutboxProcessor} from './outbox/processor';
 import {createRefresher} from './refresher';
+import {startSalesSync} from './salesSync';
 import {restoreUserData} from './sessionActions';
 import {reconnectRequired} from './sessionSlice';
 
@@ -45,6 +46,11 @@ function startSessionTasks(
     refresher,
     signal,
   });
+  const syncSales = startSalesSync(store, refresher, signal);
+  function resumeWork() {
+    processor.retryNow();
+    syncSales();
+  }
   const stopLiveUpdates = liveUpdates.subscribe({
     url: apiBaseUrl,
     token,
@@ -52,12 +58,12 @@ function startSessionTasks(
     onConnect() {
       // Events sent while disconnected are lost.
       refresher.invalidateTags(TAG_TYPES);
-      processor.retryNow();
+      resumeWork();
     },
   });
   const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'active') {
-      processor.retryNow();
+      resumeWork();
     }
   });
   const stopReauthListener = store.dispatch(

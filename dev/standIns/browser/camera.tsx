@@ -11,10 +11,17 @@ import type {CameraService, CameraViewProps} from '../../../src/services/types';
 import {sampleCards} from '../../sampleCards';
 import {getSettings, updateSettings} from './settings';
 
-const FRAME_URLS = sampleCards.flatMap(card => [card.frontUrl, card.backUrl]);
+/** Downloads the sample photos once, so that the camera also works offline. */
+function loadFrameUrls(): Promise<string[]> {
+  return Promise.all(
+    sampleCards
+      .flatMap(card => [card.frontUrl, card.backUrl])
+      .map(async url => URL.createObjectURL(await (await fetch(url)).blob())),
+  );
+}
 
-function getFrameUrl(frameIndex: number): string {
-  return FRAME_URLS[frameIndex % FRAME_URLS.length];
+function getFrameUrl(frameUrls: string[], frameIndex: number): string {
+  return frameUrls[frameIndex % frameUrls.length];
 }
 
 /**
@@ -29,9 +36,10 @@ function SampleCardCamera({
   onReady,
   onError,
   style,
-}: CameraViewProps) {
+  frameUrls,
+}: CameraViewProps & {frameUrls: string[]}) {
   const frameIndexRef = useRef(0);
-  const [frameUrl, setFrameUrl] = useState(getFrameUrl(0));
+  const [frameUrl, setFrameUrl] = useState(frameUrls[0]);
 
   const startSession = useEffectEvent(() => {
     if (getSettings().isCameraFailing) {
@@ -51,18 +59,18 @@ function SampleCardCamera({
     () => {
       function advanceFrame() {
         frameIndexRef.current += 1;
-        setFrameUrl(getFrameUrl(frameIndexRef.current));
+        setFrameUrl(getFrameUrl(frameUrls, frameIndexRef.current));
       }
       return {
         async capturePhoto() {
-          const uri = getFrameUrl(frameIndexRef.current);
+          const uri = getFrameUrl(frameUrls, frameIndexRef.current);
           advanceFrame();
           return {uri};
         },
         focusAt: async () => advanceFrame(),
       };
     },
-    [],
+    [frameUrls],
   );
 
   const imageStyle: React.CSSProperties = {
@@ -90,13 +98,16 @@ const TABLE_STYLE: React.CSSProperties = {
   background: 'radial-gradient(ellipse at 50% 45%, #4a3e31, #17130e 75%)',
 };
 
-export const camera: CameraService = {
-  View: SampleCardCamera,
-  getPermission: () => getSettings().cameraPermission,
-  async requestPermission() {
-    const {permissionAnswer} = getSettings();
-    updateSettings({cameraPermission: permissionAnswer});
-    return permissionAnswer;
-  },
-  hasDevice: async () => getSettings().hasCamera,
-};
+export async function createCamera(): Promise<CameraService> {
+  const frameUrls = await loadFrameUrls();
+  return {
+    View: props => <SampleCardCamera {...props} frameUrls={frameUrls} />,
+    getPermission: () => getSettings().cameraPermission,
+    async requestPermission() {
+      const {permissionAnswer} = getSettings();
+      updateSettings({cameraPermission: permissionAnswer});
+      return permissionAnswer;
+    },
+    hasDevice: async () => getSettings().hasCamera,
+  };
+}

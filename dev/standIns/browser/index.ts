@@ -4,7 +4,7 @@ import type {
   KeyValueStorage,
   NetworkService,
 } from '../../../src/services/types';
-import {camera} from './camera';
+import {createCamera} from './camera';
 import {DatePicker} from './DatePicker';
 import {documents, photoPicker} from './files';
 import {links} from './links';
@@ -32,7 +32,7 @@ const network: NetworkService = {
 
 export async function createBrowserServices(): Promise<DeviceServices> {
   return {
-    camera,
+    camera: await createCamera(),
     photoPicker,
     photoFiles: await createPhotoFiles(),
     storage,

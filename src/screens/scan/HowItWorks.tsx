@@ -26,11 +26,12 @@ const STEPS = [
   },
 ] as const;
 
-export function HowItWorks() {
+/** `isCompact` leaves room for a notice above, keeping all four steps in view. */
+export function HowItWorks({isCompact}: {isCompact: boolean}) {
   const {height} = useWindowDimensions();
   return (
     <View style={styles.container}>
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+      {!isCompact && height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
         <FlipIllustration height={190} />
       )}
       <Text role="heading" variant="title" align="center">

@@ -12,7 +12,7 @@ import {OverlayText} from './OverlayText';
 const MAX_CARD_COUNT = 20;
 const THUMBNAIL_WIDTH = 44;
 const THUMBNAIL_HEIGHT = THUMBNAIL_WIDTH / CARD_ASPECT_RATIO;
-const CAPTION_HEIGHT = 20;
+const CAPTION_HEIGHT = 21;
 const GAP = 6;
 
 /** Where the last of `cardCount` thumbnails is, given the strip's own frame. */
@@ -70,7 +70,7 @@ const StripItem = memo(function StripItemContent({
         ) : (
           <OverlayText
             variant="footnoteStrong"
-            maxFontSizeMultiplier={1}
+            adjustsFontSizeToFit
             numberOfLines={1}>
             {label}
           </OverlayText>

@@ -2,20 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {
-  Button,
-  CardThumbnail,
-  Panel,
-  Text,
-  useConfirm,
-  useSnackbar,
-} from '../../components';
+import {Button, CardThumbnail, Panel, Text, useConfirm} from '../../components';
 import {useCachedCard} from '../../hooks/useCards';
 import {useRejectedItemActions} from '../../hooks/useUnsentWork';
 import {isCaptureItem, type OutboxItem} from '../../store/outbox/types';
 import {spacing} from '../../theme';
 import {getCardName} from '../../utils/cardLabels';
 import {joinParts} from '../../utils/text';
+import {useQueueWrite} from '../card/useQueueWrite';
 
 const OPERATION_LABELS: Record<OutboxItem['operation']['type'], string> = {
   saveBatch: 'Batch not updated',
@@ -28,15 +22,11 @@ const OPERATION_LABELS: Record<OutboxItem['operation']['type'], string> = {
 export function RejectedItemNotice({item}: {item: OutboxItem}) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const queueWrite = useQueueWrite();
   const card = useCachedCard(item.resourceId);
   const {retryItem, discardItem} = useRejectedItemActions();
   const {code, message, side} = item.rejection ?? {};
   const isLocked = code === 'card_locked';
-
-  function showSaveFailure() {
-    showSnackbar({message: 'That didn’t save. Free up some space.'});
-  }
 
   async function confirmDiscard() {
     const isConfirmed =
@@ -49,7 +39,7 @@ export function RejectedItemNotice({item}: {item: OutboxItem}) {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await discardItem(item).catch(showSaveFailure);
+      await queueWrite(() => discardItem(item));
     }
   }
 
@@ -82,7 +72,7 @@ export function RejectedItemNotice({item}: {item: OutboxItem}) {
             <Button
               label="Retry"
               variant="text"
-              onPress={() => retryItem(item).catch(showSaveFailure)}
+              onPress={() => queueWrite(() => retryItem(item))}
             />
           )}
           <Button

@@ -28,6 +28,8 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
   const {permission, refreshPermission} = useCameraPermission();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [batchToLabel, setBatchToLabel] = useState<Batch>();
+  const isCameraDenied = permission === 'denied';
+  const hasLoadFailed = error !== undefined && isOnline;
   useFocusEffect(refreshPermission);
 
   async function refreshBatches() {
@@ -66,7 +68,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
           onPress={() => navigation.navigate('Camera')}
         />
       }>
-      {permission === 'denied' && (
+      {isCameraDenied && (
         <Notice
           tone="warning"
           icon="camera-off-outline"
@@ -75,7 +77,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
           action={{label: 'Open settings', onPress: links.openAppSettings}}
         />
       )}
-      {error !== undefined && isOnline && (
+      {hasLoadFailed && (
         <Notice
           tone="error"
           title="Your batches didn’t load"
@@ -85,7 +87,9 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
       )}
       <UnsentWork />
       {isLoading && <CardListSkeleton rowCount={3} />}
-      {!isLoading && batches.length === 0 && <HowItWorks />}
+      {!isLoading && batches.length === 0 && (
+        <HowItWorks isCompact={isCameraDenied || hasLoadFailed} />
+      )}
       {renderSection(
         'In progress',
         batches.filter(batch => batch.status === 'capturing'),

@@ -89,7 +89,7 @@ export function Viewfinder({
   }
 
   return (
-    <View style={styles.screen}>
+    <View testID="viewfinder" style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <camera.View
         key={restartCount}
@@ -107,7 +107,6 @@ export function Viewfinder({
       <Scrim />
       <Pressable
         aria-hidden
-        testID="focus-area"
         onPress={focusCamera}
         style={StyleSheet.absoluteFill}
       />

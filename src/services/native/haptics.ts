@@ -1,13 +1,16 @@
-import {HapticFeedbackTypes, trigger} from 'react-native-haptic-feedback';
+import {trigger, type HapticFeedbackTypes} from 'react-native-haptic-feedback';
 
 import type {HapticEffect, HapticsService} from '../types';
 
-const FEEDBACK_BY_EFFECT: Record<HapticEffect, HapticFeedbackTypes> = {
-  shutter: HapticFeedbackTypes.impactLight,
-  selection: HapticFeedbackTypes.selection,
-  success: HapticFeedbackTypes.notificationSuccess,
-  warning: HapticFeedbackTypes.notificationWarning,
-  error: HapticFeedbackTypes.notificationError,
+const FEEDBACK_BY_EFFECT: Record<
+  HapticEffect,
+  keyof typeof HapticFeedbackTypes
+> = {
+  shutter: 'impactLight',
+  selection: 'selection',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+  error: 'notificationError',
 };
 
 export const haptics: HapticsService = {
