@@ -47,7 +47,9 @@ def find_candidate_sales(user_id: UUID, identity: CardIdentity, today: date) -> 
     # index skips it; the seller's own such sales are few, and are shown as left out.
     feed_token_sets = [required_tokens]
     if identity.year:
-        year_tokens = [_format_year_token(identity.year), NO_YEAR_TOKEN]
+        # Sellers also name a season by its second year.
+        years = (identity.year, identity.year + 1)
+        year_tokens = [*map(_format_year_token, years), NO_YEAR_TOKEN]
         feed_token_sets = [[*required_tokens, token] for token in year_tokens]
     is_feed_candidate = or_(*(has_tokens(tokens) for tokens in feed_token_sets))
     statement = (

@@ -31,6 +31,10 @@ def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) 
         keys.add("variation")
     if keys == {"foil"} and not card.parallel_keys and card.year in _FOIL_BASE_YEARS:
         keys.clear()
+    # Every copy of a short-printed insert has the finish, so it has no plain refractor parallel.
+    is_short_printed_insert = card.card_set.insert_words and evidence.short_print_keys
+    if keys == {"refractor"} and not card.parallel_keys and is_short_printed_insert:
+        keys.clear()
     expected = _reduce_keys(card.parallel_keys, card)
     actual = _reduce_keys(keys, card)
     if card.parallel_words:

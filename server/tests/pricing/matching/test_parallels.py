@@ -141,3 +141,11 @@ def test_player_named_after_color_is_not_that_parallel():
     verdict = classify("Panini Prizm", "Green", "RC", player="Jalen Green")
 
     assert verdict is ExclusionReason.OTHER_PARALLEL
+
+
+def test_short_printed_insert_matches_a_title_that_calls_it_a_refractor():
+    assert classify("Topps Chrome Helix", None, "Refractor SSP") is CompGrade.RAW
+
+
+def test_refractor_of_an_ordinary_insert_is_another_parallel():
+    assert classify("Topps Chrome Helix", None, "Refractor") is ExclusionReason.OTHER_PARALLEL
