@@ -104,6 +104,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     priceCents: 1850,
     suggestedFixedPriceCents: 1850,
     suggestedAuctionPriceCents: 1299,
+    suggestedLivePriceCents: null,
     auctionDays: 7,
     shippingMethod: 'envelope',
     promote: false,

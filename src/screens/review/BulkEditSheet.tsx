@@ -85,6 +85,7 @@ export function BulkEditSheet({cards, onDismiss}: BulkEditSheetProps) {
             role="tab"
             variant="tinted"
             label={label}
+            accessibilityLabel={`Change ${label.toLowerCase()}`}
             isSelected={value === field}
             onPress={() => {
               setField(value);
