@@ -280,6 +280,18 @@ class OrderSimulator:
         with self._store.edit() as state:
             post_transaction(state, state.orders[order_id], "CREDIT", held_cents, {})
 
+    def backdate(self, order_id: str, age: timedelta) -> None:
+        """Move the order and its existing transactions into the past by age."""
+        with self._store.edit() as state:
+            order = state.orders[order_id]
+            order.created_at -= age
+            order.modified_at -= age
+            order.ship_by -= age
+            for refund in order.refunds:
+                refund.refunded_at -= age
+            for transaction in state.get_order_transactions(order):
+                transaction.occurred_at -= age
+
     def charge_subscription(self, username: str, fee_cents: int) -> None:
         """Bill a fee that belongs to no order."""
         with self._store.edit() as state:

@@ -97,7 +97,9 @@ def buy_listings() -> ResponseReturnValue:
 def show_orders(order_id: str | None = None) -> str:
     state = get_state()
     orders = [
-        order for order in reversed(state.orders.values()) if order_id in (None, order.order_id)
+        order
+        for order in sorted(state.orders.values(), key=lambda order: order.created_at, reverse=True)
+        if order_id in (None, order.order_id)
     ]
     entries = [
         {

@@ -32,7 +32,7 @@ class ApiDocument:
                 schema["additionalProperties"] = False
         if self.base_path == "/sell/inventory/v1":
             self.components["schemas"]["Product"]["properties"]["aspects"] = ASPECTS_SCHEMA
-        # Literal paths come first, so that get_by_policy_name is not read as a policy id.
+        # Literal paths come first, so that get_campaign_by_name is not read as a campaign id.
         self.paths = [
             (re.compile(re.sub(r"\{\w+\}", "[^/]+", template.rstrip("/")) + "/?"), operations)
             for template, operations in sorted(

@@ -1,8 +1,8 @@
-"""The Account API's privileges, programs and advertising eligibility."""
+"""The Account API's privileges and programs."""
 
 from flask import Blueprint
 
-from dev.fake_ebay.context import authenticate_seller, read_json_body, require_marketplace_header
+from dev.fake_ebay.context import authenticate_seller, read_json_body
 from dev.fake_ebay.wire import Json, format_amount, require
 
 POLICY_PROGRAM = "SELLING_POLICY_MANAGEMENT"
@@ -40,13 +40,3 @@ def opt_in_to_program() -> Json:
     seller.has_requested_opt_in = True
     seller.is_opted_in = not seller.delays_opt_in
     return {}
-
-
-@blueprint.get("/advertising_eligibility")
-def get_advertising_eligibility() -> Json:
-    seller = authenticate_seller("sell.account")
-    require_marketplace_header(50114)
-    eligibility = {"programType": "PROMOTED_LISTINGS_STANDARD", "status": "ELIGIBLE"}
-    if not seller.is_eligible_for_ads:
-        eligibility |= {"status": "INELIGIBLE", "reason": "NOT_ENOUGH_ACTIVITY"}
-    return {"advertisingEligibility": [eligibility]}

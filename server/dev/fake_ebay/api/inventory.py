@@ -46,16 +46,6 @@ def create_inventory_location(location_key: str) -> ResponseReturnValue:
     return "", 204
 
 
-@blueprint.post("/location/<location_key>/update_location_details")
-def update_inventory_location(location_key: str) -> ResponseReturnValue:
-    locations = authenticate_seller("sell.inventory").locations
-    require(location_key in locations, 25805, "merchantLocationKey Not Found.", status=404)
-    location = locations[location_key] | read_json_body()
-    validate_address(location)
-    locations[location_key] = location
-    return "", 204
-
-
 @blueprint.put("/inventory_item/<sku>")
 def create_or_replace_inventory_item(sku: str) -> ResponseReturnValue:
     seller = authenticate_seller("sell.inventory")
@@ -68,10 +58,3 @@ def create_or_replace_inventory_item(sku: str) -> ResponseReturnValue:
             listing.item = item
     seller.items[sku] = item
     return "", 204
-
-
-@blueprint.get("/inventory_item/<sku>")
-def get_inventory_item(sku: str) -> Json:
-    items = authenticate_seller("sell.inventory").items
-    require(sku in items, 25710, "We didn't find the resource you are requesting.", status=404)
-    return {"sku": sku, "locale": "en_US", **items[sku]}

@@ -104,11 +104,6 @@ def get_offers() -> Json:
     return {"total": len(offers), "size": len(offers), "offers": list(map(describe_offer, offers))}
 
 
-@blueprint.get("/offer/<offer_id>")
-def get_offer(offer_id: str) -> Json:
-    return describe_offer(find_offer(authenticate_seller("sell.inventory"), offer_id))
-
-
 @blueprint.post("/offer/<offer_id>/publish")
 def publish_offer(offer_id: str) -> Json:
     seller = authenticate_seller("sell.inventory")
@@ -143,12 +138,3 @@ def withdraw_offer(offer_id: str) -> Json:
     listing.status = "ENDED"
     offer.listing_id = None
     return {"listingId": listing.listing_id}
-
-
-@blueprint.delete("/offer/<offer_id>")
-def delete_offer(offer_id: str) -> ResponseReturnValue:
-    seller = authenticate_seller("sell.inventory")
-    if listing := get_state().get_active_listing(find_offer(seller, offer_id)):
-        listing.status = "ENDED"
-    del seller.offers[offer_id]
-    return "", 204

@@ -106,38 +106,9 @@ def create_policy(kind: str) -> ResponseReturnValue:
     return policy, 201, {"Location": f"{request.base_url.rstrip('/')}/{policy_id}"}
 
 
-def get_marketplace_policies(kind: str) -> list[Json]:
-    seller = authenticate_opted_in_seller()
-    require(request.args.get("marketplace_id") == MARKETPLACE_ID, 20403, "Invalid marketplace_id.")
-    return list(seller.policies[kind].values())
-
-
 @blueprint.get(POLICY_PATH)
 def get_policies(kind: str) -> Json:
-    policies = get_marketplace_policies(kind)
-    return {"total": len(policies), f"{kind}Policies": policies}
-
-
-@blueprint.get(f"{POLICY_PATH}/get_by_policy_name")
-def get_policy_by_name(kind: str) -> Json:
-    name = request.args.get("name")
-    matches = [policy for policy in get_marketplace_policies(kind) if policy["name"] == name]
-    require(matches, 20404, "name not found.")
-    return matches[0]
-
-
-@blueprint.get(f"{POLICY_PATH}/<policy_id>")
-def get_policy(kind: str, policy_id: str) -> Json:
-    policies = authenticate_opted_in_seller().policies[kind]
-    require(policy_id in policies, 20404, "policyId not found.", status=404)
-    return policies[policy_id]
-
-
-@blueprint.put(f"{POLICY_PATH}/<policy_id>")
-def update_policy(kind: str, policy_id: str) -> Json:
     seller = authenticate_opted_in_seller()
-    require(policy_id in seller.policies[kind], 20404, "policyId not found.", status=404)
-    body = read_json_body()
-    validate_policy(seller, kind, body)
-    policy = seller.policies[kind][policy_id] = {**body, f"{kind}PolicyId": policy_id}
-    return policy
+    require(request.args.get("marketplace_id") == MARKETPLACE_ID, 20403, "Invalid marketplace_id.")
+    policies = list(seller.policies[kind].values())
+    return {"total": len(policies), f"{kind}Policies": policies}

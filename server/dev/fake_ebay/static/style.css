@@ -27,7 +27,7 @@ main { max-width: 1040px; margin: 0 auto; padding: 20px 16px 48px; }
 .chip { padding: 2px 10px; border: 1px solid var(--border); border-radius: 12px; font-size: 13px; white-space: nowrap; }
 
 .permissions { margin: 16px 0; padding: 0; list-style: none; }
-.permissions li { padding: 9px 0; border-top: 1px solid var(--border); font-size: 15px; }
+.permissions li { display: flex; padding: 9px 0; border-top: 1px solid var(--border); font-size: 15px; }
 .permissions li::before { content: '✓'; margin-right: 10px; color: var(--accent); font-weight: 700; }
 
 label { display: block; font-size: 14px; font-weight: 600; }

@@ -16,7 +16,7 @@
   <p class="muted">Sold by {{ order.username }} · {{ entry.service_name }}</p>
   <table>
     {% for line in order.lines %}
-    <tr><td>{{ line.title }}</td><td>{{ line.item_cents | dollars }} + {{ line.shipping_cents | dollars }} shipping</td></tr>
+    <tr><td>{{ line.title }}</td><td>{{ line.item_cents | dollars }}<div class="muted">+&nbsp;{{ line.shipping_cents | dollars }}&nbsp;shipping</div></td></tr>
     {% endfor %}
     {% for transaction in entry.transactions %}
     <tr>
