@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from flipstack.accounts.models import User
 from flipstack.cards.image_urls import build_thumbnail_url
-from flipstack.cards.models import Batch
+from flipstack.cards.models import Batch, Card
 from flipstack.connections.models import MarketplaceConnection
 from flipstack.database import db
 from flipstack.errors import NotFoundError
@@ -78,7 +78,7 @@ def list_sales(user: User, query: schemas.SaleListQuery) -> schemas.SalePage:
         select(Sale)
         .where(*build_range_filters(user, query.start_date, query.end_date))
         .options(
-            joinedload(Sale.card),
+            joinedload(Sale.card).load_only(Card.player, Card.front_image_key),
             joinedload(Sale.order, innerjoin=True).load_only(Order.marketplace_order_id),
         )
     )

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 
-from sqlalchemy import DateTime, func, literal, select
+from sqlalchemy import DateTime, func, literal, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from flipstack.accounts.models import User
@@ -14,25 +14,33 @@ from flipstack.sales.schemas import SalesTotals
 
 def sum_sales_by_interval(user: User, boundaries: Sequence[datetime]) -> list[SalesTotals]:
     """Return the totals between each pair of consecutive `boundaries`, which are ascending."""
-    thresholds = literal(boundaries, ARRAY(DateTime(timezone=True)))
-    interval_number = func.width_bucket(Sale.sold_at, thresholds).label("interval_number")
-    rows = db.session.execute(
+    time_array = ARRAY(DateTime(timezone=True))
+    intervals = (
+        func.unnest(literal(boundaries[:-1], time_array), literal(boundaries[1:], time_array))
+        .table_valued("starts_at", "ends_at")
+        .render_derived()
+    )
+    # One index range scan for each interval takes half the time of one scan with GROUP BY.
+    sums = (
         select(
-            interval_number,
-            func.sum(Sale.sale_cents),
-            func.sum(Sale.fee_cents + Sale.promo_fee_cents),
-            func.sum(Sale.shipping_cost_cents),
+            func.coalesce(func.sum(Sale.sale_cents), 0),
+            func.coalesce(func.sum(Sale.fee_cents + Sale.promo_fee_cents), 0),
+            func.coalesce(func.sum(Sale.shipping_cost_cents), 0),
             func.count(),
             func.count().filter(Sale.is_pending),
         )
         .where(
-            Sale.user_id == user.id, Sale.sold_at >= boundaries[0], Sale.sold_at < boundaries[-1]
+            Sale.user_id == user.id,
+            Sale.sold_at >= intervals.c.starts_at,
+            Sale.sold_at < intervals.c.ends_at,
         )
-        .group_by(interval_number)
+        .lateral()
     )
-    totals = [SalesTotals() for _ in boundaries[1:]]
-    for number, revenue_cents, fee_cents, shipping_cents, sale_count, pending_count in rows:
-        totals[number - 1] = SalesTotals(
+    rows = db.session.execute(
+        select(sums).join_from(intervals, sums, true()).order_by(intervals.c.starts_at)
+    )
+    return [
+        SalesTotals(
             revenue_cents=revenue_cents,
             fee_cents=fee_cents,
             shipping_cents=shipping_cents,
@@ -40,7 +48,8 @@ def sum_sales_by_interval(user: User, boundaries: Sequence[datetime]) -> list[Sa
             sale_count=sale_count,
             pending_count=pending_count,
         )
-    return totals
+        for revenue_cents, fee_cents, shipping_cents, sale_count, pending_count in rows
+    ]
 
 
 def add_totals(totals: Iterable[SalesTotals]) -> SalesTotals:
