@@ -33,37 +33,61 @@ export function OptionSheet<T extends string | number>({
 }: OptionSheetProps<T>) {
   return (
     <BottomSheet {...sheetProps}>
-      <View role="radiogroup" aria-label={sheetProps.title}>
-        {options.map((option, index) => (
-          <React.Fragment key={option.value}>
-            {index > 0 && <Divider />}
-            <Touchable
-              role="radio"
-              aria-checked={option.value === value}
-              disabled={option.disabled}
-              onPress={() => {
-                sheetProps.onDismiss();
-                onChange(option.value);
-              }}
-              style={styles.option}>
-              <View style={styles.labels}>
-                <Text
-                  variant="bodyStrong"
-                  color={option.disabled ? 'textSecondary' : 'text'}>
-                  {option.label}
-                </Text>
-                {option.description ? (
-                  <Text variant="caption" color="textSecondary">
-                    {option.description}
-                  </Text>
-                ) : null}
-              </View>
-              {option.value === value && <Icon name="check" color="primary" />}
-            </Touchable>
-          </React.Fragment>
-        ))}
-      </View>
+      <OptionList
+        label={sheetProps.title}
+        options={options}
+        value={value}
+        onChange={chosenValue => {
+          sheetProps.onDismiss();
+          onChange(chosenValue);
+        }}
+      />
     </BottomSheet>
+  );
+}
+
+type OptionListProps<T> = {
+  label: string;
+  options: readonly SheetOption<T>[];
+  value: T | null | undefined;
+  onChange: (value: T) => void;
+};
+
+/** The rows of an OptionSheet, for a sheet that has other content too. */
+export function OptionList<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionListProps<T>) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {options.map((option, index) => (
+        <React.Fragment key={option.value}>
+          {index > 0 && <Divider />}
+          <Touchable
+            role="radio"
+            aria-checked={option.value === value}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.option}>
+            <View style={styles.labels}>
+              <Text
+                variant="bodyStrong"
+                color={option.disabled ? 'textSecondary' : 'text'}>
+                {option.label}
+              </Text>
+              {option.description ? (
+                <Text variant="caption" color="textSecondary">
+                  {option.description}
+                </Text>
+              ) : null}
+            </View>
+            {option.value === value && <Icon name="check" color="primary" />}
+          </Touchable>
+        </React.Fragment>
+      ))}
+    </View>
   );
 }
 

@@ -13,6 +13,7 @@ export * from './Header';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconRow';
+export * from './IconRowSkeleton';
 export * from './LoadError';
 export * from './MoneyField';
 export * from './Notice';

@@ -6,7 +6,9 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components';
+import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useTheme} from '../theme';
 import type {HomeTabParamList} from './types';
 
@@ -48,6 +50,8 @@ export function HomeTabs() {
       })}>
       {/* Tab order: Scan, Inventory, Dashboard, Settings. */}
       <Tab.Screen name="Scan" component={ScanScreen} />
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -2,6 +2,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
 import {useIsSignedIn} from '../hooks/useSession';
 import {ConnectAccountScreen} from '../screens/connect/ConnectAccountScreen';
+import {ExportScreen} from '../screens/dashboard/ExportScreen';
+import {SaleDetailScreen} from '../screens/dashboard/SaleDetailScreen';
+import {SalesScreen} from '../screens/dashboard/SalesScreen';
+import {ToShipScreen} from '../screens/dashboard/ToShipScreen';
 import {AddSalesScreen} from '../screens/pricing/addSales/AddSalesScreen';
 import {CompsScreen} from '../screens/pricing/CompsScreen';
 import {GradeCompareScreen} from '../screens/pricing/GradeCompareScreen';
@@ -10,6 +14,9 @@ import {CameraScreen} from '../screens/scan/CameraScreen';
 import {CardDetailScreen} from '../screens/card/CardDetailScreen';
 import {CardPhotosScreen} from '../screens/card/CardPhotosScreen';
 import {BatchReviewScreen} from '../screens/review/BatchReviewScreen';
+import {DeleteAccountScreen} from '../screens/settings/DeleteAccountScreen';
+import {PoliciesScreen} from '../screens/settings/PoliciesScreen';
+import {StoredDataScreen} from '../screens/settings/StoredDataScreen';
 import {SignInCodeScreen} from '../screens/signIn/SignInCodeScreen';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
 import {HomeTabs} from './HomeTabs';
@@ -34,13 +41,23 @@ export function RootNavigator() {
               options={{animation: 'fade'}}
             />
             <Stack.Screen name="Camera" component={CameraScreen} />
-          <Stack.Screen name="Comps" component={CompsScreen} />
-          <Stack.Screen name="AddSales" component={AddSalesScreen} />
-          <Stack.Screen name="PriceTheRest" component={PriceTheRestScreen} />
-          <Stack.Screen name="GradeCompare" component={GradeCompareScreen} />
+            <Stack.Screen name="Comps" component={CompsScreen} />
+            <Stack.Screen name="AddSales" component={AddSalesScreen} />
+            <Stack.Screen name="PriceTheRest" component={PriceTheRestScreen} />
+            <Stack.Screen name="GradeCompare" component={GradeCompareScreen} />
             <Stack.Screen
               name="ConnectAccount"
               component={ConnectAccountScreen}
+            />
+            <Stack.Screen name="Sales" component={SalesScreen} />
+            <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
+            <Stack.Screen name="ToShip" component={ToShipScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Policies" component={PoliciesScreen} />
+            <Stack.Screen name="StoredData" component={StoredDataScreen} />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
             />
           </>
         ) : (

@@ -50,7 +50,7 @@ export type RootStackParamList = {
   ListingDetail: {cardId: string};
   ToShip: undefined;
   SaleDetail: {saleId: string};
-  Export: undefined;
+  Export: {startDate: string; endDate: string} | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
