@@ -44,7 +44,9 @@ def describe_progress(user_id: UUID) -> PublishProgress:
         .order_by(~_IS_FAILED, ListingTask.id)
         .limit(MAX_PROGRESS_ITEM_COUNT)
     ).all()
-    total_count, pending_count, failed_count = rows[0][-3:] if rows else (0, 0, 0)
+    total_count = rows[0].total_count if rows else 0
+    pending_count = rows[0].pending_count if rows else 0
+    failed_count = rows[0].failed_count if rows else 0
     return PublishProgress(
         total_count=total_count,
         pending_count=pending_count,

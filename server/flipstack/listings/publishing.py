@@ -83,13 +83,18 @@ def _queue_cards(user_id: UUID, cards: Sequence[Card], context: SellerContext) -
     card_ids = [card.id for card in cards]
     start_progress(user_id, card_ids)
     for card in cards:
-        listing = build_listing(card, context)
-        add_task(listing, TaskAction.PUBLISH)
-        return_card_to_ready(card)
-        card.change_status(CardStatus.PUBLISHING)
-        card.sku = listing.sku
-        card.version += 1
+        add_task(start_listing(card, context), TaskAction.PUBLISH)
     publish_event(user_id, "cards", card_ids)
+
+
+def start_listing(card: Card, context: SellerContext) -> Listing:
+    """Move a locked card to `publishing`, and return its new listing. The caller adds the task."""
+    listing = build_listing(card, context)
+    return_card_to_ready(card)
+    card.change_status(CardStatus.PUBLISHING)
+    card.sku = listing.sku
+    card.version += 1
+    return listing
 
 
 def stop_publishing(user: User) -> PublishProgress:
