@@ -1346,7 +1346,16 @@ export type TypedSale = {
   soldAt: string;
 };
 export type SaleImportRequest = {
-  content: ImportDocument | TypedSale;
+  content:
+    | ({
+        kind: "csv";
+      } & ImportDocument)
+    | ({
+        kind: "page";
+      } & ImportDocument)
+    | ({
+        kind: "typed";
+      } & TypedSale);
   /** The card that the preview matches. */
   cardId?: string | null;
 };
@@ -1462,12 +1471,18 @@ export type ShippingSummary = {
 export type PublishPreviewItem = {
   card: Card;
   shippingChargeCents: number | null;
+  /** Includes the promotion fee. */
+  estimatedFeeCents: number | null;
+  estimatedPostageCents: number | null;
   estimatedNetCents: number | null;
   blockers: PublishBlocker[];
 };
 export type PublishPreviewItemRead = {
   card: CardRead;
   shippingChargeCents: number | null;
+  /** Includes the promotion fee. */
+  estimatedFeeCents: number | null;
+  estimatedPostageCents: number | null;
   estimatedNetCents: number | null;
   blockers: PublishBlocker[];
 };
@@ -1482,6 +1497,9 @@ export type PublishPreview = {
   promotedCount: number;
   auctionCount: number;
   askingValueCents: number;
+  shippingChargeCents: number;
+  estimatedFeeCents: number;
+  estimatedPostageCents: number;
   estimatedNetCents: number;
   shipping: ShippingSummary[];
   items: PublishPreviewItem[];
@@ -1497,6 +1515,9 @@ export type PublishPreviewRead = {
   promotedCount: number;
   auctionCount: number;
   askingValueCents: number;
+  shippingChargeCents: number;
+  estimatedFeeCents: number;
+  estimatedPostageCents: number;
   estimatedNetCents: number;
   shipping: ShippingSummary[];
   items: PublishPreviewItemRead[];
