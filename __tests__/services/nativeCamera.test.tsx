@@ -17,11 +17,11 @@ jest.mock('react-native-vision-camera', () => ({
 
 const library = jest.mocked(visionCamera);
 
-function renderCamera({hasTorch = true} = {}) {
+function renderCamera({hasTorch = true, maxZoom = 8} = {}) {
   const photoOutput: Partial<visionCamera.CameraPhotoOutput> = {
     capturePhotoToFile: async () => ({filePath: '/tmp/photo.jpg'}),
   };
-  const device: Partial<visionCamera.CameraDevice> = {hasTorch};
+  const device: Partial<visionCamera.CameraDevice> = {hasTorch, maxZoom};
   library.usePhotoOutput.mockReturnValue(
     photoOutput as visionCamera.CameraPhotoOutput,
   );
@@ -85,6 +85,17 @@ it('sets the torch only once the session runs', () => {
   startSession();
 
   expect([modeBeforeStart, getProps().torchMode]).toEqual([undefined, 'on']);
+});
+
+it.each([
+  [8, 2],
+  [1, undefined],
+])('with maxZoom %s sets zoom %s', (maxZoom, expectedZoom) => {
+  const {getProps, startSession} = renderCamera({maxZoom});
+
+  startSession();
+
+  expect(getProps().zoom).toBe(expectedZoom);
 });
 
 it('never sets the torch of a device without one', () => {

@@ -118,15 +118,23 @@ describe('documents', () => {
     await documents.shareCsv({fileName: 'sales.csv', text: 'date'});
 
     expect(fs.writeFile).toHaveBeenCalledWith(
-      '/cache/sales.csv',
+      '/cache/shared/sales.csv',
       'date',
       'utf8',
     );
     expect(Share.open).toHaveBeenCalledWith({
-      url: 'file:///cache/sales.csv',
+      url: 'file:///cache/shared/sales.csv',
       type: 'text/csv',
       failOnCancel: false,
     });
+  });
+
+  it('deletes the shared file with its directory', async () => {
+    fs.exists.mockResolvedValue(true);
+
+    await documents.deleteSharedFile();
+
+    expect(fs.unlink).toHaveBeenCalledWith('/cache/shared');
   });
 
   it('reads a picked document and deletes its copy', async () => {

@@ -85,3 +85,14 @@ test('a picked file that is not a photo is refused and can be retaken', async ({
   await expectIdentifiedCards(api, 1);
   await expect(page.getByText('Needs attention')).toHaveCount(0);
 });
+
+test('a tap on the preview reaches the camera', async ({page}) => {
+  await openCamera(page);
+  const preview = page.getByTestId('viewfinder').locator('img');
+  const firstFrameUrl = await preview.getAttribute('src');
+
+  await page.touchscreen.tap(195, 380);
+
+  // The stand-in answers a focus request by showing its next photo.
+  await expect(preview).not.toHaveAttribute('src', firstFrameUrl!);
+});

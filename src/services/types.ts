@@ -115,6 +115,8 @@ export interface TextDocument {
 export interface DocumentService {
   /** Opens the share sheet; resolves with false when the user dismisses it. */
   shareCsv(document: TextDocument): Promise<boolean>;
+  /** Deletes the file that `shareCsv` keeps for the receiving app to read. */
+  deleteSharedFile(): Promise<void>;
   /**
    * Resolves with the chosen CSV or text file, or null when cancelled. Rejects
    * with `DocumentTooLargeError` when the file exceeds `maxBytes`.

@@ -73,7 +73,7 @@ export function BatchScanner({batchId}: {batchId: string}) {
     );
   }
 
-  const renderStrip = (guideFrame: LayoutRectangle | null) => (
+  const renderStrip = (guideFrame: LayoutRectangle | undefined) => (
     <>
       <View onLayout={event => setStripFrame(event.nativeEvent.layout)}>
         <RecentStrip cards={cards} onPressCard={setOpenCardId} />

@@ -16,7 +16,7 @@ const EXPLANATIONS = {
     icon: 'camera-outline',
     title: 'Scan with your camera',
     message:
-      'Flipstack photographs the front and back of each card to identify and list it.',
+      'Flipstack uses photos of both sides to identify and list each card.',
   },
   denied: {
     icon: 'camera-off-outline',

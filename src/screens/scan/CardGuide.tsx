@@ -1,32 +1,16 @@
 import React from 'react';
 import {StyleSheet, View, type LayoutRectangle} from 'react-native';
 
-import {CARD_ASPECT_RATIO, overlayColors, spacing} from '../../theme';
+import {overlayColors} from '../../theme';
+import {toPositionStyle} from './previewLayout';
 
 const CORNER_OFFSET = 10;
 const CORNER_SIZE = 38;
 const CORNER_WIDTH = 4;
-const MIN_SIDE_MARGIN = 56;
-
-/** The largest card-shaped rectangle that fits `area` with room for the corners. */
-export function getGuideFrame(area: LayoutRectangle): LayoutRectangle {
-  const height = Math.min(
-    area.height - 2 * (CORNER_OFFSET + spacing.sm),
-    (area.width - 2 * MIN_SIDE_MARGIN) / CARD_ASPECT_RATIO,
-  );
-  const width = height * CARD_ASPECT_RATIO;
-  return {
-    x: area.x + (area.width - width) / 2,
-    y: area.y + (area.height - height) / 2,
-    width,
-    height,
-  };
-}
 
 export function CardGuide({frame}: {frame: LayoutRectangle}) {
-  const {x: left, y: top, width, height} = frame;
   return (
-    <View aria-hidden style={[styles.guide, {left, top, width, height}]}>
+    <View aria-hidden style={[styles.guide, toPositionStyle(frame)]}>
       <View style={[styles.corner, styles.top, styles.left]} />
       <View style={[styles.corner, styles.top, styles.right, styles.turn90]} />
       <View
@@ -40,7 +24,7 @@ export function CardGuide({frame}: {frame: LayoutRectangle}) {
 }
 
 const styles = StyleSheet.create({
-  guide: {position: 'absolute', pointerEvents: 'none'},
+  guide: {pointerEvents: 'none'},
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,

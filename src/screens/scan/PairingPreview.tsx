@@ -113,7 +113,9 @@ export function PairingPreview({
         />
       )}
       <Text variant="caption" color="textSecondary" align="center">
-        Tap two photos to swap them, or one to leave it out.
+        {selectedPhoto
+          ? 'Tap another photo to swap the two.'
+          : 'Tap a photo to move it or leave it out.'}
       </Text>
       {photos.length % 2 === 1 && (
         <Notice

@@ -87,14 +87,14 @@ type RecentStripProps = {
 
 export function RecentStrip({cards, onPressCard}: RecentStripProps) {
   const scrollRef = useRef<ScrollView>(null);
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd({animated: false});
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() =>
-        scrollRef.current?.scrollToEnd({animated: false})
-      }
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
       style={styles.strip}
       contentContainerStyle={styles.content}>
       {cards.slice(-MAX_CARD_COUNT).map(card => (

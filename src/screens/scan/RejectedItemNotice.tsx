@@ -10,6 +10,7 @@ import {spacing} from '../../theme';
 import {getCardName} from '../../utils/cardLabels';
 import {joinParts} from '../../utils/text';
 import {useQueueWrite} from '../card/useQueueWrite';
+import {SIDE_LABELS} from './SideIndicator';
 
 const OPERATION_LABELS: Record<OutboxItem['operation']['type'], string> = {
   saveBatch: 'Batch not updated',
@@ -50,7 +51,9 @@ export function RejectedItemNotice({item}: {item: OutboxItem}) {
         <Text variant="bodyStrong">
           {joinParts([
             card && getCardName(card),
-            OPERATION_LABELS[item.operation.type],
+            side
+              ? `${SIDE_LABELS[side]} not sent`
+              : OPERATION_LABELS[item.operation.type],
           ])}
         </Text>
         <Text variant="caption" color="error">
@@ -59,7 +62,8 @@ export function RejectedItemNotice({item}: {item: OutboxItem}) {
         <View style={styles.actions}>
           {side && !isLocked && (
             <Button
-              label={`Retake ${side}`}
+              label="Retake"
+              accessibilityLabel={`Retake ${side}`}
               variant="text"
               onPress={() =>
                 navigation.navigate('Camera', {

@@ -2,7 +2,7 @@ import React, {type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {Touchable} from '../../components';
-import {overlayColors, radii, spacing} from '../../theme';
+import {overlayColors, radii, spacing, useLayoutSize} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {pluralize} from '../../utils/text';
 import {OverlayText} from './OverlayText';
@@ -50,24 +50,20 @@ export function TitlePill({children}: {children: ReactNode}) {
 type BatchCounterProps = {cardCount: number; valueCents: number};
 
 export function BatchCounter({cardCount, valueCents}: BatchCounterProps) {
+  const {isCompact} = useLayoutSize();
   return (
     <TitlePill>
-      <OverlayText variant="bodyStrong" numberOfLines={1}>
-        {pluralize(cardCount, 'card')}
-      </OverlayText>
-      {valueCents > 0 && (
-        <>
-          <View style={styles.separator} />
-          <OverlayText
-            variant="heading"
-            color="money"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.value}>
+      <View style={isCompact ? styles.stackedCounter : styles.counter}>
+        <OverlayText variant={isCompact ? 'captionStrong' : 'bodyStrong'}>
+          {pluralize(cardCount, 'card')}
+        </OverlayText>
+        {valueCents > 0 && !isCompact && <View style={styles.separator} />}
+        {valueCents > 0 && (
+          <OverlayText variant="heading" color="money">
             {formatMoney(valueCents)}
           </OverlayText>
-        </>
-      )}
+        )}
+      </View>
     </TitlePill>
   );
 }
@@ -93,7 +89,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: overlayColors.control,
@@ -105,6 +100,7 @@ const styles = StyleSheet.create({
     opacity: 0.4,
     backgroundColor: overlayColors.textSecondary,
   },
-  value: {flexShrink: 1},
+  counter: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  stackedCounter: {alignItems: 'center', paddingHorizontal: spacing.sm},
   disabled: {opacity: 0.4},
 });

@@ -3,25 +3,36 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {overlayColors} from '../../theme';
+import {toPositionStyle, type PreviewLayout} from './previewLayout';
 
-const OPACITY_STOPS = [
-  {offset: 0, stopOpacity: 0.55},
-  {offset: 0.16, stopOpacity: 0},
-  {offset: 0.68, stopOpacity: 0},
-  {offset: 0.76, stopOpacity: 0.6},
-  {offset: 1, stopOpacity: 0.75},
+// The opacity at each distance, in points, above and below the guide.
+const FADE = [
+  {distance: 4, stopOpacity: 0},
+  {distance: 26, stopOpacity: 0.6},
 ];
 
-/** Darkens the preview's top and bottom, so white text reads over a white table. */
-export function Scrim() {
+/** Fades the preview into the background, so white text reads over a white table. */
+export function Scrim({layout}: {layout: PreviewLayout}) {
+  const {preview, guideInPreview} = layout;
+  const topStops = [
+    ...FADE.map(({distance, stopOpacity}) => ({
+      offset: (guideInPreview.y - distance) / preview.height,
+      stopOpacity,
+    })),
+    {offset: 0, stopOpacity: 1},
+  ];
+  const bottomStops = topStops.map(stop => ({
+    ...stop,
+    offset: 1 - stop.offset,
+  }));
   return (
-    <View aria-hidden style={styles.scrim}>
+    <View aria-hidden style={[toPositionStyle(preview), styles.scrim]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="scrim" x1={0} y1={0} x2={0} y2={1}>
-            {OPACITY_STOPS.map(stop => (
+            {[...topStops.reverse(), ...bottomStops].map((stop, index) => (
               <Stop
-                key={stop.offset}
+                key={index}
                 {...stop}
                 stopColor={overlayColors.background}
               />
@@ -34,6 +45,4 @@ export function Scrim() {
   );
 }
 
-const styles = StyleSheet.create({
-  scrim: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-});
+const styles = StyleSheet.create({scrim: {pointerEvents: 'none'}});

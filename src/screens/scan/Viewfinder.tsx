@@ -17,9 +17,14 @@ import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
 import type {CameraHandle, TemporaryPhoto} from '../../services/types';
 import {overlayColors, spacing} from '../../theme';
-import {CardGuide, getGuideFrame} from './CardGuide';
+import {CardGuide} from './CardGuide';
 import {FocusRing, ShutterFlash} from './effects';
 import {OverlayText} from './OverlayText';
+import {
+  getPreviewLayout,
+  toPositionStyle,
+  type PreviewLayout,
+} from './previewLayout';
 import {ShutterButton} from './ScannerControls';
 import {Scrim} from './Scrim';
 import {SideIndicator} from './SideIndicator';
@@ -35,7 +40,7 @@ type ViewfinderProps = {
   /** Called at the tap, with the photo that is being taken. */
   onCapture: (capture: Promise<TemporaryPhoto>) => void;
   /** Rendered between the hint and the shutter. */
-  renderStrip?: (guideFrame: LayoutRectangle | null) => ReactNode;
+  renderStrip?: (guideFrame: LayoutRectangle | undefined) => ReactNode;
 };
 
 /** The camera preview with its guide, torch, tap to focus and shutter. */
@@ -60,8 +65,10 @@ export function Viewfinder({
   const [restartCount, setRestartCount] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [shotCount, setShotCount] = useState(0);
-  const [guideFrame, setGuideFrame] = useState<LayoutRectangle | null>(null);
+  const [layout, setLayout] = useState<PreviewLayout>();
   const [focusPoint, setFocusPoint] = useState<{x: number; y: number}>();
+
+  const previewStyle = layout && toPositionStyle(layout.preview);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(problem?.title ?? hint);
@@ -76,8 +83,9 @@ export function Viewfinder({
   }
 
   function focusCamera({nativeEvent}: GestureResponderEvent) {
-    const point = {x: nativeEvent.pageX, y: nativeEvent.pageY};
-    setFocusPoint(point);
+    const {pageX: x, pageY: y} = nativeEvent;
+    setFocusPoint({x, y});
+    const point = {x, y: y - (layout?.preview.y ?? 0)};
     // A newer tap cancels the previous request, which then rejects.
     cameraRef.current?.focusAt(point).catch(() => undefined);
   }
@@ -94,24 +102,20 @@ export function Viewfinder({
       <camera.View
         key={restartCount}
         ref={cameraRef}
-        style={StyleSheet.absoluteFill}
+        style={previewStyle}
         isActive={isFocused && isAppActive}
         isTorchOn={isTorchOn}
-        guideFrame={guideFrame}
+        guideFrame={layout?.guideInPreview ?? null}
         onReady={readyCapabilities => {
           setCapabilities(readyCapabilities);
           setHasCameraFailed(false);
         }}
         onError={() => setHasCameraFailed(true)}
       />
-      <Scrim />
-      <Pressable
-        aria-hidden
-        onPress={focusCamera}
-        style={StyleSheet.absoluteFill}
-      />
+      {layout && <Scrim layout={layout} />}
+      <Pressable aria-hidden onPress={focusCamera} style={previewStyle} />
       {shotCount > 0 && <ShutterFlash key={`shot-${shotCount}`} />}
-      {guideFrame && <CardGuide frame={guideFrame} />}
+      {layout && <CardGuide frame={layout.guide} />}
       {focusPoint && (
         <FocusRing key={`${focusPoint.x},${focusPoint.y}`} {...focusPoint} />
       )}
@@ -137,7 +141,7 @@ export function Viewfinder({
       <View
         style={styles.guideArea}
         onLayout={event =>
-          setGuideFrame(getGuideFrame(event.nativeEvent.layout))
+          setLayout(getPreviewLayout(event.nativeEvent.layout))
         }>
         {hasCameraFailed ? (
           <Notice
@@ -153,7 +157,7 @@ export function Viewfinder({
       <OverlayText align="center" numberOfLines={1} style={styles.hint}>
         {hint}
       </OverlayText>
-      {renderStrip?.(guideFrame)}
+      {renderStrip?.(layout?.guide)}
 
       <View
         style={[

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {overlayColors, radii} from '../../theme';
+import {toPositionStyle} from './previewLayout';
 
 const FOCUS_RING_SIZE = 72;
 
@@ -68,11 +69,10 @@ export function ShrinkingPhoto({uri, from, to}: ShrinkingPhotoProps) {
       {scale: interpolate(progress.get(), [0, 1], [1, finalScale])},
     ],
   }));
-  const {x: left, y: top, width, height} = from;
   return (
     <Animated.View
       aria-hidden
-      style={[styles.effect, {left, top, width, height}, style]}>
+      style={[styles.effect, toPositionStyle(from), style]}>
       <Animated.Image source={{uri}} resizeMode="cover" style={styles.photo} />
     </Animated.View>
   );

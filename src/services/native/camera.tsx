@@ -19,6 +19,9 @@ const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {
   restricted: 'denied',
 };
 
+// At 1x, a card that fills the guide is nearer than most phones can focus.
+const ZOOM_FACTOR = 2;
+
 function CameraView({
   ref,
   isActive,
@@ -66,7 +69,10 @@ function CameraView({
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
-      // CameraX rejects any mode without a torch or a running session.
+      // CameraX rejects an unsupported value, or any before the session runs.
+      zoom={
+        isRunning && device.maxZoom >= ZOOM_FACTOR ? ZOOM_FACTOR : undefined
+      }
       torchMode={device.hasTorch && isRunning ? torchMode : undefined}
       // A phone held flat over a table has no reliable physical orientation.
       orientationSource="interface"

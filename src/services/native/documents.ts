@@ -1,5 +1,7 @@
 import {
   CachesDirectoryPath,
+  exists,
+  mkdir,
   readFile,
   stat,
   unlink,
@@ -17,6 +19,15 @@ import Share from 'react-native-share';
 
 import {DocumentTooLargeError} from '../errors';
 import type {DocumentService} from '../types';
+
+// Android's share provider exposes the cache directory only.
+const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
+
+async function deleteSharedFile(): Promise<void> {
+  if (await exists(SHARE_DIRECTORY)) {
+    await unlink(SHARE_DIRECTORY);
+  }
+}
 
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
@@ -41,8 +52,9 @@ function assertSizeWithinLimit(sizeBytes: number, maxBytes: number): void {
 
 export const documents: DocumentService = {
   async shareCsv({fileName, text}) {
-    // Android's share provider exposes the cache directory only.
-    const path = `${CachesDirectoryPath}/${fileName}`;
+    await deleteSharedFile();
+    await mkdir(SHARE_DIRECTORY);
+    const path = `${SHARE_DIRECTORY}/${fileName}`;
     await writeFile(path, text, 'utf8');
     const result = await Share.open({
       url: `file://${path}`,
@@ -51,6 +63,8 @@ export const documents: DocumentService = {
     });
     return result.success;
   },
+
+  deleteSharedFile,
 
   async pickTextDocument(maxBytes) {
     const document = await pickDocument();
