@@ -136,6 +136,16 @@ describe('approving', () => {
   });
 });
 
+it('opens the next card after one is deleted', async () => {
+  await renderBatchReview(buildCard(), buildCard());
+  await pressControl('Review next');
+  await pressControl('More actions');
+
+  await pressControl('Delete card');
+
+  expect(await screen.findByText('Card 2 of 2')).toBeVisible();
+});
+
 describe('editing many cards', () => {
   it('sets the year on the chosen cards only', async () => {
     const chosenCard = buildCard({player: 'Derek Sato'});

@@ -30,6 +30,14 @@ function matchRoute(route: string, {method, path}: StubRequest) {
   return new RegExp(`^${pattern}$`).exec(`${method} ${path}`);
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () =>
+      reject(new Error('Request aborted')),
+    ),
+  );
+}
+
 /** The HTTP layer of a test. A route without a reply answers 404. */
 export class StubServer {
   /** Served by `GET /cards` and `POST /cards/lookup`. */
@@ -100,8 +108,10 @@ export class StubServer {
       return createErrorResponse(404, 'not_found', message);
     }
     request.params = {...matchRoute(stub.route, request)?.groups};
-    const result =
-      typeof stub.reply === 'function' ? await stub.reply(request) : stub.reply;
+    const result = await Promise.race([
+      typeof stub.reply === 'function' ? stub.reply(request) : stub.reply,
+      rejectOnAbort(httpRequest.signal),
+    ]);
     if (result instanceof Response) {
       return result.clone();
     }

@@ -35,12 +35,25 @@ textarea {
   zoom: var(--font-scale, 1);
 }
 
-[dir='auto'][role='heading'][style*='font-size: 28px'] {
+/* Display text and header titles have a maxFontSizeMultiplier of 1.5. */
+#root
+  [dir='auto']:is([style*='font-size: 28px'], [data-testid='header-title']):not(
+    [style*='MaterialDesignIcons']
+  ) {
   zoom: min(var(--font-scale, 1), 1.5);
 }
 
 [data-testid='viewfinder'] [dir='auto']:not([style*='MaterialDesignIcons']) {
   zoom: min(var(--font-scale, 1), 1.3);
+}
+
+/*
+ * A covered screen keeps its size, as on a phone. With no height, a virtualised
+ * list would mount every row.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 /* react-native-safe-area-context measures the padding of this element. */

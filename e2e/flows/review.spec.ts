@@ -1,4 +1,4 @@
-import type {Card} from '../../src/api/generated';
+import type {Batch, Card} from '../../src/api/generated';
 import {createBatch, expect, test} from '../support';
 
 test('corrects, prices and saves a stack of cards', async ({
@@ -68,4 +68,26 @@ test('zooms into a photo on a double tap', async ({app, api, page}) => {
   await expect
     .poll(async () => (await photo.locator('img').boundingBox())?.width)
     .toBeGreaterThan(1000);
+});
+
+test('keeps a 300-card batch virtualised and scrolled behind a card', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.signIn('volume');
+  const {batches} = await api.get<{batches: Batch[]}>('/batches');
+  await page.goto(`/batches/${batches[0].id}`);
+  const rows = page.getByTestId('review-row');
+  await rows.nth(1).hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('Asking value')).not.toBeInViewport();
+
+  await page.getByRole('button', {name: 'Review next'}).click();
+  await expect(page.getByText('Card 1 of 300')).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+
+  await expect(page.getByRole('button', {name: 'Review next'})).toBeVisible();
+  await expect(page.getByText('Asking value')).not.toBeInViewport();
 });

@@ -29,7 +29,7 @@ test('batch review with cards', async ({app, api, page}) => {
   await app.capture('batch-review-editing', scrollToText(page, 'Asking value'));
 
   await pressButton('Details');
-  await page.getByRole('tab', {name: 'Sport'}).click();
+  await page.getByRole('tab', {name: 'Change sport'}).click();
   await page.getByRole('radio', {name: 'Baseball'}).click();
   await app.capture('batch-review-bulk-edit');
   await pressButton(/^Apply to/);

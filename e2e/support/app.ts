@@ -26,7 +26,9 @@ export class AppDriver {
   constructor(private readonly page: Page, private readonly api: ApiClient) {}
 
   /** Creates an account and stores its session; call `page.goto` afterwards. */
-  async signIn(profile: 'empty' | 'demo' = 'empty'): Promise<Account> {
+  async signIn(
+    profile: 'empty' | 'demo' | 'volume' = 'empty',
+  ): Promise<Account> {
     const account = await this.api.send<Account>('POST', '/dev/accounts', {
       data: {profile},
       timeout: 90_000,

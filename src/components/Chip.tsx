@@ -37,8 +37,8 @@ type ChipProps = {
   /** Set for a filter or a choice; leave undefined for a one-tap action. */
   isSelected?: boolean;
   icon?: IconName;
-  /** `surface` sits on the screen background, `tinted` inside a Panel. */
-  variant?: 'surface' | 'tinted';
+  /** `surface` sits on the screen background, the others inside a Panel. */
+  variant?: 'surface' | 'tinted' | 'outlined';
   role?: TouchableProps['role'];
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -56,7 +56,7 @@ export function Chip({
 }: ChipProps) {
   const {colors} = useTheme();
   const isTinted = variant === 'tinted';
-  const idleColor = isTinted ? 'primary' : 'text';
+  const idleColor = variant === 'surface' ? 'text' : 'primary';
   const idleFill = isTinted ? colors.primaryContainer : colors.surface;
   const color = isSelected ? 'onPrimary' : idleColor;
   const isCheckable = role === 'radio' || role === 'checkbox';
@@ -72,6 +72,10 @@ export function Chip({
         style={[
           styles.pill,
           {backgroundColor: isSelected ? colors.primary : idleFill},
+          variant === 'outlined' && [
+            styles.outlined,
+            {borderColor: colors.primary},
+          ],
         ]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="captionStrong" color={color} style={styles.label}>
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
   },
+  outlined: {borderWidth: 1},
   label: {flexShrink: 1},
   disabled: {opacity: 0.5},
   group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},

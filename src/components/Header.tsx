@@ -41,6 +41,7 @@ export function Header({
         variant={isTab ? 'display' : 'heading'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.5}
+        testID="header-title"
         style={[
           isCentered ? styles.centeredTitle : styles.leadingTitle,
           isTab && styles.tabTitle,

@@ -1,6 +1,6 @@
 import React from 'react';
 import {View} from 'react-native';
-import {createThemedStyles, spacing} from '../theme';
+import {createThemedStyles, overlayColors, spacing} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -8,15 +8,19 @@ export function OfflineBanner() {
   const styles = useStyles();
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
-      <Icon name="cloud-off-outline" size={16} color="onInverseSurface" />
-      <Text variant="captionStrong" color="onInverseSurface">
+      <Icon
+        name="cloud-off-outline"
+        size={16}
+        overlayColor={overlayColors.text}
+      />
+      <Text variant="captionStrong" style={styles.label}>
         You're offline
       </Text>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, isDark}) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -24,6 +28,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: 6,
     marginBottom: spacing.sm,
     paddingVertical: spacing.xs,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: isDark ? colors.surfaceMuted : colors.inverseSurface,
   },
+  label: {color: overlayColors.text},
 }));

@@ -17,6 +17,7 @@ type CardActionsSheetProps = {
   onDismiss: () => void;
   /** Omitted when no other card is waiting for review. */
   onSkip?: () => void;
+  onIdentifyStarted: () => void;
   onDelete: () => void;
 };
 
@@ -25,6 +26,7 @@ export function CardActionsSheet({
   isVisible,
   onDismiss,
   onSkip,
+  onIdentifyStarted,
   onDelete,
 }: CardActionsSheetProps) {
   const dispatch = useAppDispatch();
@@ -36,6 +38,7 @@ export function CardActionsSheet({
   const identifyAgain = async () => {
     const {data, error} = await identifyCard({cardId: card.id});
     if (data) {
+      onIdentifyStarted();
       dispatch(cardsReceived([data]));
     } else {
       showSnackbar({message: getErrorMessage(error)});

@@ -38,8 +38,15 @@ export function CardEditor({card, title, onNext}: CardEditorProps) {
   const {haptics} = useDeviceServices();
   const deleteDrafts = useDeleteDrafts();
   const scrollRef = useRef<ScrollView>(null);
-  const {form, values, draft, hasUnsavedEdits, saveDetails, saveAsReady} =
-    useCardForm(card);
+  const {
+    form,
+    values,
+    draft,
+    hasUnsavedEdits,
+    saveDetails,
+    resetDetails,
+    saveAsReady,
+  } = useCardForm(card);
   useChosenPrice(form.setValue);
   const editing = useDetailEditing(card, form.setValue, saveDetails);
   const {confirmDiscard, goBackUnguarded} =
@@ -140,6 +147,10 @@ export function CardEditor({card, title, onNext}: CardEditorProps) {
         isVisible={areActionsVisible}
         onDismiss={() => setAreActionsVisible(false)}
         onSkip={onNext && skipCard}
+        onIdentifyStarted={() => {
+          resetDetails();
+          editing.clearChecked();
+        }}
         onDelete={deleteCard}
       />
     </FormProvider>

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import type {SuggestionField} from '../../api/generated';
@@ -34,7 +34,8 @@ export function DetailTextField({
     name,
   });
   const isUncertain = editing.isUncertain(name);
-  const alternatives = editing.getAlternatives(name);
+  const [initialValue] = useState(field.value);
+  const candidates = editing.listCandidates(name, initialValue);
   return (
     <View>
       <TextField
@@ -59,18 +60,16 @@ export function DetailTextField({
         enterKeyHint="done"
         {...fieldProps}
       />
-      {alternatives.length > 0 && (
+      {candidates.length > 0 && (
         <ChipGroup>
-          {alternatives.map(alternative => (
+          {candidates.map(candidate => (
             <Chip
-              key={alternative}
+              key={candidate}
               variant="tinted"
-              label={alternative || 'Base'}
-              accessibilityLabel={`${fieldProps.label}: ${
-                alternative || 'Base'
-              }`}
-              isSelected={!isUncertain && alternative === field.value}
-              onPress={() => editing.chooseValue(name, alternative)}
+              label={candidate || 'Base'}
+              accessibilityLabel={`${fieldProps.label}: ${candidate || 'Base'}`}
+              isSelected={!isUncertain && candidate === field.value}
+              onPress={() => editing.chooseValue(name, candidate)}
             />
           ))}
         </ChipGroup>

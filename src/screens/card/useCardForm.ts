@@ -7,9 +7,11 @@ import {useCurrentUser} from '../../hooks/useSession';
 import {ENVELOPE_CAP_CENTS} from '../../utils/draftRules';
 import {
   buildDraft,
+  readDetails,
   toFormValues,
   toReviewedChanges,
   type CardFormValues,
+  type DetailName,
 } from './cardForm';
 import {findFormErrors} from './cardValidation';
 import {findDetailChanges} from './detailChanges';
@@ -79,6 +81,13 @@ export function useCardForm(card: Card) {
       const changes = findDetailChanges(getValues(), card);
       if (Object.keys(changes).length > 0) {
         await queueWrite(() => editCard(card.id, changes));
+      }
+    },
+    /** Marks the details as unedited, so that a new reading replaces them. */
+    resetDetails() {
+      const names = Object.keys(readDetails(savedValues)) as DetailName[];
+      for (const name of [...names, 'isGraded'] as const) {
+        form.setValue(name, savedValues[name], {shouldDirty: true});
       }
     },
     /** Resolves with false when the edit could not be stored. */

@@ -27,19 +27,21 @@ export function useDetailEditing(
     suggestingName,
     setSuggestingName,
     markChecked,
+    clearChecked: () => setCheckedNames([]),
     saveDetails,
     isChecked: (name: DetailName) => checkedNames.includes(name),
     isUncertain: (name: DetailName) =>
       hasLowConfidence(name) && !checkedNames.includes(name),
-    /** An empty parallel is the base card, which is always a candidate. */
-    getAlternatives(name: DetailName): string[] {
+    /** The values to offer for an uncertain field. An empty parallel is Base. */
+    listCandidates(name: DetailName, readValue: string): string[] {
       if (!hasLowConfidence(name)) {
         return [];
       }
-      const alternatives = readings?.[name]?.alternatives ?? [];
+      const values = [readValue, ...(readings?.[name]?.alternatives ?? [])];
+      const namedValues = [...new Set(values)].filter(Boolean);
       return name === 'parallel'
-        ? [...alternatives.filter(value => !/^(base)?$/i.test(value)), '']
-        : alternatives.filter(Boolean);
+        ? [...namedValues.filter(value => value.toLowerCase() !== 'base'), '']
+        : namedValues;
     },
     chooseValue<Name extends DetailName | 'isGraded'>(
       name: Name,

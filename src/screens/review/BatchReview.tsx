@@ -74,7 +74,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
       headerRight={
         selection.hasSelectableCards && (
           <HeaderAction
-            label={selection.isAllSelected ? 'Clear' : 'Select all'}
+            label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
             onPress={selection.toggleAll}
           />
         )

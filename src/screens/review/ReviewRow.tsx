@@ -42,11 +42,13 @@ function describePrice(card: CardView): string {
   return card.compsStatus === 'pending' ? 'Pricing…' : 'No price';
 }
 
+/** Repeats the condition only when the title has dropped it. */
 function describeTerms(card: CardView): string {
   const isAuction = card.format === 'auction';
+  const condition = describeCondition(card);
   return joinParts([
-    describeCondition(card),
-    isAuction && FORMAT_LABELS.auction,
+    !card.title.includes(condition) && condition,
+    FORMAT_LABELS[card.format],
     card.promote && !isAuction && `Promoted ${card.promoteRate}%`,
     card.compCount > 0 && pluralize(card.compCount, 'sale'),
   ]);
@@ -141,7 +143,7 @@ export const ReviewRow = memo(function ReviewRowContent({
         </Touchable>
         {isApprovable && !isCompact && (
           <View style={styles.approveChip}>
-            <Chip variant="tinted" {...approveProps} />
+            <Chip variant="outlined" {...approveProps} />
           </View>
         )}
       </View>
@@ -202,7 +204,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  name: {flexShrink: 1},
+  name: {flexShrink: 1, minWidth: 0},
   status: {minHeight: 32, justifyContent: 'center', marginBottom: -2},
   approveChip: {
     position: 'absolute',
