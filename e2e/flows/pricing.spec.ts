@@ -41,3 +41,18 @@ test('remembers the grading fee', async ({api, page}) => {
 
   await expect(page.getByText('Worth grading')).toBeVisible();
 });
+
+test('uses the median in an unsaved Card Detail form', async ({api, page}) => {
+  const card = await findDraftCard(api, 'Mateo Vargas');
+  const titleInput = page.getByRole('textbox', {name: 'Title'});
+  const priceInput = page.getByRole('textbox', {name: 'Price'});
+  await page.goto(`/cards/${card.id}`);
+  await titleInput.fill('Vargas Silver rookie');
+  await priceInput.fill('5');
+
+  await page.getByRole('button', {name: /^Sold comps/}).click();
+  await page.getByRole('button', {name: 'Use $18.50'}).last().click();
+
+  await expect(priceInput).toHaveValue('18.50');
+  await expect(titleInput).toHaveValue('Vargas Silver rookie');
+});

@@ -161,3 +161,38 @@ test('price the rest', async ({app, api, page}) => {
   await expect(page.getByText('Every card has a price')).toBeVisible();
   await app.capture('price-the-rest-done');
 });
+
+test('pricing in Card Detail', async ({app, api, page}) => {
+  const card = await findDraftCard(api, 'Mateo Vargas');
+  await page.goto(`/cards/${card.id}`);
+  await expect(page.getByText('14 sales · 90 days')).toBeVisible();
+  await app.capture('comps-panel-default');
+
+  await page.getByRole('textbox', {name: 'Price'}).fill('21');
+  await app.capture('net-estimate-envelope-hint', () =>
+    page.getByText('Use $19.99').scrollIntoViewIfNeeded(),
+  );
+  await page.getByRole('button', {name: /^You keep about/}).click();
+  await app.capture('net-estimate-breakdown');
+
+  const emptyCard = await findDraftCard(api, 'Derek Sato');
+  await page.goto(`/cards/${emptyCard.id}`);
+  await app.capture('comps-panel-empty', () =>
+    page.getByText('Find sold listings').scrollIntoViewIfNeeded(),
+  );
+});
+
+test('bulk prices', async ({app, api, page}) => {
+  const card = await findDraftCard(api, 'Mateo Vargas');
+  await page.goto(`/batches/${card.batchId}`);
+  for (const name of ['Edit many', 'Select all', 'Pricing']) {
+    await page.getByRole('button', {name}).click();
+  }
+  await app.capture('bulk-prices-default');
+
+  await page.getByRole('radio', {name: 'From median'}).click();
+  await page.getByRole('button', {name: 'Increase price'}).click();
+  await page.getByRole('radio', {name: 'Promote'}).click();
+  await expect(page.getByText(/Asking value goes from/)).toBeVisible();
+  await app.capture('bulk-prices-median');
+});

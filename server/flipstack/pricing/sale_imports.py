@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
@@ -33,9 +34,13 @@ from flipstack.pricing.stored_sales import (
     insert_sales,
     omit_indexes,
 )
+from flipstack.rate_limits import RateLimit
 
 MAX_PREVIEW_ROW_COUNT = 250
+# A larger import could outlast the app's request timeout.
+MAX_IMPORT_SALE_COUNT = 20_000
 MAX_STORED_SALE_COUNT = 200_000
+IMPORT_LIMIT = RateLimit("sale_import", 300, timedelta(minutes=15))
 
 
 @dataclass(frozen=True)
@@ -153,14 +158,22 @@ def _parse_content(user: User, content: schemas.ImportDocument | schemas.TypedSa
             title=content.title, price_cents=content.sold_price_cents, sold_on=content.sold_at
         )
         return ParsedImport(StoredSource.TYPED, [listing], [])
+    IMPORT_LIMIT.consume(str(user.id))
+    # Parsing can take seconds, so it runs with no transaction open.
+    db.session.commit()
+    # Text that was copied up to the middle of an emoji ends in an unpaired surrogate.
+    encoded_text = content.text.encode(errors="ignore")
     try:
         if content.kind == "csv":
-            result = parse_csv(content.text.encode(), date_order=content.date_order)
+            result = parse_csv(encoded_text, date_order=content.date_order)
         else:
-            result = parse_pasted_text(content.text, date_order=content.date_order)
+            result = parse_pasted_text(encoded_text.decode(), date_order=content.date_order)
     except SaleImportError as error:
         status = 413 if error.code is ImportErrorCode.TOO_LARGE else 422
         raise ApiError(status, error.code, error.message) from error
+    if len(result.sales) > MAX_IMPORT_SALE_COUNT:
+        message = f"You can add up to {MAX_IMPORT_SALE_COUNT:,} sales at a time. Split them up."
+        raise ApiError(413, ImportErrorCode.TOO_LARGE, message)
     source = StoredSource(result.sales[0].source) if result.sales else StoredSource.TABLE
     listings = [convert_imported_sale(sale) for sale in result.sales]
     return ParsedImport(source, listings, result.skipped_rows)

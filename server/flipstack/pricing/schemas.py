@@ -194,7 +194,7 @@ class TypedSale(ApiModel):
 
 
 class SaleImportRequest(ApiModel):
-    content: ImportDocument | TypedSale
+    content: ImportDocument | TypedSale = Field(discriminator="kind")
     card_id: UUID | None = Field(default=None, description="The card that the preview matches.")
 
 

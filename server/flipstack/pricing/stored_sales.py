@@ -24,6 +24,7 @@ from flipstack.pricing.statistics import get_window_start
 # These bound the work for one card. The newest sales are kept.
 MAX_RECENT_CANDIDATE_COUNT = 5000
 MAX_OLDER_CANDIDATE_COUNT = 200
+INSERT_BATCH_SIZE = 5000
 NO_YEAR_TOKEN = "year:none"
 
 SOURCE_LABELS = {
@@ -102,10 +103,12 @@ def insert_sales(
     db.session.add(sale_import)
     db.session.flush()
     shared_values = {"user_id": user_id, "import_id": sale_import.id, "source": source}
-    db.session.execute(
-        insert(StoredSale).execution_options(render_nulls=True),
-        [shared_values | build_listing_values(listing) for listing in listings],
-    )
+    for start in range(0, len(listings), INSERT_BATCH_SIZE):
+        batch = listings[start : start + INSERT_BATCH_SIZE]
+        db.session.execute(
+            insert(StoredSale).execution_options(render_nulls=True),
+            [shared_values | build_listing_values(listing) for listing in batch],
+        )
     return sale_import
 
 

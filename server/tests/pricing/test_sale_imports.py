@@ -138,6 +138,22 @@ def test_oversized_text_is_refused(client):
     assert (response.status_code, response.json["code"]) == (413, "import_too_large")
 
 
+def test_too_many_sales_are_refused(client, monkeypatch):
+    monkeypatch.setattr("flipstack.pricing.sale_imports.MAX_IMPORT_SALE_COUNT", 1)
+
+    assert import_csv(client, *build_listings(1000, 1100))["code"] == "import_too_large"
+
+
+def test_unpaired_surrogate_is_dropped_from_title(client):
+    text = build_csv(build_listing(1000, title=f"{TITLE}\ud83d"))
+
+    assert preview_content(client, kind="csv", text=text).json["sales"][0]["title"] == TITLE
+
+
+def test_typed_sale_rejects_title_without_words(client):
+    assert add_typed_sale(client, title="!!").json["message"] == "Enter the listing's title."
+
+
 def test_ambiguous_dates_are_read_once_their_order_is_given(client):
     text = f"Title,Price,Date\n{TITLE},10.00,01/02/2025"
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Card} from '../../api/types';
 import {CardThumbnail, Text} from '../../components';
-import {spacing} from '../../theme';
+import {spacing, useLayoutSize} from '../../theme';
 import {describeCard, getCardName} from '../../utils/cardLabels';
 
 type CardHeadingProps = {
@@ -17,14 +17,21 @@ export function CardHeading({
   thumbnailWidth = 56,
   children,
 }: CardHeadingProps) {
+  const {isLargeText} = useLayoutSize();
   return (
     <View style={styles.row}>
       <CardThumbnail uri={card.frontThumbnailUrl} width={thumbnailWidth} />
       <View style={styles.labels}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isLargeText ? 'heading' : 'title'}
+          numberOfLines={2}>
           {getCardName(card)}
         </Text>
-        <Text color="textSecondary" numberOfLines={3}>
+        <Text
+          variant={isLargeText ? 'footnote' : 'body'}
+          color="textSecondary"
+          numberOfLines={3}>
           {describeCard(card)}
         </Text>
         {children}

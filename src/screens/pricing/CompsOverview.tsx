@@ -7,9 +7,8 @@ import {spacing} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {pluralize} from '../../utils/text';
 import {PriceChart} from './PriceChart';
-import {PriceRange} from './PriceRange';
 
-const CHART_HEIGHT = 96;
+const CHART_HEIGHT = 104;
 const MIN_TREND_PERCENT = 3;
 
 type CompsOverviewProps = {
@@ -33,6 +32,10 @@ export function CompsOverview({comps, grade, summary}: CompsOverviewProps) {
             <TrendChip percent={summary.trendPercent} />
           )}
         </View>
+        <Text variant="caption" color="textSecondary" style={styles.range}>
+          Low {formatMoney(summary.lowCents)} · High{' '}
+          {formatMoney(summary.highCents)}
+        </Text>
         <PriceChart
           comps={comps}
           grade={grade}
@@ -40,7 +43,6 @@ export function CompsOverview({comps, grade, summary}: CompsOverviewProps) {
           height={CHART_HEIGHT}
           hasDateLabels
         />
-        <PriceRange summary={summary} />
       </Panel>
       {summary.isThin && (
         <Notice
@@ -86,5 +88,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   median: {flexShrink: 1},
+  range: {marginTop: -spacing.sm},
   trend: {alignSelf: 'center'},
 });

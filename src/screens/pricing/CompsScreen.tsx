@@ -1,5 +1,4 @@
 import React, {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api/errors';
 import type {CardComps, CompGrade} from '../../api/generated';
@@ -11,14 +10,13 @@ import {
   Notice,
   Screen,
   SegmentedControl,
-  Skeleton,
   useSnackbar,
 } from '../../components';
 import {useCardActions} from '../../hooks/useCardActions';
 import {useCard} from '../../hooks/useCards';
 import type {RootScreenProps} from '../../navigation/types';
 import {isCardEditable} from '../../store/cardView';
-import {radii, spacing, useLayoutSize} from '../../theme';
+import {useLayoutSize} from '../../theme';
 import {toOptions} from '../../utils/cardLabels';
 import {formatMoney} from '../../utils/money';
 import {formatCount} from '../../utils/text';
@@ -26,7 +24,11 @@ import {CompsOverview} from './CompsOverview';
 import {GRADE_LABELS} from './labels';
 import {LoadFailure} from './LoadFailure';
 import {SaleList} from './SaleList';
-import {SourceUnavailableNotice} from './SourceUnavailableNotice';
+import {
+  SOURCE_UNAVAILABLE,
+  SourceUnavailableNotice,
+} from './SourceUnavailableNotice';
+import {CompsSkeleton} from './skeletons';
 import {useComps} from './useComps';
 import {useCompSections} from './useCompSections';
 import {useSoldSearch} from './useSoldSearch';
@@ -153,10 +155,13 @@ function GradeSales({
       {comps.pricingGrade === null && (
         <Notice message="Your card is in another grade, so these sales are only a guide." />
       )}
-      {isUnavailable && (
-        <SourceUnavailableNotice
-          hasSales={summary !== null}
-          onRetry={onRetry}
+      {isUnavailable && summary && (
+        <SourceUnavailableNotice hasSales onRetry={onRetry} />
+      )}
+      {isUnavailable && !summary && (
+        <EmptyState
+          {...SOURCE_UNAVAILABLE}
+          action={{label: 'Retry', onPress: onRetry}}
         />
       )}
       {summary && (
@@ -182,16 +187,3 @@ function GradeSales({
   );
   return <SaleList header={header} sections={sections} />;
 }
-
-function CompsSkeleton() {
-  return (
-    <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
-      <Skeleton height={44} radius={radii.md} />
-      <Skeleton height={260} radius={radii.md} />
-      <Skeleton width={96} />
-      <Skeleton height={220} radius={radii.md} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({skeleton: {gap: spacing.md}});

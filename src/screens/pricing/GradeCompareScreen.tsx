@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {getErrorMessage} from '../../api/errors';
 import type {GradeComparison} from '../../api/generated';
@@ -11,18 +11,18 @@ import {
   Panel,
   Screen,
   SectionLabel,
-  Skeleton,
   Text,
 } from '../../components';
 import {useCard} from '../../hooks/useCards';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useCurrentUser} from '../../hooks/useSession';
 import type {RootScreenProps} from '../../navigation/types';
-import {radii, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {CardHeading} from './CardHeading';
 import {GradeOutcomePanel} from './GradeOutcomePanel';
 import {describeVerdict} from './gradingVerdicts';
 import {LoadFailure} from './LoadFailure';
+import {ComparisonSkeleton} from './skeletons';
 import {SourceUnavailableNotice} from './SourceUnavailableNotice';
 import {useGradingCosts} from './useGradingCosts';
 
@@ -136,18 +136,6 @@ function Comparison({comparison, onRetry, onAddSales}: ComparisonProps) {
   );
 }
 
-function ComparisonSkeleton() {
-  return (
-    <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
-      <Skeleton height={84} radius={radii.md} />
-      {GRADES.map(grade => (
-        <Skeleton key={grade} height={90} radius={radii.md} />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   formula: {marginHorizontal: spacing.xs},
-  skeleton: {gap: spacing.md},
 });

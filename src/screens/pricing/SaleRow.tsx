@@ -38,19 +38,18 @@ export function SaleRow({
     </Text>
   );
   const content = (
-    <>
-      <View style={styles.labels}>
+    <View style={styles.labels}>
+      <View style={!isLargeText && styles.headline}>
         <Text color={color} style={styles.title}>
           {title}
         </Text>
-        {isLargeText && price}
-        <Text variant="footnote" color="textSecondary">
-          {details}
-        </Text>
-        {chip && <StatusChip {...chip} style={styles.chip} />}
+        {price}
       </View>
-      {!isLargeText && price}
-    </>
+      <Text variant="footnote" color="textSecondary">
+        {details}
+      </Text>
+      {chip && <StatusChip {...chip} style={styles.chip} />}
+    </View>
   );
 
   return (
@@ -99,7 +98,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   labels: {flex: 1, gap: 2},
-  title: {fontSize: 14, lineHeight: 19},
+  headline: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  title: {flexShrink: 1, fontSize: 14, lineHeight: 19},
   chip: {marginTop: 2},
   struck: {textDecorationLine: 'line-through'},
   remove: {marginRight: -spacing.md},

@@ -28,6 +28,10 @@ import {ImportPreview} from './ImportPreview';
 import {SaleInputPanel} from './SaleInputPanel';
 import {useSaleInput} from './useSaleInput';
 
+function isAmbiguousDateError(error: unknown): boolean {
+  return getErrorCode(error) === 'import_ambiguous_dates';
+}
+
 export function AddSalesScreen({
   navigation,
   route,
@@ -75,16 +79,20 @@ export function AddSalesScreen({
     }
   }, [navigation, savedImport, showSnackbar]);
 
-  function requestPreview(dateOrder?: DateOrder) {
+  async function requestPreview(dateOrder?: DateOrder) {
     const content = form.validateInput();
-    if (content) {
-      Keyboard.dismiss();
-      previewImport({
-        saleImportRequest: {
-          cardId,
-          content: content.kind === 'typed' ? content : {...content, dateOrder},
-        },
-      });
+    if (!content) {
+      return;
+    }
+    Keyboard.dismiss();
+    const {error} = await previewImport({
+      saleImportRequest: {
+        cardId,
+        content: content.kind === 'typed' ? content : {...content, dateOrder},
+      },
+    });
+    if (error && !isAmbiguousDateError(error)) {
+      form.showError(getErrorMessage(error));
     }
   }
 
@@ -122,26 +130,16 @@ export function AddSalesScreen({
     );
   }
 
-  const hasAmbiguousDates =
-    getErrorCode(previewResult.error) === 'import_ambiguous_dates';
   return (
     <Screen
       title="Add sales"
       footer={
-        <>
-          {previewResult.error && !hasAmbiguousDates && (
-            <Notice
-              tone="error"
-              message={getErrorMessage(previewResult.error)}
-            />
-          )}
-          <Button
-            label={isOnline ? 'Preview' : 'Reconnect to preview'}
-            disabled={!isOnline}
-            isLoading={previewResult.isLoading}
-            onPress={() => requestPreview()}
-          />
-        </>
+        <Button
+          label={isOnline ? 'Preview' : 'Reconnect to preview'}
+          disabled={!isOnline}
+          isLoading={previewResult.isLoading}
+          onPress={() => requestPreview()}
+        />
       }>
       {card && <CardHeading card={card} />}
       <RowGroup>
@@ -153,18 +151,10 @@ export function AddSalesScreen({
           onPress={() => openSoldSearch(card)}
         />
       </RowGroup>
-      <SaleInputPanel
-        form={{
-          ...form,
-          changeInput(changes) {
-            form.changeInput(changes);
-            previewResult.reset();
-          },
-        }}
-      />
+      <SaleInputPanel form={form} />
       <EarlierImports />
       <Dialog
-        isVisible={hasAmbiguousDates}
+        isVisible={isAmbiguousDateError(previewResult.error)}
         title="Month or day first?"
         message={getErrorMessage(previewResult.error)}
         onDismiss={previewResult.reset}

@@ -63,7 +63,7 @@ function PageFields({input, errors, changeInput}: SaleForm) {
   );
 }
 
-function FileFields({input, errors, changeInput, showErrors}: SaleForm) {
+function FileFields({input, errors, changeInput, showError}: SaleForm) {
   const {documents} = useDeviceServices();
 
   async function pickDocument() {
@@ -75,12 +75,11 @@ function FileFields({input, errors, changeInput, showErrors}: SaleForm) {
         changeInput({document});
       }
     } catch (error) {
-      showErrors({
-        document:
-          error instanceof DocumentTooLargeError
-            ? `This file is over ${MAX_IMPORT_MEGABYTES} MB. Split it, and add each part.`
-            : 'Couldn’t read this file. Save it as CSV, then try again.',
-      });
+      showError(
+        error instanceof DocumentTooLargeError
+          ? `This file is over ${MAX_IMPORT_MEGABYTES} MB. Split it, and add each part.`
+          : 'Couldn’t read this file. Save it as CSV, then try again.',
+      );
     }
   }
 

@@ -22,6 +22,12 @@ export type SaleInput = {
 
 export type SaleInputErrors = {[Name in keyof SaleInput]?: string};
 
+const MAIN_FIELD_BY_KIND = {
+  page: 'pageText',
+  csv: 'document',
+  typed: 'title',
+} as const;
+
 /** The form behind the three ways to add sales. Switching way keeps the text. */
 export function useSaleInput(suggestedTitle: string) {
   const [input, setInput] = useState<SaleInput>(() => ({
@@ -63,7 +69,9 @@ export function useSaleInput(suggestedTitle: string) {
     errors,
     hasUnsavedText: Boolean(input.pageText || input.priceText || input.title),
     validateInput,
-    showErrors: setErrors,
+    /** Shows `message` beside the main field of the chosen way. */
+    showError: (message: string) =>
+      setErrors({[MAIN_FIELD_BY_KIND[input.kind]]: message}),
     changeInput(changes: Partial<SaleInput>) {
       setInput(previous => ({...previous, ...changes}));
       setErrors({});
