@@ -48,6 +48,9 @@ def preview_publish(user: User, card_ids: Sequence[UUID]) -> PublishPreview:
         promoted_count=sum(item.card.promote for item in publishable),
         auction_count=sum(item.card.format is ListingFormat.AUCTION for item in publishable),
         asking_value_cents=sum(item.card.price_cents or 0 for item in publishable),
+        shipping_charge_cents=sum(item.shipping_charge_cents or 0 for item in publishable),
+        estimated_fee_cents=sum(item.estimated_fee_cents or 0 for item in publishable),
+        estimated_postage_cents=sum(item.estimated_postage_cents or 0 for item in publishable),
         estimated_net_cents=sum(item.estimated_net_cents or 0 for item in publishable),
         shipping=_summarize_shipping(publishable, connection),
         items=items,
@@ -89,6 +92,8 @@ def _describe_card(
     return PublishPreviewItem(
         card=CardResponse.model_validate(card),
         shipping_charge_cents=estimate.shipping_charge_cents if estimate else None,
+        estimated_fee_cents=estimate.fee_cents + estimate.promo_fee_cents if estimate else None,
+        estimated_postage_cents=estimate.postage_cents if estimate else None,
         estimated_net_cents=estimate.net_cents if estimate else None,
         blockers=blockers,
     )

@@ -47,6 +47,8 @@ class PublishSelection(ApiModel):
 class PublishPreviewItem(ApiModel):
     card: CardResponse
     shipping_charge_cents: int | None
+    estimated_fee_cents: int | None = Field(description="Includes the promotion fee.")
+    estimated_postage_cents: int | None
     estimated_net_cents: int | None
     blockers: list[PublishBlocker]
 
@@ -68,6 +70,9 @@ class PublishPreview(ApiModel):
     promoted_count: int
     auction_count: int
     asking_value_cents: int
+    shipping_charge_cents: int
+    estimated_fee_cents: int
+    estimated_postage_cents: int
     estimated_net_cents: int
     shipping: list[ShippingSummary]
     items: list[PublishPreviewItem]

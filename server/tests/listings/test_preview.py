@@ -26,6 +26,16 @@ def test_preview_totals_the_publishable_cards(client, user):
     assert preview["estimatedNetCents"] == expected_net_cents
 
 
+def test_preview_breakdown_adds_up_to_the_estimated_net(client, user):
+    card = create_ready_card(user, price_cents=1200, promote=True)
+
+    preview = request_preview(client, card).json
+
+    income_cents = preview["askingValueCents"] + preview["shippingChargeCents"]
+    cost_cents = preview["estimatedFeeCents"] + preview["estimatedPostageCents"]
+    assert income_cents - cost_cents == preview["estimatedNetCents"] > 0
+
+
 def test_preview_gives_the_policy_of_each_shipping_method(client, user):
     cards = [create_ready_card(user, price_cents=cents) for cents in (500, 1200, 4500)]
 
