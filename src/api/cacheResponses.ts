@@ -1,7 +1,14 @@
 import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {EndpointDefinitions, RootState} from '@reduxjs/toolkit/query';
 
-import {generatedApi, type MarketplaceConnection, type User} from './generated';
+import {cardsReceived} from '../store/cardsSlice';
+import {
+  generatedApi,
+  type MarketplaceConnection,
+  type PublishProgress,
+  type User,
+} from './generated';
+import type {Card} from './types';
 
 // `onQueryStarted` handlers that cache a mutation's response, so that screens
 // do not show the previous value until the invalidated query has refetched.
@@ -44,6 +51,34 @@ export async function cacheConnection(
         undefined,
         () => response.data,
       ),
+    );
+  }
+}
+
+export async function cacheCard(
+  _arguments: unknown,
+  {dispatch, queryFulfilled}: MutationLifecycle<Card>,
+): Promise<void> {
+  const response = await queryFulfilled.catch(() => undefined);
+  if (response) {
+    dispatch(cardsReceived([response.data]));
+  }
+}
+
+export async function cachePublishProgress(
+  _arguments: unknown,
+  {dispatch, queryFulfilled}: MutationLifecycle<PublishProgress>,
+): Promise<void> {
+  const response = await queryFulfilled.catch(() => undefined);
+  if (response) {
+    dispatch(
+      generatedApi.util.upsertQueryEntries([
+        {
+          endpointName: 'getPublishProgress',
+          arg: undefined,
+          value: response.data,
+        },
+      ]),
     );
   }
 }

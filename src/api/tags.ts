@@ -1,4 +1,9 @@
-import {cacheConnection, cacheUser} from './cacheResponses';
+import {
+  cacheCard,
+  cacheConnection,
+  cachePublishProgress,
+  cacheUser,
+} from './cacheResponses';
 import {generatedApi} from './generated';
 
 /**
@@ -42,6 +47,16 @@ const connectionChange = {
   onQueryStarted: cacheConnection,
 };
 
+const listingChange = {
+  invalidatesTags: ['CardList' as const, 'CardTotals' as const],
+  onQueryStarted: cacheCard,
+};
+
+const progressChange = {
+  invalidatesTags: ['Publishing' as const],
+  onQueryStarted: cachePublishProgress,
+};
+
 /** Adds cache tags to the generated endpoints in place, so their hooks use them. */
 export const api = generatedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
@@ -67,6 +82,18 @@ export const api = generatedApi.enhanceEndpoints({
     saveSaleImport: {invalidatesTags: ['Comps']},
     deleteSaleImport: {invalidatesTags: ['Comps']},
     deleteAddedSale: {invalidatesTags: ['Comps']},
+    getPublishProgress: {providesTags: ['Publishing']},
+    publishCards: progressChange,
+    stopPublishing: progressChange,
+    dismissPublishResults: {invalidatesTags: ['Publishing']},
+    reviseListings: {invalidatesTags: ['Publishing']},
+    endListings: {invalidatesTags: ['Publishing']},
+    reopenCards: {invalidatesTags: ['CardList', 'CardTotals']},
+    deleteCard: {invalidatesTags: ['CardTotals', 'Publishing']},
+    getListing: {providesTags: ['CardTotals', 'Publishing', 'User']},
+    reviseListing: listingChange,
+    endListing: listingChange,
+    forgetListing: listingChange,
     getBatch: {providesTags: ['CardTotals']},
     getInventorySummary: {providesTags: ['CardTotals']},
   },

@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
+import {InventoryScreen} from '../screens/inventory/InventoryScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useTheme} from '../theme';
@@ -50,6 +51,7 @@ export function HomeTabs() {
       })}>
       {/* Tab order: Scan, Inventory, Dashboard, Settings. */}
       <Tab.Screen name="Scan" component={ScanScreen} />
+      <Tab.Screen name="Inventory" component={InventoryScreen} />
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

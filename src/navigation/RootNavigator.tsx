@@ -6,10 +6,14 @@ import {ExportScreen} from '../screens/dashboard/ExportScreen';
 import {SaleDetailScreen} from '../screens/dashboard/SaleDetailScreen';
 import {SalesScreen} from '../screens/dashboard/SalesScreen';
 import {ToShipScreen} from '../screens/dashboard/ToShipScreen';
+import {EditListingScreen} from '../screens/inventory/listing/EditListingScreen';
+import {ListingDetailScreen} from '../screens/inventory/listing/ListingDetailScreen';
 import {AddSalesScreen} from '../screens/pricing/addSales/AddSalesScreen';
 import {CompsScreen} from '../screens/pricing/CompsScreen';
 import {GradeCompareScreen} from '../screens/pricing/GradeCompareScreen';
 import {PriceTheRestScreen} from '../screens/pricing/PriceTheRestScreen';
+import {PublishConfirmScreen} from '../screens/publish/PublishConfirmScreen';
+import {PublishProgressScreen} from '../screens/publish/PublishProgressScreen';
 import {CameraScreen} from '../screens/scan/CameraScreen';
 import {CardDetailScreen} from '../screens/card/CardDetailScreen';
 import {CardPhotosScreen} from '../screens/card/CardPhotosScreen';
@@ -49,6 +53,19 @@ export function RootNavigator() {
               name="ConnectAccount"
               component={ConnectAccountScreen}
             />
+            <Stack.Screen
+              name="PublishConfirm"
+              component={PublishConfirmScreen}
+            />
+            <Stack.Screen
+              name="PublishProgress"
+              component={PublishProgressScreen}
+            />
+            <Stack.Screen
+              name="ListingDetail"
+              component={ListingDetailScreen}
+            />
+            <Stack.Screen name="EditListing" component={EditListingScreen} />
             <Stack.Screen name="Sales" component={SalesScreen} />
             <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
             <Stack.Screen name="ToShip" component={ToShipScreen} />

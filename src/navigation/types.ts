@@ -4,7 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {ListingFormat} from '../api/generated';
+import type {InventoryTab, ListingFormat} from '../api/generated';
 
 export type CardSide = 'front' | 'back';
 
@@ -13,7 +13,7 @@ export type ConsentResult = {state: string; code?: string; error?: string};
 
 export type HomeTabParamList = {
   Scan: undefined;
-  Inventory: undefined;
+  Inventory: {tab?: InventoryTab} | undefined;
   Dashboard: undefined;
   Settings: undefined;
 };
@@ -48,6 +48,7 @@ export type RootStackParamList = {
     | {startDate?: string; endDate?: string; isPending?: boolean}
     | undefined;
   ListingDetail: {cardId: string};
+  EditListing: {cardId: string};
   ToShip: undefined;
   SaleDetail: {saleId: string};
   Export: {startDate: string; endDate: string} | undefined;

@@ -29,11 +29,11 @@ import {
   POSTAL_CODE_ERROR,
   POSTAL_CODE_FIELD_PROPS,
 } from './postalCode';
+import {SELLER_HUB_URL} from './sellerHub';
 import {useConsent} from './useConsent';
 import {useSetupActions} from './useSetupActions';
 
 const TITLE = 'Connect eBay';
-const SELLER_HUB_URL = 'https://www.ebay.com/sh/ovw';
 
 type Props = RootScreenProps<'ConnectAccount'>;
 

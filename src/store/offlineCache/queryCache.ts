@@ -11,8 +11,13 @@ import {ignoreCacheFailure, writeCacheValue} from './cacheStorage';
 export const MAX_RESULTS_PER_ENDPOINT = 20;
 const QUERY_ACTION_PREFIX = `${api.reducerPath}/executeQuery/`;
 
-// The card cache already holds everything that `loadCards` reads.
-const UNCACHED_ENDPOINTS = ['loadCards'];
+// The card cache already holds everything that `loadCards` reads, and a stored
+// preview must not be offered for confirmation.
+const UNCACHED_ENDPOINTS = [
+  'loadCards',
+  'loadPublishPreview',
+  'loadMarkdownPreview',
+];
 
 interface QueryRequest {
   endpointName: string;

@@ -1,0 +1,205 @@
+import React, {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {MAX_SELECTION_COUNT} from '../../api/listingQueries';
+import {
+  CardListSkeleton,
+  HeaderAction,
+  IconButton,
+  LoadError,
+  OptionSheet,
+  Screen,
+  SearchField,
+} from '../../components';
+import {useInventoryList} from '../../hooks/useInventory';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {TabScreenProps} from '../../navigation/types';
+import {spacing} from '../../theme';
+import {toOptions} from '../../utils/cardLabels';
+import {formatCount} from '../../utils/text';
+import {ToShipEntry} from '../dashboard/ToShipEntry';
+import {ProgressBanner} from '../publish/ProgressBanner';
+import {CardList} from './CardList';
+import {EmptyInventory} from './EmptyInventory';
+import {MarkdownSheet} from './MarkdownSheet';
+import {SelectionBar} from './SelectionBar';
+import {TabChips} from './TabChips';
+import {SORT_LABELS} from './tabs';
+import {TabTotals} from './TabTotals';
+import {useInventoryFilter} from './useInventoryFilter';
+import {useInventorySelection} from './useInventorySelection';
+import {useLoadSelectableCards} from './useLoadSelectableCards';
+import {useRefreshInventory} from './useRefreshInventory';
+
+const MAX_SEARCH_LENGTH = 100;
+
+export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
+  const {navigation} = props;
+  const isOnline = useIsOnline();
+  const {filter, summary, searchInput, setSearchInput, setSort, setTab} =
+    useInventoryFilter(props);
+  const {tab, sort, q: searchText} = filter;
+  const totals = summary?.[tab];
+  const list = useInventoryList(filter);
+  const refreshInventory = useRefreshInventory(list.refetch);
+  const {selectedIds, toggleCard, selectCards, stopSelecting} =
+    useInventorySelection();
+  const {loadSelectableIds, isLoading: isLoadingAll} = useLoadSelectableCards(
+    filter,
+    list,
+    totals?.count,
+  );
+  const [openSheet, setOpenSheet] = useState<'sort' | 'markdown'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const offsetsByListKey = useRef(new Map<string, number>());
+  const listKey = JSON.stringify(filter);
+  const hasCards = list.cardIds.length > 0;
+  const hasBulkActions = tab !== 'sold';
+
+  const publishAll = async () =>
+    navigation.navigate('PublishConfirm', {cardIds: await loadSelectableIds()});
+  const shortcutsByTab = {
+    ready: {label: 'Publish all', onPress: publishAll},
+    listed: {label: 'Mark down', onPress: () => setOpenSheet('markdown')},
+  };
+  const shortcut =
+    (tab === 'ready' || tab === 'listed') && !selectedIds && !searchText
+      ? {...shortcutsByTab[tab], disabled: !isOnline || isLoadingAll}
+      : undefined;
+
+  function renderHeaderActions() {
+    if (!selectedIds) {
+      return (
+        <>
+          {hasBulkActions && hasCards && (
+            <IconButton
+              icon="checkbox-multiple-marked-circle-outline"
+              label="Select cards"
+              onPress={() => selectCards([])}
+            />
+          )}
+          <IconButton
+            icon="sort"
+            label={`Sort: ${SORT_LABELS[sort]}`}
+            color={sort === 'newest' ? 'text' : 'primary'}
+            onPress={() => setOpenSheet('sort')}
+          />
+        </>
+      );
+    }
+    return selectedIds.size > 0 &&
+      list.cardIds
+        .slice(0, MAX_SELECTION_COUNT)
+        .every(id => selectedIds.has(id)) ? (
+      <HeaderAction label="Clear" onPress={() => selectCards([])} />
+    ) : (
+      <HeaderAction
+        label="Select all"
+        isLoading={isLoadingAll}
+        onPress={async () => selectCards(await loadSelectableIds())}
+      />
+    );
+  }
+
+  function renderPlaceholder() {
+    if (list.isLoading) {
+      return <CardListSkeleton />;
+    }
+    return list.error ? (
+      <LoadError
+        title="Couldn’t load your cards"
+        error={list.error}
+        onRetry={refreshInventory}
+      />
+    ) : (
+      <EmptyInventory
+        tab={tab}
+        searchText={searchText}
+        summary={summary}
+        onChangeTab={setTab}
+        onClearSearch={() => setSearchInput('')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={
+        selectedIds ? `${formatCount(selectedIds.size)} selected` : 'Inventory'
+      }
+      isScrollable={false}
+      headerLeft={
+        selectedIds && (
+          <IconButton
+            icon="close"
+            label="Stop selecting"
+            onPress={stopSelecting}
+          />
+        )
+      }
+      headerRight={renderHeaderActions()}
+      footer={
+        selectedIds && (
+          <SelectionBar
+            tab={tab}
+            cardIds={[...selectedIds]}
+            onDone={stopSelecting}
+          />
+        )
+      }>
+      {!selectedIds && (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              label="Search inventory"
+              placeholder="Player, set or number"
+              maxLength={MAX_SEARCH_LENGTH}
+              value={searchInput}
+              onChangeText={setSearchInput}
+            />
+          </View>
+          <TabChips tab={tab} summary={summary} onChange={setTab} />
+        </>
+      )}
+      <CardList
+        key={listKey}
+        list={list}
+        selectedIds={selectedIds}
+        onToggle={hasBulkActions ? toggleCard : undefined}
+        onRefresh={refreshInventory}
+        initialOffset={offsetsByListKey.current.get(listKey) ?? 0}
+        onOffsetChange={offset => offsetsByListKey.current.set(listKey, offset)}
+        placeholder={renderPlaceholder()}
+        header={
+          <View style={styles.listHeader}>
+            <ProgressBanner style={styles.banner} />
+            {tab === 'sold' && <ToShipEntry style={styles.banner} />}
+            {totals && (hasCards || list.isLoading) && (
+              <TabTotals
+                tab={tab}
+                totals={totals}
+                isSearching={searchText !== ''}
+                action={shortcut}
+              />
+            )}
+          </View>
+        }
+      />
+      <OptionSheet
+        isVisible={openSheet === 'sort'}
+        title="Sort by"
+        options={toOptions(SORT_LABELS)}
+        value={sort}
+        onChange={setSort}
+        onDismiss={closeSheet}
+      />
+      {openSheet === 'markdown' && <MarkdownSheet onDismiss={closeSheet} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: spacing.lg, marginBottom: spacing.xs},
+  listHeader: {paddingBottom: 2},
+  banner: {marginTop: spacing.sm},
+});
