@@ -1,9 +1,13 @@
 """The base model and the blueprint factories of the HTTP API."""
 
-from flask import Response
+from typing import Any
+
+from flask import Response, current_app, request
+from flask.json.provider import DefaultJSONProvider
 from flask_openapi import APIBlueprint
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+from pydantic_core import from_json
 
 
 class ApiModel(BaseModel):
@@ -25,8 +29,19 @@ class ErrorResponse(ApiModel):
     fields: dict[str, str] = {}
 
 
+class StrictJsonProvider(DefaultJSONProvider):
+    """Raises ValueError for deep nesting, NaN and lone surrogates, unlike the standard parser."""
+
+    def loads(self, s: str | bytes, **_options: Any) -> Any:
+        return from_json(s, allow_inf_nan=False)
+
+
 class SessionBlueprint(APIBlueprint):
     """A blueprint whose routes all require a session token."""
+
+
+def is_session_required() -> bool:
+    return isinstance(current_app.blueprints.get(request.blueprint or ""), SessionBlueprint)
 
 
 def _get_operation_id(*, name: str, **_route: str) -> str:

@@ -9,11 +9,12 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from flipstack import health
 from flipstack.accounts import routes as account_routes
 from flipstack.accounts.sessions import authenticate_request
-from flipstack.api import ErrorResponse
+from flipstack.api import ErrorResponse, StrictJsonProvider
+from flipstack.body_limits import limit_request_body
 from flipstack.cards import routes as card_routes
-from flipstack.config import MAX_REQUEST_BYTES, Settings
+from flipstack.config import Settings
 from flipstack.connections import routes as connection_routes
-from flipstack.database import db
+from flipstack.database import CONNECTION_TIMEOUTS, db
 from flipstack.ebay import routes as ebay_routes
 from flipstack.errors import register_error_handlers, render_validation_error
 from flipstack.external_services import ExternalServices
@@ -58,9 +59,9 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
     )
     # The app's code generator does not read OpenAPI 3.2.
     app.openapi_version = "3.1.0"
+    app.json = StrictJsonProvider(app)
     app.config.update(
         SETTINGS=settings,
-        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": settings.database_pool_size,
@@ -68,7 +69,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
             "pool_timeout": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+            "connect_args": {**CONNECTION_TIMEOUTS, "options": "-c timezone=UTC"},
         },
     )
     app.extensions["external_services"] = external_services
@@ -78,6 +79,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY))
     register_request_logging(app)
     register_error_handlers(app)
+    app.before_request(limit_request_body)
     app.before_request(authenticate_request)
     for blueprint in BLUEPRINTS:
         # register_api replaces the documented methods of a path that two blueprints share.
@@ -88,7 +90,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
             app.paths[path] = app.paths[path].model_copy(update=earlier_methods)
     app.cli.add_command(catalog_commands)
     app.cli.add_command(sales_feed)
-    LiveUpdates(app, settings.database_url)
+    app.extensions["live_updates"] = LiveUpdates(app, settings.database_url)
 
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

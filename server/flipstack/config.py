@@ -4,10 +4,10 @@ from pathlib import Path
 from typing import cast
 
 from flask import current_app
-from pydantic import BaseModel, Field, SecretStr, ValidationError
+from pydantic import BaseModel, Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings
-
-MAX_REQUEST_BYTES = 20 * 1024 * 1024
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 
 class FeeRates(BaseModel):
@@ -25,22 +25,40 @@ class FeeRates(BaseModel):
 
 
 class Settings(BaseSettings, FeeRates):
-    database_url: str
+    database_url: str = Field(repr=False)
     secret_key: SecretStr = Field(min_length=32)
     image_directory: Path
     database_pool_size: int = Field(default=20, ge=1)
     app_return_url: str = Field(default="flipstack://marketplace-return", pattern=r"^\w+://\S+$")
     trusted_proxy_count: int = Field(default=0, ge=0)
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        message = "Expected postgresql://user:password@host:port/database"
+        try:
+            driver_name = make_url(database_url).drivername
+        except (ArgumentError, ValueError):
+            raise ValueError(message) from None
+        if driver_name not in ("postgresql", "postgresql+psycopg"):
+            raise ValueError(message)
+        return database_url
+
+    @field_validator("image_directory")
+    @classmethod
+    def resolve_image_directory(cls, image_directory: Path) -> Path:
+        """Flask would serve a relative path from the package, not the working directory."""
+        return image_directory.resolve()
+
 
 def get_settings() -> Settings:
     return cast(Settings, current_app.config["SETTINGS"])
 
 
-def describe_settings_error(error: ValidationError) -> str:
+def describe_settings_error(error: ValidationError, prefix: str) -> str:
     """Name each invalid variable without its value, which can be a secret."""
     problems = [
-        f"{'_'.join(str(part) for part in detail['loc']).upper()}: {detail['msg']}".lstrip(": ")
+        f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg'].removeprefix('Value error, ')}"
         for detail in error.errors()
     ]
-    return f"Invalid configuration ({error.title}). {'; '.join(problems)}"
+    return "; ".join(problems)

@@ -4,9 +4,23 @@ import enum
 from datetime import UTC, datetime
 from typing import Any, ClassVar
 
+import structlog
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
+from sqlalchemy import DateTime, Enum, MetaData, Text, exc, func, select
 from sqlalchemy.orm import DeclarativeBase
+
+# libpq's defaults take hours to notice a server that disappeared without closing its connections.
+CONNECTION_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
+# A lost or refused connection, a deadlock, or a wait for the pool. A retry can succeed.
+OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
+
+logger = structlog.get_logger()
 
 
 def _list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -34,6 +48,11 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata)
+
+
+def log_database_outage(error: Exception) -> None:
+    """Log one line, because every request and job thread fails in the same way."""
+    logger.error("database_unavailable", error=str(error).partition("\n")[0])
 
 
 def get_utc_now() -> datetime:

@@ -1,13 +1,13 @@
 """Converts every failure to the API's one error shape."""
 
 import structlog
-from flask import Flask, Response
+from flask import Flask, Response, request
 from pydantic import ValidationError
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from flipstack.api import ErrorResponse, to_response
-from flipstack.config import MAX_REQUEST_BYTES
+from flipstack.database import OUTAGE_ERRORS, log_database_outage
 
 logger = structlog.get_logger()
 
@@ -67,7 +67,9 @@ def _render_http_error(error: HTTPException) -> Response:
 
 
 def _render_size_error(_error: RequestEntityTooLarge) -> Response:
-    message = f"This is too large to send. The limit is {MAX_REQUEST_BYTES // 2**20} MB."
+    limit_kilobytes = (request.max_content_length or 0) // 1024
+    limit = f"{limit_kilobytes // 1024} MB" if limit_kilobytes >= 1024 else f"{limit_kilobytes} KB"
+    message = f"This is too large to send. The limit is {limit}."
     return render_api_error(ApiError(413, "too_large", message))
 
 
@@ -76,8 +78,8 @@ def _render_data_error(_error: exc.DataError) -> Response:
     return render_api_error(ApiError(422, "invalid_value", message))
 
 
-def _render_database_outage(error: exc.SQLAlchemyError) -> Response:
-    logger.error("database_unavailable", error=str(error))
+def _render_database_outage(error: Exception) -> Response:
+    log_database_outage(error)
     message = "Flipstack is briefly unavailable. Try again in a moment."
     return render_api_error(ApiError(503, "service_unavailable", message, retry_after_seconds=5))
 
@@ -92,6 +94,6 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, _render_http_error)
     app.register_error_handler(RequestEntityTooLarge, _render_size_error)
     app.register_error_handler(exc.DataError, _render_data_error)
-    app.register_error_handler(exc.OperationalError, _render_database_outage)
-    app.register_error_handler(exc.TimeoutError, _render_database_outage)
+    for error_class in OUTAGE_ERRORS:
+        app.register_error_handler(error_class, _render_database_outage)
     app.register_error_handler(Exception, _render_unexpected_error)

@@ -8,8 +8,9 @@ import structlog
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 from flask import Flask
+from structlog.contextvars import bound_contextvars
 
-from flipstack.database import get_utc_now
+from flipstack.database import OUTAGE_ERRORS, get_utc_now, log_database_outage
 
 logger = structlog.get_logger()
 
@@ -58,9 +59,12 @@ class JobRunner:
     def _run_until_idle(self, job: Job) -> None:
         has_more_work = True
         while has_more_work and not self._stop_requested.is_set():
-            with self._app.app_context():
+            with self._app.app_context(), bound_contextvars(job=job.run.__name__):
                 try:
                     has_more_work = job.run()
+                except OUTAGE_ERRORS as error:
+                    log_database_outage(error)
+                    return
                 except Exception:
-                    logger.exception("job_failed", job=job.run.__name__)
+                    logger.exception("job_failed")
                     return

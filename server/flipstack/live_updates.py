@@ -6,15 +6,17 @@ from threading import Lock, Thread
 
 import psycopg
 import structlog
-from flask import Flask
+from flask import Flask, request
 from flask_socketio import SocketIO, join_room
 from sqlalchemy import make_url
 
 from flipstack.accounts.sessions import find_session
+from flipstack.database import CONNECTION_TIMEOUTS, OUTAGE_ERRORS, log_database_outage
 from flipstack.events import EVENT_CHANNEL
 
 RECONNECT_DELAY_SECONDS = 1
-LISTEN_TIMEOUT_SECONDS = 5
+# A phone sends only its token and heartbeats.
+MAX_MESSAGE_BYTES = 4096
 
 logger = structlog.get_logger()
 
@@ -28,13 +30,37 @@ class LiveUpdates:
         )
         self._start_lock = Lock()
         self._is_listening = False
+        self._is_closed = False
         # Sockets authenticate with a token and not a cookie, so any origin is safe.
         self._socketio = SocketIO(
-            app, async_mode="threading", transports=["websocket"], cors_allowed_origins="*"
+            app,
+            async_mode="threading",
+            transports=["websocket"],
+            cors_allowed_origins="*",
+            max_http_buffer_size=MAX_MESSAGE_BYTES,
         )
         self._socketio.on_event("connect", self._accept_socket)
 
+    def close(self) -> None:
+        """Drop every socket, so that the process can exit and its phones reconnect to another."""
+        self._is_closed = True
+        for transport in list(self._socketio.server.eio.sockets.values()):
+            transport.close(wait=False)
+
     def _accept_socket(self, auth: object = None) -> bool:
+        try:
+            if not self._is_closed:
+                return self._subscribe_socket(auth)
+        except (*OUTAGE_ERRORS, psycopg.OperationalError) as error:
+            log_database_outage(error)
+        # Socket.IO's client reconnects after a closed transport, but never after a refusal.
+        server = self._socketio.server
+        transport_id = server.manager.eio_sid_from_sid(request.sid, "/")  # type: ignore[attr-defined]
+        if transport := server.eio.sockets.get(transport_id):
+            transport.close(wait=False)
+        return False
+
+    def _subscribe_socket(self, auth: object) -> bool:
         token = auth.get("token") if isinstance(auth, dict) else None
         session = find_session(token) if isinstance(token, str) else None
         if session is None:
@@ -52,12 +78,7 @@ class LiveUpdates:
                 self._is_listening = True
 
     def _open_connection(self) -> psycopg.Connection:
-        connection = psycopg.connect(
-            self._database_url,
-            autocommit=True,
-            connect_timeout=LISTEN_TIMEOUT_SECONDS,
-            keepalives_idle=30,
-        )
+        connection = psycopg.connect(self._database_url, autocommit=True, **CONNECTION_TIMEOUTS)
         connection.execute(f"LISTEN {EVENT_CHANNEL}")
         return connection
 
@@ -69,8 +90,9 @@ class LiveUpdates:
                     self._invalidate_everything()
                 for notification in connection.notifies():
                     self._forward_event(notification.payload)
-            except psycopg.OperationalError as error:
-                logger.warning("event_listener_disconnected", error=str(error))
+            except Exception as error:
+                # This thread must outlive any error, and reconnecting makes every phone refetch.
+                logger.warning("event_listener_disconnected", error=repr(error))
                 connection.close()
                 time.sleep(RECONNECT_DELAY_SECONDS)
 

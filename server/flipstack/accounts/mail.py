@@ -3,10 +3,10 @@
 import smtplib
 import ssl
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate, make_msgid, parseaddr
 from typing import Literal, Protocol
 
-from pydantic import SecretStr
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -22,12 +22,20 @@ class Mailer(Protocol):
 
 
 class SmtpSettings(BaseSettings):
-    smtp_host: str
+    smtp_host: str = Field(min_length=1)
     smtp_sender: str
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
+
+    @field_validator("smtp_sender")
+    @classmethod
+    def validate_sender(cls, sender: str) -> str:
+        local_part, _, domain = parseaddr(sender)[1].partition("@")
+        if not local_part or not domain:
+            raise ValueError("Expected an address such as Flipstack <hello@example.com>")
+        return sender
 
 
 class SmtpMailer:

@@ -24,7 +24,7 @@ def request_code(body: CodeRequest) -> Response:
 @public_blueprint.post("/auth/verify", responses={200: SessionResponse})
 def verify_code(body: CodeVerification) -> Response:
     """Exchange a code for a session token. The first sign-in creates the account."""
-    return to_response(service.verify_sign_in_code(body))
+    return to_response(service.verify_sign_in_code(body, request.remote_addr or ""))
 
 
 @blueprint.post("/auth/sign-out", responses={204: None})

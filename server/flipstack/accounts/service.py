@@ -19,6 +19,7 @@ from flipstack.signing import compute_signature
 
 CODE_LIFETIME_MINUTES = 10
 FAILURE_LIMIT = RateLimit("sign_in_failure", 5, timedelta(minutes=15))
+ADDRESS_FAILURE_LIMIT = RateLimit("sign_in_failure_by_address", 100, timedelta(hours=1))
 EMAIL_REQUEST_LIMIT = RateLimit("code_request_by_email", 5, timedelta(minutes=15))
 ADDRESS_REQUEST_LIMIT = RateLimit("code_request_by_address", 60, timedelta(hours=1))
 
@@ -55,11 +56,11 @@ def send_sign_in_code(email: str, client_address: str) -> None:
         raise ApiError(503, "mail_unavailable", message) from error
 
 
-def verify_sign_in_code(verification: CodeVerification) -> SessionResponse:
+def verify_sign_in_code(verification: CodeVerification, client_address: str) -> SessionResponse:
     email = verification.email
-    # The attempt counts as a failure until the code matches. The limit's lock also serialises
-    # attempts for this address, which makes the code single-use.
-    failure_hit = FAILURE_LIMIT.consume(email)
+    # The attempt counts as a failure until the code matches. FAILURE_LIMIT's lock also serialises
+    # attempts for this email, which makes the code single-use.
+    failure_hits = [ADDRESS_FAILURE_LIMIT.consume(client_address), FAILURE_LIMIT.consume(email)]
     stored_code = db.session.get(SignInCode, email)
     code_hash = _hash_code(email, "".join(verification.code.split()))
     if (
@@ -70,8 +71,7 @@ def verify_sign_in_code(verification: CodeVerification) -> SessionResponse:
         db.session.commit()
         message = "That code is wrong or has expired."
         raise ApiError(400, "invalid_code", message, {"code": message})
-    db.session.delete(failure_hit)
-    db.session.delete(stored_code)
+    db.session.delete_all([*failure_hits, stored_code])
     user = get_or_create_user(email, verification.time_zone)
     response = SessionResponse(token=create_session_token(user), user_id=user.id)
     db.session.commit()

@@ -5,10 +5,10 @@ from typing import cast
 from uuid import UUID
 
 import jwt
-from flask import current_app, g, request
+from flask import g, request
 
 from flipstack.accounts.models import User, UserSession
-from flipstack.api import SessionBlueprint
+from flipstack.api import is_session_required
 from flipstack.database import db, get_utc_now
 from flipstack.errors import ApiError
 from flipstack.events import publish_event
@@ -40,13 +40,17 @@ def find_session(token: str) -> UserSession | None:
 
 def authenticate_request() -> None:
     """Require a session for each route of a SessionBlueprint, before its input is parsed."""
-    blueprint = current_app.blueprints.get(request.blueprint or "")
-    if not isinstance(blueprint, SessionBlueprint) or request.method == "OPTIONS":
+    if not is_session_required() or request.method == "OPTIONS":
         return
     token = request.authorization.token if request.authorization else None
     session = find_session(token) if token else None
     if session is None:
         raise ApiError(401, "unauthenticated", "Sign in again to continue.")
+    if request.method not in ("GET", "HEAD"):
+        # A phone can take a minute to send a body, so the connection returns to the pool first.
+        # Unlike a commit, close() keeps the loaded attributes.
+        db.session.close()
+        db.session.add(session)
     g.user_session = session
     g.user = session.user
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from threading import BoundedSemaphore
 from typing import IO
 
 from PIL import Image, ImageOps, UnidentifiedImageError
@@ -17,6 +18,10 @@ MAX_PIXEL_COUNT = 52_000_000
 MIN_LONG_SIDE_PIXELS = 500
 PHOTO_SIZE = (2400, 2400)
 THUMBNAIL_SIZE = (420, 420)
+# A decoded photo takes up to 200 MB, and a process can receive hundreds of uploads at once.
+MAX_CONCURRENT_DECODE_COUNT = 4
+
+_decode_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODE_COUNT)
 
 
 @dataclass(frozen=True)
@@ -26,10 +31,11 @@ class EncodedPhoto:
 
 
 def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
-    image = _decode_image(upload)
-    full_size = _encode_jpeg(image, quality=90)
-    image.thumbnail(THUMBNAIL_SIZE)
-    return EncodedPhoto(full_size, _encode_jpeg(image, quality=80))
+    with _decode_semaphore:
+        image = _decode_image(upload)
+        full_size = _encode_jpeg(image, quality=90)
+        image.thumbnail(THUMBNAIL_SIZE)
+        return EncodedPhoto(full_size, _encode_jpeg(image, quality=80))
 
 
 def _decode_image(upload: IO[bytes]) -> Image.Image:

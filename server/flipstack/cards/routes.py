@@ -3,6 +3,7 @@ from werkzeug.datastructures import FileStorage
 
 from flipstack.accounts.sessions import get_current_user
 from flipstack.api import create_blueprint, create_public_blueprint, to_response
+from flipstack.body_limits import accept_upload
 from flipstack.cards import batches, editing, inventory, schemas, service, uploads
 from flipstack.cards.image_urls import ROTATION_SECONDS, is_signature_valid
 from flipstack.cards.schemas import BatchResponse, CardPath, CardResponse
@@ -70,6 +71,7 @@ def edit_card(path: CardPath, body: schemas.CardEdit) -> Response:
 
 
 @blueprint.put("/cards/<uuid:cardId>/images/<side>", responses={200: CardResponse})
+@accept_upload
 def upload_card_image(path: schemas.CardImagePath, form: schemas.ImageUpload) -> Response:
     """Store one side's photo. A scanning card with both sides is queued for identification."""
     if not isinstance(form.image, FileStorage):

@@ -8,7 +8,6 @@ from flipstack.connections.credentials import get_marketplace
 from flipstack.ebay.account_deletion import handle_deletion_notification
 
 DELETION_PATH = "/ebay/account-deletion"
-MAX_NOTIFICATION_BYTES = 64 * 1024
 
 public_blueprint = create_public_blueprint("ebay")
 
@@ -29,6 +28,5 @@ def answer_deletion_challenge(query: ChallengeQuery) -> Response:
 
 @public_blueprint.post(DELETION_PATH, doc_ui=False)
 def receive_deletion_notification() -> Response:
-    request.max_content_length = MAX_NOTIFICATION_BYTES
     handle_deletion_notification(request.get_data(), request.headers.get("X-EBAY-SIGNATURE", ""))
     return create_empty_response()

@@ -2,6 +2,7 @@ from flask import Response
 
 from flipstack.accounts.sessions import get_current_user
 from flipstack.api import create_blueprint, create_empty_response, to_response
+from flipstack.body_limits import accept_upload
 from flipstack.pricing import sale_imports, schemas, service
 
 blueprint = create_blueprint("pricing")
@@ -44,12 +45,14 @@ def calculate_bulk_prices(body: schemas.BulkPriceRequest) -> Response:
 
 
 @blueprint.post("/sale-imports/preview", responses={200: schemas.SaleImportPreview})
+@accept_upload
 def preview_sale_import(body: schemas.SaleImportRequest) -> Response:
     """Read sales, and report what saving them would add and skip. Nothing is stored."""
     return to_response(sale_imports.preview_import(get_current_user(), body))
 
 
 @blueprint.post("/sale-imports", responses={200: schemas.SaleImportResult})
+@accept_upload
 def save_sale_import(body: schemas.SaleImportRequest) -> Response:
     """Store the sales that the seller does not have yet, and queue their cards for repricing."""
     return to_response(sale_imports.save_import(get_current_user(), body))

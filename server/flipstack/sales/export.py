@@ -12,6 +12,7 @@ from sqlalchemy import Engine, Select, select, tuple_
 from flipstack.accounts.models import User
 from flipstack.database import db
 from flipstack.money import format_decimal_amount
+from flipstack.rate_limits import RateLimit
 from flipstack.sales.models import Order, Sale
 from flipstack.sales.periods import get_day_start
 from flipstack.sales.queries import build_range_filters
@@ -23,6 +24,7 @@ COLUMNS = ("date", "orderId", "title", "sale", "fees", "shipping", "promo fee", 
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 CHUNK_ROW_COUNT = 1000
+EXPORT_LIMIT = RateLimit("sales_export", 120, timedelta(minutes=15))
 
 
 def build_file_name(query: ExportQuery) -> str:
@@ -72,6 +74,8 @@ def _generate_chunks(
 
 def stream_csv(user: User, query: ExportQuery) -> Iterator[str]:
     """Return the file's chunks, oldest sale first. Reading them needs no application context."""
+    EXPORT_LIMIT.consume(str(user.id))
+    db.session.commit()
     statement = (
         select(
             Sale.sold_at,

@@ -7,11 +7,11 @@ import pytest
 import time_machine
 from PIL import ExifTags, Image
 
+from flipstack.body_limits import MAX_UPLOAD_BYTES
 from flipstack.cards.image_storage import get_image_path
 from flipstack.cards.jobs import delete_orphaned_images
 from flipstack.cards.service import remove_card
 from flipstack.cards.states import CardStatus
-from flipstack.config import MAX_REQUEST_BYTES
 from flipstack.database import get_utc_now
 from tests.factories import create_card, encode_image
 
@@ -71,7 +71,7 @@ def test_upload_loses_its_gps_position(anonymous_client, upload):
         (lambda: b"player,set\n", "unsupported_image"),
         (lambda: encode_image()[:2000], "damaged_image"),
         (lambda: encode_image(size=(100, 140)), "image_too_small"),
-        (lambda: bytes(MAX_REQUEST_BYTES + 1), "too_large"),
+        (lambda: bytes(MAX_UPLOAD_BYTES + 1), "too_large"),
     ],
 )
 def test_refused_upload_leaves_no_file(upload, image_directory, create_content, expected_code):
