@@ -11,8 +11,8 @@ from flipstack.listing_options import ListingFormat
 from flipstack.listings.card_updates import copy_listing_to_card, set_card_notice
 from flipstack.listings.check_schedule import RECHECK_DELAY, calculate_next_check
 from flipstack.listings.models import Listing, ListingTask
-from flipstack.listings.orders import mark_listing_sold
-from flipstack.listings.queries import find_tracking_card
+from flipstack.listings.orders import make_listing_current, mark_listing_sold
+from flipstack.listings.queries import find_card_of, find_tracking_card
 from flipstack.listings.states import FailureCode, ListingState, TaskAction, TaskStatus
 from flipstack.listings.task_queue import add_task, complete_task, fail_task
 from flipstack.marketplace import Auction, ListingStatus, RemoteListing
@@ -120,6 +120,9 @@ def _mark_bought(listing: Listing) -> None:
     if listing.format is ListingFormat.FIXED:
         mark_listing_sold(listing)
         return
+    card = find_card_of(listing)
+    if card and card.status is not CardStatus.SOLD:
+        make_listing_current(listing, card)
     _close_listing(listing, ListingState.WON, WON_NOTICE)
     listing.check_due_at = get_utc_now() + PAYMENT_WINDOW
 

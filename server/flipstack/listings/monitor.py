@@ -10,12 +10,13 @@ from flipstack.connections.models import MarketplaceConnection
 from flipstack.database import db, get_utc_now
 from flipstack.external_services import get_external_services
 from flipstack.listings.accounts import get_account_credentials
+from flipstack.listings.card_updates import set_card_notice
 from flipstack.listings.check_schedule import calculate_next_check
 from flipstack.listings.lifecycle import apply_remote_state
 from flipstack.listings.models import Listing
-from flipstack.listings.queries import find_tracking_card, lock_listing
+from flipstack.listings.queries import find_card_of, find_tracking_card, lock_listing
 from flipstack.listings.states import ListingState
-from flipstack.marketplace import MarketplaceError, RateLimitedError
+from flipstack.marketplace import MarketplaceError, RateLimitedError, RefusedError
 
 CHECK_LEASE = timedelta(minutes=5)
 
@@ -48,11 +49,20 @@ def check_next_listing() -> bool:
     if listing and listing.check_due_at == lease_expires_at:
         if error is None:
             apply_remote_state(listing, remote)
-        elif listing.state is ListingState.ACTIVE and not is_untracked:
+        elif is_untracked:
+            _report_untracked_listing(listing, error)
+        elif listing.state is ListingState.ACTIVE:
             # A routine check waits for its next turn; any other is repeated when the lease expires.
             listing.check_due_at = calculate_next_check(listing)
     db.session.commit()
     return not isinstance(error, RateLimitedError)
+
+
+def _report_untracked_listing(listing: Listing, error: MarketplaceError) -> None:
+    card = find_card_of(listing)
+    if card and isinstance(error, RefusedError):
+        notice = f"This card has a second listing on eBay, item {listing.marketplace_listing_id}."
+        set_card_notice(card, f"{notice} End that one on eBay. {error.message}")
 
 
 def _lock_due_listing() -> Listing | None:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from flipstack.cards.models import Card
 from flipstack.cards.states import CardStatus
 from flipstack.database import db, get_utc_now
 from flipstack.listings.card_updates import copy_listing_to_card
@@ -37,17 +38,20 @@ def mark_listing_sold(listing: Listing) -> None:
     lock_listing(listing.id)
     if listing.state is ListingState.SOLD:
         return
-    now = get_utc_now()
     listing.state, listing.check_due_at = ListingState.SOLD, None
-    listing.ended_at = listing.ended_at or now
-    card = find_card_of(listing)
-    if card is None:
-        return
+    listing.ended_at = listing.ended_at or get_utc_now()
+    if card := find_card_of(listing):
+        make_listing_current(listing, card)
+        copy_listing_to_card(listing, card, CardStatus.SOLD)
+
+
+def make_listing_current(listing: Listing, card: Card) -> None:
+    """Link the card to a listing that has a buyer, which leaves any newer listing untracked."""
     newer_listing = find_current_listing(card) if card.sku != listing.sku else None
     if newer_listing and newer_listing.state is ListingState.ACTIVE:
         # The monitor ends an active listing that no card tracks.
-        newer_listing.check_due_at = now
-    copy_listing_to_card(listing, card, CardStatus.SOLD)
+        newer_listing.request_check()
+    card.sku = listing.sku
 
 
 def mark_order_cancelled(listing: Listing) -> None:

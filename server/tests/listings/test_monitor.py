@@ -3,12 +3,13 @@ from datetime import timedelta
 import pytest
 
 from dev.ebay import connect_seller
-from dev.fake_ebay import Fault
+from dev.fake_ebay import EbayError, Fault
 from flipstack.cards.states import CardStatus
 from flipstack.listing_options import ListingFormat
 from flipstack.listings.check_schedule import (
     DAILY_CHECK_BUDGET,
     MIN_CHECK_INTERVAL,
+    RECHECK_DELAY,
     calculate_check_interval,
 )
 from flipstack.listings.details import VIEWED_LISTING_MAX_AGE
@@ -168,6 +169,33 @@ def test_order_for_an_earlier_listing_stops_a_queued_relist(
 
     assert listed_card.status is CardStatus.SOLD
     assert get_live_ids(fake_ebay) == []
+
+
+def test_win_discovered_after_a_relist_ends_the_relisting(client, auction_card, fake_ebay, clock):
+    first_listing = fake_ebay.get_listing(auction_card.listing_id)
+    clock.shift(timedelta(days=2))
+    run_monitor()
+    list_cards(client, auction_card)
+    first_listing.sold_quantity = 1
+
+    clock.shift(RECHECK_DELAY)
+    run_monitor()
+
+    assert get_blocker_codes(client, auction_card) == ["awaiting_payment"]
+    assert get_live_ids(fake_ebay) == []
+
+
+def test_seller_is_told_when_a_relisting_of_a_sold_card_cannot_be_ended(
+    client, user, listed_card, earlier_listing_id, fake_ebay
+):
+    fake_ebay.orders.buy(earlier_listing_id)
+    list_cards(client, listed_card)
+    fake_ebay.faults.inject("withdraw_offer", EbayError(400, 25002, "It has bids."))
+
+    sync_sales(user.id)
+    run_monitor()
+
+    assert "second listing on eBay" in listed_card.listing_notice
 
 
 def test_check_does_not_undo_an_ending_that_overtook_it(client, listed_card, marketplace, clock):
