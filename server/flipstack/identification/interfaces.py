@@ -50,13 +50,14 @@ class Identification:
     """Why the photos could not be read, in the seller's words."""
 
     @property
-    def pricing_readings(self) -> list[Reading[Any]]:
-        return [self.player, self.year, self.set_name, self.card_number, self.parallel]
+    def identity(self) -> list[Reading[Any]]:
+        """The four fields that together name one card of one set."""
+        return [self.player, self.year, self.set_name, self.card_number]
 
     @property
     def confidence(self) -> float:
         """The confidence of the least certain field that decides the card's price."""
-        confidences = [reading.confidence for reading in self.pricing_readings]
+        confidences = [reading.confidence for reading in (*self.identity, self.parallel)]
         if self.grade:
             confidences.append(self.grade.confidence)
         return 0.0 if self.problem else min(confidences)

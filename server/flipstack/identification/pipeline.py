@@ -36,13 +36,13 @@ class Pipeline:
         front, back = self._side_executor.map(self._open_side, (front_image, back_image))
         if readings.are_sides_swapped(front, back):
             front, back = back, front
-        identification, _ = self._read_card(front, back)
+        identification = self._read_card(front, back)
         front_card = _straighten_card(front)
         if identification.grade is None:
             measurable_card = front_card if front.has_outline else None
             condition = estimate_condition(measurable_card, identification.year.value)
             identification = replace(identification, condition=condition)
-        if identification.confidence < MIN_CONFIDENCE:
+        if min(reading.confidence for reading in identification.identity) < MIN_CONFIDENCE:
             problem = find_photo_problem(identification, front_card, _straighten_card(back))
             identification = replace(identification, problem=problem)
         return identification
@@ -53,13 +53,12 @@ class Pipeline:
             raise ValueError("encoded_image is not a decodable image")
         return SideReader(self._engine, self._line_executor, image)
 
-    def _read_card(self, front: SideReader, back: SideReader) -> tuple[Identification, CardText]:
+    def _read_card(self, front: SideReader, back: SideReader) -> Identification:
         self._run_steps([readings.read_front], [readings.read_back], front, back)
         appearance = describe_appearance(_straighten_card(front))
         identification = parse_card(CardText(front.get_text(), back.get_text()), appearance)
         self._run_steps(*readings.choose_closer_readings(identification), front, back)
-        text = CardText(front.get_text(), back.get_text())
-        return parse_card(text, appearance), text
+        return parse_card(CardText(front.get_text(), back.get_text()), appearance)
 
     def _run_steps(
         self,

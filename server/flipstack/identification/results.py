@@ -19,7 +19,7 @@ MAX_TEXT_LENGTH = 70
 def save_identification(card: Card, identification: Identification) -> None:
     """Apply the result to a locked `scanning` card. The caller commits."""
     # Photos that could not be read at all leave any earlier details in place.
-    if any(reading.value for reading in identification.pricing_readings):
+    if any(reading.value for reading in identification.identity):
         _write_identity(card, identification)
     card.confidence = round(identification.confidence, 2)
     is_confident = card.confidence >= MIN_CONFIDENCE

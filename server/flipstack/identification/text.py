@@ -7,7 +7,7 @@ from functools import cached_property
 from flipstack.hobby.text import split_words
 
 # Allows for an outline that follows the printed frame instead of the card's edge.
-CARD_MARGIN = 0.12
+CARD_MARGIN = 0.15
 
 
 def compact_text(text: str) -> str:
@@ -37,6 +37,10 @@ class TextLine:
     def compact(self) -> str:
         return "".join(self.words)
 
+    @property
+    def is_level(self) -> bool:
+        return math.cos(self.angle) > 0.7
+
     def measure_offset(self, other: "TextLine") -> tuple[float, float]:
         """Return how far `other`'s centre lies ahead of and below this line's centre."""
         cosine, sine = math.cos(self.angle), math.sin(self.angle)
@@ -50,6 +54,10 @@ class TextLine:
         """Return whether `other`'s centre is inside this line's box."""
         ahead, below = self.measure_offset(other)
         return abs(ahead) < self.length / 2 and abs(below) < self.height / 2
+
+    def has_same_box(self, other: "TextLine") -> bool:
+        has_same_length = 0.8 < self.length / other.length < 1.25
+        return has_same_length and self.contains(other) and other.contains(self)
 
     def is_followed_by(self, other: "TextLine") -> bool:
         """Return whether `other` is next in reading order: just ahead, or just below."""

@@ -7,9 +7,10 @@ from flipstack.identification.parsing.card_number import parse_card_number
 from flipstack.identification.parsing.details import parse_rookie_mark, parse_sport, parse_team
 from flipstack.identification.parsing.parallel import Appearance, parse_parallel, parse_print_run
 from flipstack.identification.parsing.player import parse_player
-from flipstack.identification.parsing.product import find_printed_product, infer_set_name
+from flipstack.identification.parsing.product_line import find_printed_product
+from flipstack.identification.parsing.set_inference import infer_set_name
 from flipstack.identification.parsing.slab_label import SlabLabel, parse_slab_label
-from flipstack.identification.parsing.year import infer_year, is_plausible_year
+from flipstack.identification.parsing.year import infer_year
 from flipstack.identification.text import CardText
 
 
@@ -17,9 +18,8 @@ def parse_card(text: CardText, appearance: Appearance) -> Identification:
     sport = parse_sport(text)
     player = parse_player(text)
     card_number = parse_card_number(text, player.value)
-    product = find_printed_product(text)
-    if product and is_plausible_year(product.year):
-        year, set_name = Reading(product.year, 0.97), product.set_name
+    if product := find_printed_product(text.back):
+        year, set_name = product.year, product.set_name
     else:
         year = infer_year(text, sport.value)
         set_name = infer_set_name(text, year.value, sport.value, card_number.value)

@@ -28,6 +28,7 @@ EDGE_RANGE = 0.25
 FULL_SIZE_HEIGHT = 0.045
 MIN_WEIGHT = 0.0
 CONFIDENT_WEIGHT = 2.2
+CONFIDENT_UNRIVALLED_WEIGHT = 1.2
 CLEAR_MARGIN = 1.0
 RELIABLE_SCORE = 0.93
 MAX_ALTERNATIVE_COUNT = 3
@@ -37,7 +38,7 @@ _PREFIXED_NUMBER = r"[A-Z][A-Za-z]{0,4}[ .·-]{0,3}\d{1,3}"
 _HYPHENATED_CODE = r"(?=.*[A-Z])[A-Z0-9]{1,6}-[A-Z0-9]{1,5}"
 _CODE = rf"(?P<code>{_HYPHENATED_CODE}|{_PREFIXED_NUMBER}|{_NUMBER})"
 _LABEL = r"(?i:(?:card\s*)?(?:n[o0°]\b\.?|n[o0]\.|no(?=\d)|number|#)|card)"
-_TOTAL = r"(?:\s*(?i:of|de)\s*\d{1,3})?"
+_TOTAL = r"(?:\s*(?i:(?:in a (?:series|set) )?of|de)\s*\d{1,3})?"
 
 _LABEL_ONLY = re.compile(_LABEL)
 _LABELLED = re.compile(rf"{_LABEL}\s*{_CODE}{_TOTAL}")
@@ -72,7 +73,8 @@ def parse_card_number(text: CardText, player: str | None) -> Reading[str]:
     key = normalize_card_number(best.code)
     rivals = [item for item in ranking if normalize_card_number(item.code) != key]
     has_clear_margin = not rivals or best.weight - rivals[0].weight >= CLEAR_MARGIN
-    if best.weight < CONFIDENT_WEIGHT or not has_clear_margin or best.line.score < RELIABLE_SCORE:
+    min_weight = CONFIDENT_WEIGHT if rivals else CONFIDENT_UNRIVALLED_WEIGHT
+    if best.weight < min_weight or not has_clear_margin or best.line.score < RELIABLE_SCORE:
         confidence = 0.45
     else:
         confidence = 0.97 if best.weight >= LABEL_WEIGHT else 0.8
@@ -142,7 +144,7 @@ def _weigh_layout(side: SideText, line: TextLine, x: float) -> float:
         + SIZE_WEIGHT * min(1, line.height / FULL_SIZE_HEIGHT)
         - OCR_SCORE_WEIGHT * (1 - line.score)
         - STATISTIC_PENALTY * min(3, _count_adjacent_statistics(side, line))
-        - ROTATION_PENALTY * (math.cos(line.angle) < 0.5)
+        - ROTATION_PENALTY * (not line.is_level)
     )
 
 

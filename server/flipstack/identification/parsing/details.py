@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter
+from collections.abc import Iterable
 
 from flipstack.cards.attributes import Sport
 from flipstack.hobby.text import normalize_text
@@ -20,12 +21,17 @@ ROOKIE_MARKS = {"rc", "rookie", "rookiecard", "ratedrookie", "starrookie", "youn
 def parse_sport(text: CardText) -> Reading[Sport]:
     """Count leagues, teams, positions and headings. A biography can mention other sports."""
     lines = [line for line in text.lines if not is_prose(line)]
-    words = f" {' '.join(word for line in lines for word in line.words)} "
+    words, biography = _join_words(lines), _join_words(filter(is_prose, text.lines))
     votes: Counter[Sport] = Counter()
     for name, markers in get_sport_markers().items():
         votes[Sport(name)] += LEAGUE_WEIGHT * _count_phrases(words, list(markers))
+        votes[Sport(name)] += _count_phrases(biography, list(markers)) > 0
+    keys = {line.compact for line in list_display_lines(lines)}
     for sport, sport_words in lexicon.get_sport_words().items():
         votes[sport] += _count_phrases(words, sport_words.positions + sport_words.headings)
+        votes[sport] += any(code.lower() in keys for code in sport_words.position_codes if code[1:])
+        teams = (team for team in get_teams() if team.sport == sport)
+        votes[sport] += any(compact_text(team.nickname.name) in keys for team in teams)
     for name in {team.sport for team in _find_full_team_names(lines) if team.sport}:
         votes[Sport(name)] += TEAM_WEIGHT
     (best, best_count), (second, second_count) = votes.most_common(2)
@@ -55,6 +61,10 @@ def parse_team(text: CardText, sport: Sport | None, player: str | None) -> Readi
 def parse_rookie_mark(text: CardText) -> Reading[bool]:
     is_rookie = any(line.compact in ROOKIE_MARKS for line in text.lines)
     return Reading(is_rookie, 0.9 if is_rookie else 0.6)
+
+
+def _join_words(lines: Iterable[TextLine]) -> str:
+    return f" {' '.join(word for line in lines for word in line.words)} "
 
 
 def _count_phrases(words: str, phrases: list[str]) -> int:

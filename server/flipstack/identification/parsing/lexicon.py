@@ -31,12 +31,21 @@ class NumberPattern:
     pattern: str
     brand: str
     set: str
+    is_ambiguous: bool = False
+
+
+@dataclass(frozen=True)
+class DefaultBrand:
+    maker: str
+    brand: str
+    last_year: int
 
 
 @dataclass(frozen=True)
 class ParallelFamily:
     sets: str = ""
     marker: str = ""
+    is_always_marked: bool = False
     plain: str = ""
     finish: str = ""
     parallel_by_print_run: dict[str, str] = field(default_factory=dict)
@@ -60,6 +69,10 @@ def get_label_abbreviations() -> dict[str, str]:
 def get_number_patterns() -> list[NumberPattern]:
     entries = _load_file("card_text")["number_patterns"]
     return [NumberPattern(**entry) for entry in entries]
+
+
+def get_default_brands() -> list[DefaultBrand]:
+    return [DefaultBrand(**entry) for entry in _load_file("card_text")["default_brands"]]
 
 
 def get_parallel_family(set_name: str) -> ParallelFamily:
@@ -121,9 +134,11 @@ def get_non_name_words() -> frozenset[str]:
     return get_layout_words() | frozenset(phrase_words)
 
 
-def find_similar(key: str, known_keys: Iterable[str]) -> str | None:
+def find_similar(
+    key: str, known_keys: Iterable[str], min_similarity: int = MIN_SIMILARITY
+) -> str | None:
     """Return the known compact text that `key` is a reading of. Short text must match exactly."""
-    cutoff = MIN_SIMILARITY if len(key) >= MIN_FUZZY_LENGTH else 100
+    cutoff = min_similarity if len(key) >= MIN_FUZZY_LENGTH else 100
     match = process.extractOne(key, list(known_keys), scorer=fuzz.ratio, score_cutoff=cutoff)
     return match[0] if match else None
 

@@ -42,4 +42,14 @@ def list_display_lines(lines: list[TextLine]) -> list[TextLine]:
 
 def join_legal_text(lines: list[TextLine]) -> str:
     """Return the small print as one compact string, since its phrases run across lines."""
-    return "".join(line.compact for line in lines if is_legal(line))
+    paragraph: list[TextLine] = []
+    # A single word is part of a licensing logo beside the paragraph.
+    for line in (line for line in lines if len(line.words) > 1):
+        if is_legal(line) or (paragraph and _continues_paragraph(paragraph[-1], line)):
+            paragraph.append(line)
+    return "".join(line.compact for line in paragraph)
+
+
+def _continues_paragraph(previous: TextLine, line: TextLine) -> bool:
+    is_long = len(line.words) >= MIN_PROSE_WORD_COUNT
+    return is_long and previous.is_followed_by(line) and line.height < 1.3 * previous.height

@@ -5,22 +5,33 @@ Calling a parallel a base card is the costly mistake, so any unexplained cue low
 
 import re
 from dataclasses import dataclass
+from functools import cache
+from string import digits
 
 from flipstack.hobby import vocabulary
-from flipstack.hobby.text import split_words
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.lexicon import ParallelFamily
 from flipstack.identification.parsing.line_kinds import list_display_lines
+from flipstack.identification.parsing.year import FIRST_YEAR
 from flipstack.identification.text import CardText, compact_text
 
 # Parallels packed with the base cards began in this year.
 FIRST_PARALLEL_YEAR = 1992
-MIN_UNHYPHENATED_PRINT_RUN = 100
+# In these years many parallels differed from the base card only by a foil stamp.
+FOIL_STAMP_YEARS = range(1994, 2010)
+FIRST_NUMBERED_FLAGSHIP_YEAR = 2001
+MIN_RUN_WITHOUT_SERIAL = 10
+MIN_NAME_SIMILARITY = 88
 MAX_ALTERNATIVE_COUNT = 4
 UNCERTAIN_CONFIDENCE = 0.45
+DEFAULT_MARKER = "Refractor"
+NEUTRAL_COLORS = ("White", "Silver")
+COMMON_COLORS = ("Gold", "Blue", "Red", "Green")
 
-_SERIAL_NUMBER = re.compile(r"(?:^|\s)#?(\d{0,5})\s?(/|of)\s?(\d{1,5})$", re.IGNORECASE)
+# OCR can lose the serial before the slash. "3 of 20" numbers a checklist, so "of" needs 3 digits.
+_SERIAL_NUMBER = re.compile(r"(?<![\d/.])(\d{0,5}) ?/ ?([1-9]\d{0,4})(?![\d/])")
+_WORDED_SERIAL_NUMBER = re.compile(r"(\d{2,5}) ?of ?([1-9]\d{2,4})", re.IGNORECASE)
 _ONE_OF_ONE = {"1of1", "oneofone"}
 
 
@@ -38,13 +49,13 @@ def parse_print_run(text: CardText) -> Reading[int]:
     for line in list_display_lines(text.lines):
         if line.compact in _ONE_OF_ONE:
             readings.append(Reading(1, line.score))
-        elif match := _SERIAL_NUMBER.search(line.text.strip(" .")):
-            serial, print_run = int(match[1] or 1), int(match[3])
-            is_season = print_run == serial + 1 and serial > 1900
-            # "3 of 20" numbers an insert's checklist.
-            is_checklist = match[2] != "/" and print_run < MIN_UNHYPHENATED_PRINT_RUN
-            is_padded = match[3].startswith("0") or (not match[1] and print_run < 10)
-            if 0 < serial <= print_run and not (is_season or is_checklist or is_padded):
+        elif match := _SERIAL_NUMBER.search(line.text) or _WORDED_SERIAL_NUMBER.fullmatch(
+            line.text
+        ):
+            serial, print_run = int(match[1] or MIN_RUN_WITHOUT_SERIAL), int(match[2])
+            is_season = serial >= FIRST_YEAR and print_run == serial + 1
+            is_whole_line = len(match[0]) >= len(line.text) - 2
+            if 0 < serial <= print_run and not is_season and (is_whole_line or serial > 12):
                 readings.append(Reading(print_run, line.score))
     return max(readings, key=lambda reading: reading.confidence, default=Reading())
 
@@ -54,69 +65,74 @@ def parse_parallel(
 ) -> Reading[str]:
     family = lexicon.get_parallel_family(set_name)
     printed_name = _find_printed_name(text, set_name)
-    is_marked = _has_marker(text, family.marker or "Refractor")
+    if printed_name and not printed_name.lower().endswith("fractor"):
+        return Reading(printed_name, 0.75)
+    is_marked = bool(printed_name) or _has_marker(text, family.marker or DEFAULT_MARKER)
     finish = (
-        printed_name or family.finish or ("Refractor" if is_marked and not family.marker else "")
+        printed_name or family.finish or (DEFAULT_MARKER if is_marked and not family.marker else "")
     )
-    color = None if appearance.color in ("White", "Silver") else appearance.color
-    color_name = f"{color} {finish}".strip() if color else None
     plain_name = printed_name or family.plain or finish
-
+    color = None if appearance.color in NEUTRAL_COLORS else appearance.color
+    color_name = f"{color} {finish}".strip() if color else None
     if print_run:
-        usual_name = _get_usual_name(family, year, print_run)
-        is_corroborated = bool(usual_name and color and color in usual_name)
-        if is_corroborated or _is_numbered_to_year(family, usual_name):
-            return _create_reading(0.8, usual_name, color_name, plain_name)
-        names = (usual_name, color_name) if not printed_name else (color_name, printed_name)
-        if color and usual_name and _names_color(usual_name):
-            names = (color_name, usual_name)
-        return _create_reading(UNCERTAIN_CONFIDENCE, *names, plain_name, *_list_usual_names(family))
-    if printed_name and not printed_name.endswith("ractor"):
-        return _create_reading(0.75, printed_name, color_name)
-    if printed_name or is_marked:
-        if color:
-            return _create_reading(UNCERTAIN_CONFIDENCE, color_name, plain_name)
-        return _create_reading(0.65 if appearance.color else 0.55, plain_name)
-    if _looks_like_base(appearance, set_name, year):
+        usual_name = None if printed_name else _get_usual_name(family, year, print_run)
+        return _name_numbered_parallel(family, usual_name, color_name, plain_name)
+    if is_marked:
+        is_plain = appearance.color in NEUTRAL_COLORS
+        return _create_reading(0.7 if is_plain else UNCERTAIN_CONFIDENCE, color_name, plain_name)
+    if _looks_like_base(appearance, family, year):
         return Reading(None, 0.8)
-    choices = [color_name, appearance.color == "Silver" and "Silver", plain_name, "Foil", "Holo"]
-    return Reading(None, UNCERTAIN_CONFIDENCE, _list_choices(*(name or None for name in choices)))
+    if color in family.first_year_by_parallel and (year or 0) >= FIRST_NUMBERED_FLAGSHIP_YEAR:
+        return _create_reading(UNCERTAIN_CONFIDENCE, color)
+    choices = _list_choices(color_name or appearance.color, plain_name, "Foil", "Holo")
+    return Reading(None, UNCERTAIN_CONFIDENCE, choices)
 
 
-def _looks_like_base(appearance: Appearance, set_name: str, year: int | None) -> bool:
+def _name_numbered_parallel(
+    family: ParallelFamily, usual_name: str | None, color_name: str | None, plain_name: str
+) -> Reading[str]:
+    """Be confident only when the print run implies one name, and the border does not dispute it."""
+    if usual_name in family.first_year_by_parallel or (usual_name and usual_name == color_name):
+        return _create_reading(0.8, usual_name, color_name)
+    if usual_name and not color_name and not _names_color(usual_name):
+        return _create_reading(0.65, usual_name, plain_name)
+    common_names = (f"{color} {family.finish}".strip() for color in COMMON_COLORS)
+    return _create_reading(UNCERTAIN_CONFIDENCE, color_name, usual_name, plain_name, *common_names)
+
+
+def _looks_like_base(appearance: Appearance, family: ParallelFamily, year: int | None) -> bool:
+    """Judge a card that has no serial number and no printed marker."""
     if year is not None and year < FIRST_PARALLEL_YEAR:
         return True
-    if appearance.is_iridescent:
+    if appearance.is_iridescent or appearance.color not in (None, *NEUTRAL_COLORS):
         return False
-    chromium_words = {term.name.lower() for term in vocabulary.get_chromium_words()}
-    if chromium_words.intersection(split_words(set_name)):
+    if family.marker and not family.is_always_marked:
         return appearance.color == "White"
-    return appearance.color in (None, "White", "Silver")
+    return appearance.color is not None or year not in FOIL_STAMP_YEARS
 
 
 def _find_printed_name(text: CardText, set_name: str) -> str | None:
     """Return a parallel's name that is printed as a line of its own."""
-    parallels = vocabulary.get_parallels()
-    name_by_key = {
-        compact_text(term.name): term.name
-        for term in (*parallels.patterns, *parallels.named)
-        if compact_text(term.name) not in compact_text(set_name)
-    }
-    name_by_key |= {compact_text(name): name for name in lexicon.get_phrases("printed_parallels")}
-    # A pattern of one word, such as Flash or Lightning, is more often a slogan or a team.
-    distinctive_keys = [
-        key
-        for key, name in name_by_key.items()
-        if " " in name
-        or key.endswith("fractor")
-        or name in lexicon.get_phrases("printed_parallels")
-    ]
+    name_by_key = _get_printed_name_by_key()
     for line in list_display_lines(text.lines):
-        key = line.compact.rstrip("0123456789")
-        if not lexicon.find_similar(key, ["refractor"]) or key in distinctive_keys:
-            if match := lexicon.find_similar(key, distinctive_keys):
-                return name_by_key[match]
+        key = lexicon.find_similar(line.compact.rstrip(digits), name_by_key, MIN_NAME_SIMILARITY)
+        if key and key not in compact_text(f"{set_name} {DEFAULT_MARKER}"):
+            return name_by_key[key]
     return None
+
+
+@cache
+def _get_printed_name_by_key() -> dict[str, str]:
+    parallels = vocabulary.get_parallels()
+    # A pattern of one word, such as Flash or Lightning, is more often a slogan or a team.
+    names = [
+        term.name
+        for term in (*parallels.patterns, *parallels.named)
+        if " " in term.name or term.name.lower().endswith("fractor")
+    ]
+    # The marker is listed so that it is not taken for a misread "Firefractor".
+    names += [DEFAULT_MARKER, *lexicon.get_phrases("printed_parallels")]
+    return {compact_text(name): name for name in names}
 
 
 def _has_marker(text: CardText, marker: str) -> bool:
@@ -131,16 +147,8 @@ def _get_usual_name(family: ParallelFamily, year: int | None, print_run: int) ->
     return family.parallel_by_print_run.get(str(print_run))
 
 
-def _is_numbered_to_year(family: ParallelFamily, name: str | None) -> bool:
-    return name in family.first_year_by_parallel
-
-
 def _names_color(name: str) -> bool:
     return any(name.startswith(term.name) for term in vocabulary.get_parallels().colors)
-
-
-def _list_usual_names(family: ParallelFamily) -> list[str]:
-    return [f"{color} {family.finish}".strip() for color in ("Gold", "Blue", "Red", "Green")]
 
 
 def _list_choices(*names: str | None) -> tuple[str, ...]:

@@ -1,15 +1,15 @@
 """Chooses the player's name: large type that the other side or the biography repeats."""
 
+import re
 from dataclasses import dataclass
 
 from rapidfuzz import fuzz
 
-from flipstack.hobby.text import split_words
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.line_kinds import is_legal, is_prose
 from flipstack.identification.parsing.names import NameCandidate, format_name, list_name_candidates
-from flipstack.identification.text import CardText, SideText
+from flipstack.identification.text import CardText, SideText, compact_text
 
 # The weight of each piece of evidence that a candidate is the player's name.
 GIVEN_NAME_WEIGHT = 2.0
@@ -24,6 +24,7 @@ EXTRA_WORD_PENALTY = 1.2
 LAYOUT_WORD_PENALTY = 3.0
 VOCABULARY_WORD_PENALTY = 1.0
 FRAGMENT_PENALTY = 1.5
+MISREAD_PENALTY = 1.5
 
 FULL_SIZE_HEIGHT = 0.055
 MIN_OTHER_SIDE_SIMILARITY = 70
@@ -31,6 +32,8 @@ MIN_WEIGHT = 0.5
 CLEAR_MARGIN = 1.0
 RELIABLE_SCORE = 0.95
 MAX_ALTERNATIVE_COUNT = 3
+
+_CAPITALISED_WORD = re.compile(r"\b([A-ZÀ-Ý](?:\w|-(?=[A-Z])|['’](?![sS]\b))+)")
 
 
 @dataclass(frozen=True)
@@ -42,7 +45,7 @@ class _Evidence:
 
 
 def parse_player(text: CardText) -> Reading[str]:
-    biography_words = {word for line in text.back.lines if is_prose(line) for word in line.words}
+    biography_words = _list_biography_words(text.back)
     front, back = list_name_candidates(text.front), list_name_candidates(text.back)
     ranking = [_weigh_candidate(name, front, text.back, back, biography_words) for name in front]
     ranking += [
@@ -64,6 +67,12 @@ def parse_player(text: CardText) -> Reading[str]:
     )
 
 
+def _list_biography_words(back: SideText) -> set[str]:
+    """Return the capitalised words of the biography, compacted and without a possessive."""
+    biography = " ".join(line.text for line in back.lines if is_prose(line))
+    return {compact_text(match[1]) for match in _CAPITALISED_WORD.finditer(biography)}
+
+
 def _weigh_candidate(
     candidate: NameCandidate,
     same_side_names: list[NameCandidate],
@@ -79,13 +88,7 @@ def _weigh_candidate(
     other_words |= {key for name in other_side_names for key in name.keys}
     similarity = max((fuzz.ratio(candidate.key, name.key) for name in other_side_names), default=0)
     ordinary_keys = {key for key in end_keys if len(key) > 1} - lexicon.get_layout_words()
-    mentioned_keys = {
-        key
-        for word in candidate.words
-        for key in ["".join(split_words(word))]
-        if key in ordinary_keys
-        and (set(split_words(word)) <= biography_words or f"{key}s" in biography_words)
-    }
+    mentioned_keys = ordinary_keys & biography_words
 
     weight += GIVEN_NAME_WEIGHT * (keys[0] in lexicon.get_given_names())
     weight += OTHER_SIDE_WEIGHT * max(0, similarity - MIN_OTHER_SIDE_SIMILARITY) / 30
@@ -94,7 +97,10 @@ def _weigh_candidate(
     weight += SIZE_WEIGHT * min(1, candidate.height / FULL_SIZE_HEIGHT)
     weight -= OCR_SCORE_WEIGHT * (1 - candidate.score)
     weight -= _measure_wording_penalty(keys)
-    weight -= FRAGMENT_PENALTY * _is_fragment(candidate, same_side_names + other_side_names)
+    if keys[-1] not in mentioned_keys:
+        weight -= FRAGMENT_PENALTY * _is_fragment(candidate, same_side_names + other_side_names)
+    if (keys[0] in biography_words) != (keys[-1] in biography_words):
+        weight -= MISREAD_PENALTY * _has_other_spelling(end_keys - biography_words, biography_words)
     confirmed_keys = mentioned_keys | (end_keys & other_words)
     return _Evidence(candidate, weight, 2 if similarity == 100 else len(confirmed_keys))
 
@@ -110,6 +116,10 @@ def _measure_wording_penalty(keys: list[str]) -> float:
         + VOCABULARY_WORD_PENALTY * sum(key in lexicon.get_non_name_words() for key in common_keys)
         + LAYOUT_WORD_PENALTY * all(key in lexicon.get_non_name_words() for key in keys)
     )
+
+
+def _has_other_spelling(keys: set[str], biography_words: set[str]) -> bool:
+    return any(lexicon.find_similar(key, biography_words) for key in keys)
 
 
 def _is_fragment(candidate: NameCandidate, names: list[NameCandidate]) -> bool:
@@ -146,7 +156,7 @@ def _rate_confidence(best: _Evidence, ranking: list[_Evidence]) -> float:
         return 0.4
     if best.confirmed_word_count == 2:
         return 0.97
-    if candidate.score < RELIABLE_SCORE:
+    if candidate.score < RELIABLE_SCORE and not best.confirmed_word_count:
         return 0.45
     if has_given_name:
         return 0.85 if best.confirmed_word_count else 0.65

@@ -110,10 +110,8 @@ def _create_reading(value: str | None, line: TextLine | None) -> Reading[str]:
 
 def _expand_abbreviations(text: str) -> str:
     abbreviations = lexicon.get_label_abbreviations()
-    expanded = re.sub(
-        r"([A-Za-z]+)\.?", lambda match: abbreviations.get(match[1].lower(), match[1]) + " ", text
-    )
-    return re.sub(r" (?=[-'/\d])(?<! {2})", "", expanded).strip()
+    words = re.sub("[A-Za-z]+", lambda word: abbreviations.get(word[0].lower(), word[0]), text)
+    return " ".join(words.replace(".", " ").split())
 
 
 def _parse_variety(variety: str) -> Reading[str]:

@@ -18,6 +18,8 @@ FIRST_YEAR = 1900
 SPLIT_SEASON_SPORTS = {Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER}
 # Since this year, most products of a split season have been printed in its second calendar year.
 FIRST_LATE_PRINTING_YEAR = 2000
+# Before this year, a season's sets were all printed as it began.
+FIRST_STAGGERED_RELEASE_YEAR = 1992
 RELIABLE_SCORE = 0.88
 
 _YEAR = re.compile(r"(?<![\d/#])(?:19|20)\d\d(?![\d/])")
@@ -35,12 +37,15 @@ def is_plausible_year(year: int) -> bool:
 def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
     """Infer the year of a card that prints no product line."""
     copyright_year = parse_copyright_year(text)
-    statistics_years = _list_statistics_years(text.back.lines)
-    if copyright_year.value is None:
-        return _create_reading(max(statistics_years, default=None), 0.5)
+    statistics_years = _list_statistics_years(text.back.lines, sport)
     year = copyright_year.value
     if season := _find_printed_season(text, year):
-        return _create_reading(season, 0.85)
+        return _create_reading(season, 0.85 if year else 0.7)
+    if year is None:
+        # A card is no older than the latest year that it mentions.
+        mentions = [int(digits) for line in text.lines for digits in _YEAR.findall(line.text)]
+        plausible_mentions = filter(is_plausible_year, mentions)
+        return _create_reading(max(statistics_years or plausible_mentions, default=None), 0.5)
     following_year = max((value for value in statistics_years if value <= year + 1), default=0)
     if following_year == year:
         return _create_reading(year, 0.97)
@@ -57,7 +62,7 @@ def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
         and not following_year > year
     ):
         return _create_reading(year - 1, 0.45)
-    is_calendar_season = sport is not None and sport not in SPLIT_SEASON_SPORTS
+    is_calendar_season = sport is Sport.FOOTBALL or year < FIRST_STAGGERED_RELEASE_YEAR
     return _create_reading(
         year, min(copyright_year.confidence, 0.65 if is_calendar_season else 0.5)
     )
@@ -90,16 +95,21 @@ def _is_printed_early(text: CardText, copyright_year: int) -> bool:
     return copyright_year < FIRST_LATE_PRINTING_YEAR and bool(re.search("leaf|donruss", legal_text))
 
 
-def _find_printed_season(text: CardText, copyright_year: int) -> int | None:
-    """Return the first year of a season that a logo prints, if it starts in the copyright year."""
+def _find_printed_season(text: CardText, copyright_year: int | None) -> int | None:
+    """Return the first year of a season that is printed as a logo rather than in statistics."""
+    has_statistics = any(line.is_table_cell for line in text.back.lines)
     for line in text.lines:
         match = _SPLIT_SEASON.fullmatch(line.text)
-        if match and not line.is_table_cell and _parse_season_end(match) == copyright_year + 1:
-            return copyright_year
+        end = _parse_season_end(match) if match and not line.is_table_cell else None
+        if end is None:
+            continue
+        is_logo = line in text.front.lines or not has_statistics
+        if copyright_year == end - 1 or (is_logo and copyright_year in (None, end)):
+            return end - 1
     return None
 
 
-def _list_statistics_years(lines: list[TextLine]) -> list[int]:
+def _list_statistics_years(lines: list[TextLine], sport: Sport | None) -> list[int]:
     """Return, for each season in the statistics, the year in which the next season starts."""
     rows = [line for line in lines if not (is_legal(line) or is_vitals(line) or is_prose(line))]
     headings = [line for line in rows if line.words and line.words[0] in _YEAR_HEADINGS]
@@ -108,12 +118,20 @@ def _list_statistics_years(lines: list[TextLine]) -> list[int]:
         is_in_year_column = any(_is_in_column(heading, line) for heading in headings)
         if (match := _SPLIT_SEASON.match(line.text)) and (end := _parse_season_end(match)):
             years.append(end)
+        elif sport in SPLIT_SEASON_SPORTS:
+            continue
         elif match := _FULL_YEAR_ROW.match(line.text):
-            if is_in_year_column or not headings:
+            if is_in_year_column or (not headings and _starts_row(line, rows)):
                 years.append(int(match[1]) + 1)
         elif is_in_year_column and (match := _SHORT_YEAR_ROW.match(line.text)):
             years.append(_expand_year(match[1]) + 1)
     return [year for year in years if is_plausible_year(year)]
+
+
+def _starts_row(line: TextLine, lines: list[TextLine]) -> bool:
+    offsets = map(line.measure_offset, lines)
+    row = [ahead for ahead, below in offsets if abs(below) < line.height / 2]
+    return min(row) == 0 and (len(row) > 2 or len(line.words) > 3)
 
 
 def _is_in_column(heading: TextLine, line: TextLine) -> bool:

@@ -21,10 +21,12 @@ from flipstack.identification.vision.geometry import (
 )
 
 DETECTION_STRIDE = 32
-TEXT_PIXEL_PROBABILITY = 0.25
-MIN_BOX_PROBABILITY = 0.45
+DETECTION_THRESHOLD = 0.25
+MIN_BOX_PROBABILITY_RATIO = 1.8
 MIN_BOX_THICKNESS = 2.5
 BOX_EXPANSION_RATIO = 1.6
+# A rounder region, such as one digit, has no reliable direction and is boxed upright.
+MIN_TILTED_ELONGATION = 1.8
 LINE_HEIGHT = 48
 MAX_LINE_WIDTH = 3200
 ORIENTATION_WIDTH = 192
@@ -50,14 +52,18 @@ class OcrEngine:
         self._class_indexes = [0, *(i for i, text in enumerate(classes) if text in ALPHABET)]
         self._characters = [classes[index] for index in self._class_indexes]
 
-    def detect_lines(self, image: Image, region: Quad, long_side: int) -> list[Quad]:
+    def detect_lines(
+        self, image: Image, region: Quad, long_side: int, threshold: float = DETECTION_THRESHOLD
+    ) -> list[Quad]:
         """Find text boxes in `region`, resampled to `long_side`. Returns `image` coordinates."""
         width, height = measure_quad(region)
         scale = long_side / max(width, height) / DETECTION_STRIDE
         size = [max(1, round(side * scale)) * DETECTION_STRIDE for side in (width, height)]
         probabilities = _run_model(self._detector, warp_quad(image, region, *size))[0]
         frame = create_rectangle(0, 0, *size)
-        return [transform_points(box, frame, region) for box in _extract_boxes(probabilities)]
+        return [
+            transform_points(box, frame, region) for box in _extract_boxes(probabilities, threshold)
+        ]
 
     def recognize_line(self, image: Image, box: Quad, stretch: float = 1.0) -> tuple[str, float]:
         """Return the text in `box` and its mean probability. `stretch` widens condensed type."""
@@ -97,18 +103,24 @@ def _run_model(session: InferenceSession, image: Image, right_padding: int = 0) 
     return output
 
 
-def _extract_boxes(probabilities: Image) -> list[Quad]:
+def _extract_boxes(probabilities: Image, threshold: float) -> list[Quad]:
     """Convert the detector's map of shrunken text regions to boxes around the full lines."""
-    mask = (probabilities > TEXT_PIXEL_PROBABILITY).astype(np.uint8)
+    mask = (probabilities > threshold).astype(np.uint8)
     contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
     boxes = []
     for contour in contours:
         left, top, columns, rows = cv2.boundingRect(contour)
         window = np.s_[top : top + rows, left : left + columns]
         center, (width, height), angle = cv2.minAreaRect(contour)
+        if max(width, height) < MIN_TILTED_ELONGATION * min(width, height):
+            center, angle = (left + (columns - 1) / 2, top + (rows - 1) / 2), 0
+            width, height = columns - 1, rows - 1
         width, height = width + 1, height + 1
         probability = probabilities[window][mask[window] > 0].mean()
-        if min(width, height) < MIN_BOX_THICKNESS or probability < MIN_BOX_PROBABILITY:
+        if (
+            min(width, height) < MIN_BOX_THICKNESS
+            or probability < threshold * MIN_BOX_PROBABILITY_RATIO
+        ):
             continue
         margin = BOX_EXPANSION_RATIO * width * height / (width + height)
         expanded = ((center[0] + 0.5, center[1] + 0.5), (width + margin, height + margin), angle)

@@ -6,9 +6,10 @@ from flipstack.identification.vision.ocr_engine import OcrEngine
 
 MIN_LINE_ELONGATION = 2.5
 CLASSIFIER_SAMPLE_SIZE = 9
-RECOGNIZER_SAMPLE_SIZE = 3
-RECOGNIZER_SAMPLE_ELONGATION = 8
+RECOGNIZER_SAMPLE_SIZE = 5
+RECOGNIZER_SAMPLE_ELONGATION = 6
 CLEAR_MAJORITY_RATIO = 4
+MIN_PARAGRAPH_ELONGATION = 14
 
 
 def find_quarter_turns(engine: OcrEngine, image: Image, text_boxes: list[Quad]) -> int:
@@ -21,11 +22,12 @@ def find_quarter_turns(engine: OcrEngine, image: Image, text_boxes: list[Quad]) 
     ]
     lengths = [sum(map(get_elongation, lines)) for lines in lines_by_axis]
     half_turns = [2 * _is_inverted(engine, image, lines) for lines in lines_by_axis]
-    if max(lengths) < CLEAR_MAJORITY_RATIO * min(lengths):
+    has_paragraph = any(get_elongation(box) >= MIN_PARAGRAPH_ELONGATION for box in boxes)
+    if not has_paragraph or max(lengths) < CLEAR_MAJORITY_RATIO * min(lengths):
         # At low resolution a table's columns are detected as lines, which are then illegible.
         lengths = [
-            length * _measure_legibility(engine, image, [rotate_quad(box, turns) for box in lines])
-            for length, lines, turns in zip(lengths, lines_by_axis, half_turns, strict=True)
+            _measure_legibility(engine, image, [rotate_quad(box, turns) for box in lines])
+            for lines, turns in zip(lines_by_axis, half_turns, strict=True)
         ]
     axis = int(lengths[1] > lengths[0])
     return axis + half_turns[axis]
@@ -41,10 +43,10 @@ def _is_inverted(engine: OcrEngine, image: Image, lines: list[Quad]) -> bool:
 
 
 def _measure_legibility(engine: OcrEngine, image: Image, lines: list[Quad]) -> float:
-    """Return the expected count of letters in the starts of the longest lines."""
-    starts = (
-        get_subregion(box, 0, 0, min(1, RECOGNIZER_SAMPLE_ELONGATION / get_elongation(box)), 1)
-        for box in lines[:RECOGNIZER_SAMPLE_SIZE]
-    )
-    readings = (engine.recognize_line(image, start) for start in starts)
-    return sum(sum(map(str.isalpha, text)) * score**2 for text, score in readings)
+    """Estimate the count of legible letters in the longest lines, from the start of each."""
+    letter_count = 0.0
+    for box in lines[:RECOGNIZER_SAMPLE_SIZE]:
+        share = min(1, RECOGNIZER_SAMPLE_ELONGATION / get_elongation(box))
+        text, score = engine.recognize_line(image, get_subregion(box, 0, 0, share, 1))
+        letter_count += sum(map(str.isalpha, text)) * score**2 / share
+    return letter_count

@@ -8,7 +8,7 @@ from flipstack.identification.vision.geometry import Image
 
 MAX_DARK_BRIGHTNESS = 45
 MIN_EDGE_CONTRAST = 12
-MIN_SHARPNESS = 0.3
+MIN_SHARPNESS = 0.24
 EDGE_PERCENTILE = 99.5
 
 

@@ -1,22 +1,28 @@
 """The steps that read a side, and the choice of which to run."""
 
 from collections.abc import Callable
+from itertools import product
 
 from flipstack.cards.states import MIN_CONFIDENCE
 from flipstack.identification.interfaces import Identification
 from flipstack.identification.parsing.card_number import list_number_labels
 from flipstack.identification.parsing.line_kinds import is_legal
-from flipstack.identification.vision.geometry import get_subregion, measure_quad
+from flipstack.identification.text import TextLine
+from flipstack.identification.vision.geometry import get_subregion
 from flipstack.identification.vision.layout import get_elongation
-from flipstack.identification.vision.side_reader import RELIABLE_SCORE, SideReader
+from flipstack.identification.vision.side_reader import SideReader
 
 Step = Callable[[SideReader], None]
 
 # The long side, in pixels, at which text is detected.
 BACK_SIZE = 1088
 FRONT_SIZE = 960
-BAND_SIZE = 896
-BAND_HEIGHT = 0.25
+CORNER_SIZE = 288
+FAINT_CORNER_SIZE = 160
+BOTTOM_SIZE = 1216
+CORNER_SHARE = 0.26
+CLEAR_SCORE = 0.95
+MAX_CODE_LENGTH = 12
 MIN_SWAPPED_TEXT_LENGTH = 150
 MIN_SWAPPED_TEXT_RATIO = 3
 MAX_REREAD_COUNT = 6
@@ -47,14 +53,17 @@ def choose_closer_readings(identification: Identification) -> tuple[list[Step], 
         return [] if identification.confidence >= MIN_CONFIDENCE else [_reread_label], []
     back_steps: list[Step] = []
     if identification.card_number.confidence < MIN_CONFIDENCE:
-        back_steps += [_read_beside_number_labels, _read_top_and_bottom]
+        back_steps += [_reread_codes, _read_corners, _read_beside_number_labels]
     if min(identification.year.confidence, identification.set_name.confidence) < MIN_CONFIDENCE:
         back_steps.append(_reread_small_print)
-    return [_read_front_closely], back_steps
+    if identification.year.value is None or identification.set_name.value is None:
+        back_steps.append(_read_bottom)
+    return [_read_front_closely], [SideReader.enhance_contrast, *back_steps] if back_steps else []
 
 
 def _read_front_closely(front: SideReader) -> None:
     """Find the small logos and serial numbers that the survey misses."""
+    front.enhance_contrast()
     front.read_region(front.get_text_region(), FRONT_SIZE)
 
 
@@ -69,18 +78,31 @@ def _read_beside_number_labels(back: SideReader) -> None:
         back.read_beside(label)
 
 
-def _read_top_and_bottom(back: SideReader) -> None:
-    """Detect again at another scale: a number can be too large or too small for the first."""
+def _read_corners(back: SideReader) -> None:
+    """Detect each corner alone, where a short number no longer competes with the artwork."""
     region = back.get_text_region()
-    width, height = measure_quad(region)
-    for top in (0, 1 - BAND_HEIGHT):
-        back.read_region(
-            get_subregion(region, 0, top, 1, top + BAND_HEIGHT),
-            BAND_SIZE if width < height else 704,
-        )
+    for left, top in product((0, 1 - CORNER_SHARE), repeat=2):
+        corner = get_subregion(region, left, top, left + CORNER_SHARE, top + CORNER_SHARE)
+        back.read_region(corner, CORNER_SIZE)
+        back.read_faint_text(corner, FAINT_CORNER_SIZE)
+
+
+def _read_bottom(back: SideReader) -> None:
+    back.read_region(get_subregion(back.get_text_region(), 0, 1 - CORNER_SHARE, 1, 1), BOTTOM_SIZE)
+
+
+def _reread_codes(back: SideReader) -> None:
+    codes = [line for line in back.get_text().lines if _is_code(line) and line.score < CLEAR_SCORE]
+    for line in sorted(codes, key=lambda line: -line.height)[:MAX_REREAD_COUNT]:
+        back.reread_line(line)
+
+
+def _is_code(line: TextLine) -> bool:
+    has_digit = any(map(str.isdigit, line.text))
+    return has_digit and len(line.text) <= MAX_CODE_LENGTH and not line.is_table_cell
 
 
 def _reread_small_print(back: SideReader) -> None:
-    lines = [line for line in back.get_text().lines if is_legal(line) and line.score < 0.95]
+    lines = [line for line in back.get_text().lines if is_legal(line) and line.score < CLEAR_SCORE]
     for line in lines[:2]:
         back.reread_line(line)

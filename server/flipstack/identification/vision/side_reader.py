@@ -4,6 +4,7 @@ import math
 from concurrent.futures import Executor
 from dataclasses import replace
 
+import cv2
 import numpy as np
 
 from flipstack.identification.text import SideText, TextLine
@@ -26,8 +27,13 @@ SURVEY_SIZE = 704
 MIN_WORD_ELONGATION = 2.2
 RELIABLE_SCORE = 0.9
 MIN_SCORE = 0.5
+LONG_LINE_LENGTH = 0.45
 REGION_MARGIN = 0.03
 MAX_OUTLINE_ERROR = 0.22
+FAINT_TEXT_THRESHOLD = 0.03
+FAINT_TEXT_SCORE_FACTOR = 0.85
+CONTRAST_LIMIT = 4.0
+CONTRAST_GRID = (10, 10)
 
 
 class SideReader:
@@ -37,6 +43,7 @@ class SideReader:
         self._engine = engine
         self._executor = executor
         self._box_by_line: dict[TextLine, Quad] = {}
+        self._detection_image = image
         self.image = image
         self.outline = get_image_quad(image)
         self.has_outline = False
@@ -60,19 +67,33 @@ class SideReader:
         start, end = points.min(axis=0) - REGION_MARGIN, points.max(axis=0) + REGION_MARGIN
         return get_subregion(self.outline, *start, *end)
 
+    def enhance_contrast(self) -> None:
+        """Equalise the contrast locally for later detection, which shows foil and faint type."""
+        lightness, *chroma = cv2.split(cv2.cvtColor(self.image, cv2.COLOR_BGR2YCrCb))
+        lightness = cv2.createCLAHE(CONTRAST_LIMIT, CONTRAST_GRID).apply(lightness)
+        self._detection_image = cv2.cvtColor(cv2.merge([lightness, *chroma]), cv2.COLOR_YCrCb2BGR)
+
     def read_region(self, region: Quad, long_side: int) -> None:
         """Detect and read the lines in `region`, except those already read reliably."""
-        boxes = self._engine.detect_lines(self.image, region, long_side)
+        boxes = self._engine.detect_lines(self._detection_image, region, long_side)
         self.read_boxes([box for box in boxes if not self._is_known(self._describe_box(box))])
 
-    def read_boxes(self, boxes: list[Quad]) -> None:
+    def read_faint_text(self, region: Quad, long_side: int) -> None:
+        """Read marks that barely resemble text, such as a lone "1". They are never reliable."""
+        boxes = self._engine.detect_lines(self.image, region, long_side, FAINT_TEXT_THRESHOLD)
+        new_boxes = [box for box in boxes if not self._is_known(self._describe_box(box))]
+        self.read_boxes(new_boxes, FAINT_TEXT_SCORE_FACTOR)
+
+    def read_boxes(self, boxes: list[Quad], score_factor: float = 1.0) -> None:
         """Recognise `boxes`, skipping the figures inside tables."""
         shapes = [self._describe_box(box) for box in boxes]
         is_cell, is_figure = find_table_cells(shapes)
         readings = self._executor.map(self._read_box, boxes, is_figure)
         for (line, box), is_table_cell in zip(readings, is_cell, strict=True):
             if line.score >= MIN_SCORE or is_table_cell:
-                self._box_by_line[replace(line, is_table_cell=is_table_cell)] = box
+                self._add_line(
+                    replace(line, score=line.score * score_factor, is_table_cell=is_table_cell), box
+                )
 
     def reread_line(self, line: TextLine) -> None:
         """Read `line` again with other framings, and keep the most probable reading."""
@@ -89,11 +110,19 @@ class SideReader:
     def read_beside(self, line: TextLine) -> None:
         """Read just after and just below `line`, where detection can miss a lone digit."""
         box, unit = self._box_by_line[line], line.height / line.length
-        after = get_subregion(box, 0.95, -0.3, 1 + 1.6 * unit, 1.3)
-        self.read_boxes([after, get_subregion(box, 0, 0.9, 1, 2.3)])
+        with_next = get_subregion(box, 0, -0.2, 1 + 1.5 * unit, 1.2)
+        self.read_boxes([with_next, get_subregion(box, 0, 0.9, 1, 2.3)])
 
     def get_text(self) -> SideText:
         return SideText(tuple(self._box_by_line), *self._get_card_size())
+
+    def _add_line(self, line: TextLine, box: Quad) -> None:
+        """Of two readings of the same box, keep the more probable."""
+        for other in [other for other in self._box_by_line if other.has_same_box(line)]:
+            if other.score >= line.score:
+                return
+            del self._box_by_line[other]
+        self._box_by_line[line] = box
 
     def _get_card_size(self) -> tuple[float, float]:
         width, height = measure_quad(self.outline)
@@ -110,7 +139,7 @@ class SideReader:
     def _is_known(self, shape: TextLine) -> bool:
         size = max(shape.length, shape.height)
         return any(
-            (line.is_table_cell or line.score >= RELIABLE_SCORE)
+            (line.is_table_cell or line.score >= RELIABLE_SCORE or size > LONG_LINE_LENGTH)
             and line.contains(shape)
             and size < max(line.length, line.height) + line.height / 2
             for line in self._box_by_line
@@ -121,10 +150,9 @@ class SideReader:
         if is_figure:
             return self._describe_box(box), box
         is_word = get_elongation(box) >= MIN_WORD_ELONGATION
-        if is_vertical(box):
-            directions = [1, 3] if is_word else [0, 1, 3]
-        else:
-            directions = [0]
+        directions = [1, 3] if is_vertical(box) else []
+        if not directions or not is_word:
+            directions.insert(0, 0)
         readings = []
         for turned_box in (rotate_quad(box, direction) for direction in directions):
             text, score = self._engine.recognize_line(self.image, turned_box)

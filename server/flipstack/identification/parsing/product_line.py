@@ -1,0 +1,62 @@
+"""Reads a line such as "2023-24 PANINI - SELECT BASKETBALL", which gives the year and the set."""
+
+import re
+from dataclasses import dataclass
+from functools import cache
+
+from flipstack.cards.attributes import Sport
+from flipstack.hobby.text import split_words
+from flipstack.hobby.vocabulary import get_brands
+from flipstack.identification.interfaces import Reading
+from flipstack.identification.parsing import lexicon
+from flipstack.identification.parsing.line_kinds import is_legal, is_prose, join_legal_text
+from flipstack.identification.parsing.set_names import resolve_set_name
+from flipstack.identification.parsing.year import is_plausible_year
+from flipstack.identification.text import SideText, TextLine
+
+RELIABLE_SCORE = 0.9
+
+_SPORTS = "|".join(sport.replace("o", "[o0]") for sport in Sport)
+_PRODUCT_LINE = re.compile(
+    r"(?P<year>(?:19|20)\d\d)(?:\s?[-–/]\s?(?:\d\d)?\d\d)?\s*(?P<name>[A-Z0][^©]{2,60}?)"
+    rf"\s*(?P<sport>{_SPORTS})?\W*",
+    re.IGNORECASE,
+)
+
+
+@dataclass(frozen=True)
+class PrintedProduct:
+    year: Reading[int]
+    set_name: Reading[str]
+
+
+def find_printed_product(back: SideText) -> PrintedProduct | None:
+    legal_text = join_legal_text(back.lines)
+    products = filter(None, (_parse_line(line, legal_text) for line in back.lines))
+    return max(products, key=lambda product: product.set_name.confidence, default=None)
+
+
+def _parse_line(line: TextLine, legal_text: str) -> PrintedProduct | None:
+    match = _PRODUCT_LINE.fullmatch(line.text)
+    if not match or not is_plausible_year(int(match["year"])) or is_legal(line) or is_prose(line):
+        return None
+    set_name, is_known = resolve_set_name(match["name"])
+    first_word = next(iter(split_words(set_name)), "")
+    # A brand that the vocabulary lacks is recognised by its copyright line.
+    is_publisher = first_word in legal_text and first_word not in lexicon.get_layout_words()
+    is_branded = any(word in _get_brand_words() for word in split_words(match["name"])[:1])
+    if not first_word or not (is_branded or (match["sport"] and (is_known or is_publisher))):
+        return None
+    is_reliable = line.score >= RELIABLE_SCORE
+    if is_known:
+        confidence = 0.97 if is_reliable and match["sport"] else 0.7
+    else:
+        confidence = 0.75 if is_reliable and match["sport"] else 0.5
+    year = Reading(int(match["year"]), 0.97 if is_reliable else 0.65)
+    return PrintedProduct(year, Reading(set_name, confidence))
+
+
+@cache
+def _get_brand_words() -> frozenset[str]:
+    first_words = (split_words(brand.term.name)[0] for brand in get_brands())
+    return frozenset(first_words) - lexicon.get_layout_words()
