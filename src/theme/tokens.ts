@@ -69,7 +69,7 @@ export const darkTheme: Theme = {isDark: true, colors: darkColors};
 /** Colours over a camera preview or a full-screen photo, in both themes. */
 export const overlayColors = {
   background: '#0B0C0E',
-  control: 'rgba(0, 0, 0, 0.6)',
+  control: 'rgba(43, 48, 56, 0.85)',
   text: '#FFFFFF',
   textSecondary: '#D5D9E0',
   selected: '#FFFFFF',

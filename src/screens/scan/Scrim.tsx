@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
@@ -13,6 +13,7 @@ const FADE = [
 
 /** Fades the preview into the background, so white text reads over a white table. */
 export function Scrim({layout}: {layout: PreviewLayout}) {
+  const gradientId = useId();
   const {preview, guideInPreview} = layout;
   const topStops = [
     ...FADE.map(({distance, stopOpacity}) => ({
@@ -29,7 +30,7 @@ export function Scrim({layout}: {layout: PreviewLayout}) {
     <View aria-hidden style={[toPositionStyle(preview), styles.scrim]}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id="scrim" x1={0} y1={0} x2={0} y2={1}>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             {[...topStops.reverse(), ...bottomStops].map((stop, index) => (
               <Stop
                 key={index}
@@ -39,7 +40,7 @@ export function Scrim({layout}: {layout: PreviewLayout}) {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill="url(#scrim)" />
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -23,12 +23,18 @@ function centerInArea(area: LayoutRectangle, width: number, height: number) {
  * Centres the guide and the preview on `area`, the space between the controls.
  * The preview has the photo's aspect ratio. A full-screen preview hides the
  * photo's sides, so a card that fills the guide would be small in the photo.
+ * Returns undefined when `area` has no room, as on a hidden screen.
  */
-export function getPreviewLayout(area: LayoutRectangle): PreviewLayout {
+export function getPreviewLayout(
+  area: LayoutRectangle,
+): PreviewLayout | undefined {
   const guideHeight = Math.min(
     area.height - 2 * MIN_VERTICAL_MARGIN,
     (area.width - 2 * MIN_SIDE_MARGIN) / CARD_ASPECT_RATIO,
   );
+  if (guideHeight <= 0) {
+    return undefined;
+  }
   const guide = centerInArea(
     area,
     guideHeight * CARD_ASPECT_RATIO,
