@@ -39,6 +39,7 @@ function endSession(): AppThunk<Promise<void>> {
     if (userId !== null) {
       await removeByPrefix(deviceServices.storage, getCacheKeyPrefix(userId));
     }
+    await deviceServices.documents.deleteSharedFile();
   };
 }
 

@@ -33,6 +33,7 @@ export const documents: DocumentService = {
     link.click();
     return true;
   },
+  deleteSharedFile: async () => undefined,
   async pickTextDocument(maxBytes) {
     const [file] = await chooseFiles('.csv,.tsv,.txt', false);
     if (!file) {

@@ -75,6 +75,9 @@ function createMemoryDocuments() {
       documents.sharedDocuments.push(document);
       return true;
     },
+    async deleteSharedFile() {
+      documents.sharedDocuments.length = 0;
+    },
     pickTextDocument: async (): Promise<TextDocument | null> =>
       documents.documentToPick,
   };
