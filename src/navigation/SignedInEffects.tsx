@@ -1,11 +1,9 @@
 import React from 'react';
 import {ReconnectPrompt} from '../screens/connect/ReconnectPrompt';
 import {useConsentReturnLink} from '../screens/connect/useConsentReturnLink';
-import {usePeriodicSalesSync} from '../screens/dashboard/useSalesSync';
 
 /** What runs on every screen while a user is signed in. */
 export function SignedInEffects() {
   useConsentReturnLink();
-  usePeriodicSalesSync();
   return <ReconnectPrompt />;
 }

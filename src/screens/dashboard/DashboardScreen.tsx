@@ -31,7 +31,7 @@ import {RecentSales} from './RecentSales';
 import {describePendingCount} from './saleLabels';
 import {ToShipEntry} from './ToShipEntry';
 import {Totals} from './Totals';
-import {useManualSalesSync} from './useSalesSync';
+import {useSalesSync} from './useSalesSync';
 
 const PERIOD_OPTIONS = toOptions(PERIOD_LABELS);
 
@@ -39,7 +39,7 @@ export function DashboardScreen({navigation}: TabScreenProps<'Dashboard'>) {
   const isOnline = useIsOnline();
   const {isLargeText} = useLayoutSize();
   const user = useCurrentUser();
-  const {isSyncing, syncNow} = useManualSalesSync();
+  const {isSyncing, syncNow} = useSalesSync();
   const [selection, setSelection] = useState<{period: Period; date?: string}>({
     period: 'month',
   });

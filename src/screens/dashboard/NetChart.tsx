@@ -134,6 +134,8 @@ function NetLine({values, markedIndex, width, bucketSpacing}: NetLineProps) {
         xAxisThickness={0}
         xAxisLabelsHeight={0}
         disableScroll
+        // Its entry animation runs timers even when it is not shown.
+        animationDuration={0}
       />
       <View style={[styles.zeroLine, {bottom: getHeight(0)}]}>
         {minCents < 0 && (

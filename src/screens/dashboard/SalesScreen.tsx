@@ -18,7 +18,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {spacing, useTheme} from '../../theme';
 import {formatDateRange} from './periodLabels';
 import {SaleRow} from './SaleRow';
-import {useManualSalesSync} from './useSalesSync';
+import {useSalesSync} from './useSalesSync';
 
 function renderSale({item}: {item: SaleSummary}) {
   return (
@@ -30,7 +30,7 @@ function renderSale({item}: {item: SaleSummary}) {
 
 export function SalesScreen({route}: RootScreenProps<'Sales'>) {
   const {colors} = useTheme();
-  const {isSyncing, syncNow} = useManualSalesSync();
+  const {isSyncing, syncNow} = useSalesSync();
   const {startDate, endDate, isPending} = route.params ?? {};
   const query = salesQueries.useLoadSalesInfiniteQuery({
     startDate,

@@ -16,7 +16,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {spacing} from '../../theme';
 import {formatCount, pluralize} from '../../utils/text';
 import {OrderPanel} from './OrderPanel';
-import {useManualSalesSync} from './useSalesSync';
+import {useSalesSync} from './useSalesSync';
 
 function renderOrder({item}: {item: OrderToShip}) {
   return <OrderPanel order={item} />;
@@ -24,7 +24,7 @@ function renderOrder({item}: {item: OrderToShip}) {
 
 export function ToShipScreen() {
   const isOnline = useIsOnline();
-  const {isSyncing, syncNow} = useManualSalesSync();
+  const {isSyncing, syncNow} = useSalesSync();
   const {data, error, refetch} = api.useListOrdersToShipQuery();
   const screenProps = {
     title: 'To ship',
