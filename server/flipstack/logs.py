@@ -35,6 +35,8 @@ def configure_logging(level: int = logging.INFO) -> None:
     logging.captureWarnings(True)
     # APScheduler reports each run, and each interval skipped while a job drains its queue.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    # Alembic lists its plugins on import, in every process.
+    logging.getLogger("alembic.runtime.plugins").setLevel(logging.WARNING)
     # httpx logs full URLs, which contain sellers' order and listing ids.
     logging.getLogger("httpx").setLevel(logging.WARNING)
 

@@ -1,9 +1,12 @@
+from contextlib import closing
 from queue import Queue
 from threading import Thread
+from unittest.mock import Mock
 
 import pytest
 import socketio
-from sqlalchemy import text
+import websocket
+from sqlalchemy import exc, text
 from werkzeug.serving import make_server
 
 from flipstack.accounts.sessions import create_session_token
@@ -12,13 +15,21 @@ from flipstack.events import publish_event
 from tests.factories import create_card, create_user
 
 TIMEOUT_SECONDS = 10
+CONNECT_PACKET = '40{"token":"any"}'
+TRANSPORT_CLOSE_PACKET = "1"
 
 
 @pytest.fixture
-def connect_socket(app):
-    """Return a function that connects with a token and returns the queue of received events."""
+def server_port(app):
     server = make_server("127.0.0.1", 0, app, threaded=True)
     Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
+    yield server.port
+    server.shutdown()
+
+
+@pytest.fixture
+def connect_socket(server_port):
+    """Return a function that connects with a token and returns the queue of received events."""
     sockets = []
 
     def connect(token):
@@ -27,14 +38,13 @@ def connect_socket(app):
         sockets.append(socket)
         socket.on("change", events.put)
         socket.on("disconnect", lambda _reason: events.put("disconnected"))
-        url = f"http://127.0.0.1:{server.port}"
+        url = f"http://127.0.0.1:{server_port}"
         socket.connect(url, auth={"token": token}, transports=["websocket"], wait_timeout=5)
         return events
 
     yield connect
     for socket in sockets:
         socket.disconnect()
-    server.shutdown()
 
 
 def sign_in(user):
@@ -74,6 +84,28 @@ def test_sign_out_disconnects_the_socket(anonymous_client, user, connect_socket)
     anonymous_client.post("/auth/sign-out", headers={"Authorization": f"Bearer {token}"})
 
     assert events.get(timeout=TIMEOUT_SECONDS) == "disconnected"
+
+
+def test_shutdown_closes_the_socket(app, user, connect_socket, monkeypatch):
+    live_updates = app.extensions["live_updates"]
+    monkeypatch.setattr(live_updates, "_is_closed", False)
+    events = connect_socket(sign_in(user))
+
+    live_updates.close()
+
+    assert events.get(timeout=TIMEOUT_SECONDS) == "disconnected"
+
+
+def test_socket_opened_during_an_outage_is_closed_and_not_refused(server_port, monkeypatch):
+    outage = Mock(side_effect=exc.TimeoutError("pool timeout"))
+    monkeypatch.setattr("flipstack.live_updates.find_session", outage)
+    url = f"ws://127.0.0.1:{server_port}/socket.io/?EIO=4&transport=websocket"
+
+    with closing(websocket.create_connection(url, timeout=TIMEOUT_SECONDS)) as connection:
+        connection.recv()
+        connection.send(CONNECT_PACKET)
+
+        assert connection.recv() == TRANSPORT_CLOSE_PACKET
 
 
 def test_lost_database_connection_makes_phones_refetch(user, connect_socket):
