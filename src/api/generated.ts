@@ -397,6 +397,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.listingEdit,
       }),
     }),
+    promoteListing: build.mutation<
+      PromoteListingApiResponse,
+      PromoteListingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}/listing/promote`,
+        method: "POST",
+        body: queryArg.listingPromotion,
+      }),
+    }),
     endListing: build.mutation<EndListingApiResponse, EndListingApiArg>({
       query: (queryArg) => ({
         url: `/cards/${queryArg.cardId}/listing/end`,
@@ -700,6 +710,11 @@ export type ReviseListingApiResponse = /** status 200 OK */ CardRead2;
 export type ReviseListingApiArg = {
   cardId: string;
   listingEdit: ListingEdit;
+};
+export type PromoteListingApiResponse = /** status 200 OK */ CardRead2;
+export type PromoteListingApiArg = {
+  cardId: string;
+  listingPromotion: ListingPromotion;
 };
 export type EndListingApiResponse = /** status 200 OK */ CardRead2;
 export type EndListingApiArg = {
@@ -1627,6 +1642,7 @@ export type ListingDetail = {
   /** Whether this listing's eBay account is. */
   isAccountConnected: boolean;
   canRevise: boolean;
+  canPromote: boolean;
   canEnd: boolean;
   canRelist: boolean;
   canForget: boolean;
@@ -1634,6 +1650,9 @@ export type ListingDetail = {
 export type ListingEdit = {
   title?: string | null;
   priceCents?: number | null;
+};
+export type ListingPromotion = {
+  promoteRate: number;
 };
 export type SyncResult = {
   newSaleCount: number;
@@ -1778,6 +1797,7 @@ export type Dashboard = {
   /** Null when the next period has not begun. */
   nextDate: string | null;
   totals: SalesTotals;
+  /** For the current period, only up to the same point in the previous one. */
   previousTotals: SalesTotals;
   netChangeCents: number;
   /** Null unless the previous net is positive. */
@@ -1860,6 +1880,7 @@ export const {
   useGetListingQuery,
   useLazyGetListingQuery,
   useReviseListingMutation,
+  usePromoteListingMutation,
   useEndListingMutation,
   useForgetListingMutation,
   useSyncSalesMutation,

@@ -708,6 +708,7 @@ def upgrade() -> None:
         sa.Column("listed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_order_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("check_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -727,6 +728,13 @@ def upgrade() -> None:
         ["check_due_at"],
         unique=False,
         postgresql_where=sa.text("check_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_listings_unconfirmed",
+        "listings",
+        ["check_due_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'unconfirmed'"),
     )
     op.create_index(
         op.f("ix_listings_user_id_state"), "listings", ["user_id", "state"], unique=False
@@ -948,6 +956,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sales_card_id"), table_name="sales")
     op.drop_table("sales")
     op.drop_index(op.f("ix_listings_user_id_state"), table_name="listings")
+    op.drop_index(
+        "ix_listings_unconfirmed",
+        table_name="listings",
+        postgresql_where=sa.text("state = 'unconfirmed'"),
+    )
     op.drop_index(
         op.f("ix_listings_check_due_at"),
         table_name="listings",
