@@ -1,5 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import type {Card} from '../../src/api/types';
+import type {Card, CardChanges} from '../../src/api/types';
 import {CardDetailScreen} from '../../src/screens/card/CardDetailScreen';
 import {BatchReviewScreen} from '../../src/screens/review/BatchReviewScreen';
 import * as cardLabels from '../../src/utils/cardLabels';
@@ -15,14 +15,10 @@ import {
 async function renderBatchReview(...cards: Card[]) {
   const server = new StubServer(cards);
   server.on('PATCH /cards/:id', ({params, body}) => {
-    const {
-      markReady,
-      title: _title,
-      shippingMethod: _method,
-      ...changes
-    } = body as Partial<Card> & {markReady?: boolean};
+    const {markReady, priceCents, year} = body as CardChanges;
     return server.updateCard(params.id, {
-      ...changes,
+      ...(priceCents && {priceCents}),
+      ...(year && {year}),
       ...(markReady && {status: 'ready'}),
     });
   });

@@ -37,13 +37,14 @@ textarea {
 
 /* Display text and header titles have a maxFontSizeMultiplier of 1.5. */
 #root
-  [dir='auto']:is([style*='font-size: 28px'], [data-testid='header-title']):not(
+  [dir='auto']:is([style*='font-size: 28px'], [data-testid='header'] > *):not(
     [style*='MaterialDesignIcons']
   ) {
   zoom: min(var(--font-scale, 1), 1.5);
 }
 
-[data-testid='viewfinder'] [dir='auto']:not([style*='MaterialDesignIcons']) {
+:is([data-testid='viewfinder'], [data-testid='header'] button)
+  [dir='auto']:not([style*='MaterialDesignIcons']) {
   zoom: min(var(--font-scale, 1), 1.3);
 }
 

@@ -11,6 +11,7 @@ async function requestCode(page: Page): Promise<string> {
 }
 
 test('signs in with the mailed code and stays signed in after a reload', async ({
+  app,
   page,
   api,
 }) => {
@@ -20,6 +21,8 @@ test('signs in with the mailed code and stays signed in after a reload', async (
   await page.getByLabel('Six-digit code').fill(await api.getSignInCode(email));
 
   await expect(page.getByRole('tab', {name: 'Inventory'})).toBeVisible();
+  // redux-persist writes the session in a timer that follows the render.
+  await expect.poll(() => app.hasStoredSession()).toBe(true);
   await page.reload();
   await expect(page.getByRole('tab', {name: 'Inventory'})).toBeVisible();
 });

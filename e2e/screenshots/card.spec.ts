@@ -75,6 +75,15 @@ test('card detail of an uncertain card', async ({app, api, page}) => {
   await app.capture('card-detail-actions');
 });
 
+test('card detail of a card being identified', async ({app, api, page}) => {
+  await app.signIn();
+  const cardId = randomUUID();
+  await api.put(`/cards/${cardId}`, {batchId: randomUUID(), scanIndex: 0});
+  await page.goto(`/cards/${cardId}`);
+  await expect(page.getByText('Identifying')).toBeVisible();
+  await app.capture('card-detail-identifying');
+});
+
 test('card detail without a card', async ({app, page}) => {
   await app.signIn();
   const releaseRequests = await app.holdRequests('POST /cards/lookup');

@@ -27,7 +27,7 @@ export class AppDriver {
 
   /** Creates an account and stores its session; call `page.goto` afterwards. */
   async signIn(
-    profile: 'empty' | 'demo' | 'volume' = 'empty',
+    profile: 'empty' | 'drafts' | 'demo' | 'volume' = 'empty',
   ): Promise<Account> {
     const account = await this.api.send<Account>('POST', '/dev/accounts', {
       data: {profile},
@@ -55,6 +55,13 @@ export class AppDriver {
       },
     );
     return account;
+  }
+
+  hasStoredSession(): Promise<boolean> {
+    return this.page.evaluate(key => {
+      const {token = 'null'} = JSON.parse(localStorage.getItem(key) ?? '{}');
+      return token !== 'null';
+    }, SESSION_STORAGE_KEY);
   }
 
   async setOffline(isOffline: boolean): Promise<void> {

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import sampleCards from '../../dev/sampleCards/cards.json';
-import type {Card} from '../../src/api/generated';
+import type {Card} from '../../src/api/types';
 import type {ApiClient} from './api';
 import {REPOSITORY_DIRECTORY} from './environment';
 

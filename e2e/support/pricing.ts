@@ -2,7 +2,7 @@ import {format, subDays} from 'date-fns';
 import type {Card, CardPage} from '../../src/api/generated';
 import type {ApiClient} from './api';
 
-/** Returns the demo account's draft or ready card of `player`. */
+/** Returns the account's draft or ready card of `player`. */
 export async function findDraftCard(
   api: ApiClient,
   player: string,

@@ -32,6 +32,7 @@ export type ButtonProps = {
   isLoading?: boolean;
   accessibilityLabel?: string;
   accessibilityHint?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -44,6 +45,7 @@ export function Button({
   disabled = false,
   isLoading = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = 2,
   style,
   ...touchableProps
 }: ButtonProps) {
@@ -73,6 +75,7 @@ export function Button({
       <Text
         variant={isSmall ? 'bodyStrong' : 'heading'}
         color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         align={isFilled ? 'center' : undefined}
         style={styles.label}>
         {label}

@@ -29,7 +29,7 @@ export function Header({
   const goBack = () =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home');
   return (
-    <View style={styles.header}>
+    <View testID="header" style={styles.header}>
       <View style={[styles.side, isCentered && styles.equalSide]}>
         {leading ??
           (!isTab && (
@@ -41,7 +41,6 @@ export function Header({
         variant={isTab ? 'display' : 'heading'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.5}
-        testID="header-title"
         style={[
           isCentered ? styles.centeredTitle : styles.leadingTitle,
           isTab && styles.tabTitle,
@@ -58,7 +57,14 @@ export function Header({
 
 /** A text action in a header, such as "Select all". */
 export function HeaderAction(props: Omit<ButtonProps, 'variant' | 'style'>) {
-  return <Button {...props} variant="text" style={styles.action} />;
+  return (
+    <Button
+      {...props}
+      maxFontSizeMultiplier={1.3}
+      variant="text"
+      style={styles.action}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

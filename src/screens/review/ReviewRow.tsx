@@ -108,7 +108,10 @@ export const ReviewRow = memo(function ReviewRowContent({
           <PhotoPair card={card} width={isCompact ? 44 : 52} />
           <View style={[styles.labels, !isLargeText && styles.flexible]}>
             <View style={!isLargeText && styles.heading}>
-              <Text variant="heading" numberOfLines={2} style={styles.name}>
+              <Text
+                variant="heading"
+                numberOfLines={isLargeText ? 2 : 1}
+                style={styles.name}>
                 {name}
               </Text>
               <Text
