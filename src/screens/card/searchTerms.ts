@@ -2,7 +2,7 @@ import type {Card} from '../../api/types';
 import {describeCondition} from '../../utils/cardLabels';
 import {MAX_TITLE_LENGTH} from '../../utils/draftRules';
 
-type SearchTermFields = Pick<
+export type SearchTermFields = Pick<
   Card,
   | 'title'
   | 'isRookie'

@@ -14,15 +14,13 @@ import {
   Panel,
   Screen,
   Text,
-  TextField,
   useSnackbar,
 } from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {SHIPPING_LABELS} from '../../../utils/cardLabels';
-import {MAX_TITLE_LENGTH} from '../../../utils/draftRules';
 import {formatMoney, formatMoneyInput} from '../../../utils/money';
 import {findTitleError} from '../../card/cardValidation';
-import {appendTerm, listSearchTerms} from '../../card/searchTerms';
+import {TitleInput} from '../../card/TitleInput';
 import {useUnsavedEditsGuard} from '../../card/useUnsavedEditsGuard';
 import {CardHeading} from '../../pricing/CardHeading';
 import {CompsPanel} from '../../pricing/CompsPanel';
@@ -113,40 +111,14 @@ export function ListingEditor({card}: {card: Card}) {
       }>
       <CardHeading card={card} />
       <Panel>
-        <View>
-          <TextField
-            ref={title.field.ref}
-            label="Title"
-            labelNote={dirtyFields.title ? 'edited' : undefined}
-            counter={`${titleText.length}/${MAX_TITLE_LENGTH}`}
-            value={titleText}
-            onChangeText={text =>
-              title.field.onChange(text.replace(/\n/g, ' '))
-            }
-            onBlur={title.field.onBlur}
-            error={errors.title?.message}
-            multiline
-            scrollEnabled={false}
-            submitBehavior="blurAndSubmit"
-            enterKeyHint="done"
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <ChipGroup>
-            {listSearchTerms({...card, title: titleText}).map(term => (
-              <Chip
-                key={term}
-                variant="tinted"
-                icon="plus"
-                label={term}
-                accessibilityLabel={`Add ${term} to the title`}
-                onPress={() =>
-                  title.field.onChange(appendTerm(titleText, term))
-                }
-              />
-            ))}
-          </ChipGroup>
-        </View>
+        <TitleInput
+          ref={title.field.ref}
+          card={{...card, title: titleText}}
+          labelNote={dirtyFields.title ? 'edited' : undefined}
+          onChange={title.field.onChange}
+          onBlur={title.field.onBlur}
+          error={errors.title?.message}
+        />
         <View>
           <MoneyField
             ref={price.field.ref}
