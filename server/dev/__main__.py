@@ -10,12 +10,12 @@ from tempfile import TemporaryDirectory
 from threading import Thread
 
 import flask_migrate
-import psycopg
 from flask import Flask
 from sqlalchemy import select
 from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
+from dev.cli import INSTANCE_DIRECTORY
 from dev.databases import create_temporary_database, ensure_database, get_database_url
 from dev.demo.accounts import DEMO_EMAIL, POPULATORS_BY_PROFILE
 from dev.fake_identifier import FakeIdentifier
@@ -23,12 +23,10 @@ from dev.routes import DEMO_TIME_ZONE
 from flipstack.accounts.models import User
 from flipstack.accounts.service import get_or_create_user
 from flipstack.database import db
-from flipstack.identification.interfaces import Identifier
+from flipstack.identification.ocr_identifier import OcrIdentifier
 from flipstack.jobs import JobRunner
 from flipstack.logs import configure_logging
 from flipstack.schedule import JOBS
-
-INSTANCE_DIRECTORY = Path(__file__).parents[1] / "instance"
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -42,24 +40,12 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def create_identifier(name: str) -> Identifier:
-    if name == "fake":
-        return FakeIdentifier()
-    from flipstack.identification.ocr_identifier import OcrIdentifier
-
-    return OcrIdentifier()
-
-
 def open_storage(stack: ExitStack, is_temporary: bool) -> tuple[str, Path]:
     """Return the database's address and the directory for files."""
-    try:
-        if is_temporary:
-            directory = Path(stack.enter_context(TemporaryDirectory(ignore_cleanup_errors=True)))
-            return stack.enter_context(create_temporary_database()), directory
-        return ensure_database(get_database_url()), INSTANCE_DIRECTORY
-    except psycopg.Error as error:
-        reason = str(error).splitlines()[0]
-        sys.exit(f"Cannot use PostgreSQL at {get_database_url()}; set DATABASE_URL. {reason}")
+    if is_temporary:
+        directory = Path(stack.enter_context(TemporaryDirectory(ignore_cleanup_errors=True)))
+        return stack.enter_context(create_temporary_database()), directory
+    return ensure_database(get_database_url()), INSTANCE_DIRECTORY
 
 
 def prepare_database(app: Flask, is_temporary: bool) -> None:
@@ -79,7 +65,7 @@ def main() -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with ExitStack() as stack:
         database_url, directory = open_storage(stack, arguments.temporary_database)
-        identifier = create_identifier(arguments.identifier)
+        identifier = FakeIdentifier() if arguments.identifier == "fake" else OcrIdentifier()
         app = create_dev_app(database_url, directory, arguments.port, identifier)
         prepare_database(app, arguments.temporary_database)
         api_server = make_server(arguments.host, arguments.port, app, threaded=True)

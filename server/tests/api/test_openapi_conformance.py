@@ -5,6 +5,7 @@ FUZZ_EXAMPLE_COUNT raises the number of requests for each operation and mode.
 
 import json
 import os
+from pathlib import Path
 from uuid import UUID
 
 import schemathesis
@@ -17,11 +18,11 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from dev.export_openapi import OPENAPI_PATH
 from flipstack.accounts.models import User
 from flipstack.database import db
 from tests.support import create_signed_in_client
 
+OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "5"))
 CHECKS = [
     not_a_server_error,
@@ -35,6 +36,7 @@ VALUE_NAMES_BY_PARAMETER = {
     "saleId": ["sale", "stored_sale"],
     "importId": ["sale_import"],
 }
+SESSION_ENDING_LABELS = ["POST /auth/sign-out", "DELETE /me"]
 # Operations that remove what others need run last, in this order.
 DESTRUCTIVE_LABELS = [
     "POST /cards/{cardId}/listing/end",
@@ -44,8 +46,7 @@ DESTRUCTIVE_LABELS = [
     "DELETE /sale-imports/{importId}",
     "DELETE /cards/{cardId}",
     "DELETE /marketplace/connection",
-    "POST /auth/sign-out",
-    "DELETE /me",
+    *SESSION_ENDING_LABELS,
 ]
 
 
@@ -87,7 +88,8 @@ def fuzz_operation(operation, mode, account, client):
         case.path_parameters = substitute_ids(case.path_parameters, account, data)
         case.query = substitute_ids(case.query, account, data)
         case.body = substitute_ids(case.body, account, data)
-        case.call_and_validate(session=client, checks=CHECKS)
+        response = case.call_and_validate(session=client, checks=CHECKS)
+        assert response.status_code != 401 or operation.label in SESSION_ENDING_LABELS
 
     send_case()
 
@@ -97,7 +99,9 @@ def test_openapi_file_matches_the_routes(app):
 
 
 def test_generated_requests_get_documented_responses(app, account, subtests):
-    schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+    # A generated Authorization header would replace the client's.
+    config = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+    schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=config)
     schema.app = app
     operations = [result.ok() for result in schema.get_all_operations()]
     for operation in sorted(operations, key=get_execution_order):
