@@ -2,7 +2,8 @@ import type {CardComps, GradeComparison} from '../../src/api/generated';
 import {expect, test} from '../support';
 import {findDraftCard, SOLD_PAGE_TEXT} from '../support/pricing';
 
-test.beforeEach(({app}) => app.signIn('demo'));
+// The demo profile's own sales would count as comps.
+test.beforeEach(({app}) => app.signIn('drafts'));
 
 test('comps', async ({app, api, page}) => {
   const card = await findDraftCard(api, 'Mateo Vargas');

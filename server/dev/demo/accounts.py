@@ -13,6 +13,7 @@ DEMO_EMAIL = "demo@example.com"
 # Each function adds one domain's data to the account, and commits.
 POPULATORS_BY_PROFILE: dict[str, list[Callable[[User], None]]] = {
     "empty": [],
+    "drafts": [add_draft_cards],
     "demo": [add_draft_cards, connect_demo_seller, add_demo_listings, add_demo_sales],
     "volume": [add_large_batch],
 }

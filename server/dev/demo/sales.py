@@ -3,6 +3,7 @@
 import random
 from dataclasses import dataclass, replace
 from datetime import timedelta
+from typing import cast
 
 from sqlalchemy import delete
 
@@ -16,6 +17,8 @@ from flipstack.cards.models import Card
 from flipstack.cards.states import CardStatus
 from flipstack.connections.context import SellerContext, get_seller_context
 from flipstack.database import db, get_utc_now
+from flipstack.ebay.marketplace import EbayMarketplace
+from flipstack.ebay.payloads import build_inventory_item, build_offer, get_offer_format
 from flipstack.listing_options import ShippingMethod
 from flipstack.listings.card_updates import copy_listing_to_card
 from flipstack.listings.content import build_listing
@@ -57,18 +60,22 @@ def _upload_photo(context: SellerContext, card: Card) -> str:
     return context.marketplace.upload_image(context.credentials, jpeg)
 
 
-def _publish_card(card: Card, image_url: str, context: SellerContext, order: DemoOrder) -> Listing:
-    """Publish without the task queue, which the running worker would race for."""
-    marketplace, seller = context.marketplace, context.credentials
+def _create_sold_listing(
+    card: Card, image_url: str, context: SellerContext, order: DemoOrder
+) -> Listing:
+    """Put the adapter's payloads straight into the fake eBay, which saves four calls a card."""
     listing = build_listing(card, context)
-    listing.content = replace(listing.content, image_urls=(image_url,))
-    remote = marketplace.publish_listing(seller, listing.content)
+    content = listing.content = replace(listing.content, image_urls=(image_url,))
+    offer = {"sku": content.sku, "format": get_offer_format(content), **build_offer(content)}
+    listing_id = get_fake_ebay().add_listing(
+        context.account_id, build_inventory_item(content), offer
+    )
     if listing.promote_rate is not None:
-        marketplace.promote_listing(seller, remote.listing_id, listing.promote_rate)
+        context.marketplace.promote_listing(context.credentials, listing_id, listing.promote_rate)
         listing.is_promoted = True
     listing.state = ListingState.SOLD
-    listing.offer_id, listing.url = remote.offer_id, remote.url
-    listing.marketplace_listing_id = remote.listing_id
+    listing.marketplace_listing_id = listing_id
+    listing.url = f"{cast(EbayMarketplace, context.marketplace).client.hosts.web}/itm/{listing_id}"
     listing.ended_at = get_utc_now() - order.age
     listing.created_at = listing.listed_at = listing.sent_at = listing.ended_at - LISTING_DURATION
     db.session.add(listing)
@@ -92,7 +99,8 @@ def _place_order(order: DemoOrder, listings: list[Listing]) -> None:
 def add_demo_sales(user: User) -> None:
     context = get_seller_context(user.id)
     batch = add_batch(user, "Binder 1")
-    samples = load_sample_cards()
+    # An own sale counts as a comp, and the demo needs one card that has none.
+    samples = [sample for sample in load_sample_cards() if sample.id != "derek-sato"]
     generator = random.Random(1)
     image_urls: dict[str, str] = {}
     scan_index = 0
@@ -107,7 +115,7 @@ def add_demo_sales(user: User) -> None:
             refresh_draft(card, user)
             if sample.id not in image_urls:
                 image_urls[sample.id] = _upload_photo(context, card)
-            listings.append(_publish_card(card, image_urls[sample.id], context, order))
+            listings.append(_create_sold_listing(card, image_urls[sample.id], context, order))
             scan_index += 1
         _place_order(order, listings)
     # If the worker has synced this account already, its cursor is past the backdated orders.

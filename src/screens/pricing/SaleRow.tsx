@@ -81,7 +81,7 @@ export function SaleRow({
           color="textSecondary"
           disabled={disabled}
           onPress={onRemove}
-          style={styles.remove}
+          style={[styles.remove, price && styles.besidePrice]}
         />
       )}
     </View>
@@ -107,5 +107,6 @@ const styles = StyleSheet.create({
   title: {flexShrink: 1, fontSize: 14, lineHeight: 19},
   chip: {marginTop: 2},
   struck: {textDecorationLine: 'line-through'},
+  besidePrice: {alignSelf: 'flex-start'},
   remove: {marginRight: -spacing.md},
 });
