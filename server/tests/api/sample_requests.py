@@ -91,6 +91,7 @@ WRITE_REQUESTS = [
         },
     ),
     ApiRequest("PATCH", "/cards/$listed_card/listing", {"priceCents": 1100}),
+    ApiRequest("POST", "/cards/$listed_card/listing/promote", {"promoteRate": 5}),
     ApiRequest("POST", "/cards/$listed_card/listing/forget", expected_status=409),
     ApiRequest("POST", "/cards/$listed_card/listing/end"),
     ApiRequest("POST", "/listings/end", {"cardIds": ["$second_listed_card"]}),
