@@ -577,18 +577,21 @@ def upgrade() -> None:
         "cards",
         ["user_id", "tab", "player_sort_key", "id"],
         unique=False,
+        postgresql_include=["search_text"],
     )
     op.create_index(
         op.f("ix_cards_user_id_tab_price_sort_key_id"),
         "cards",
         ["user_id", "tab", "price_sort_key", "id"],
         unique=False,
+        postgresql_include=["search_text"],
     )
     op.create_index(
         op.f("ix_cards_user_id_tab_status_changed_at_id"),
         "cards",
         ["user_id", "tab", "status_changed_at", "id"],
         unique=False,
+        postgresql_include=["search_text"],
     )
     op.create_table(
         "stored_sales",
@@ -983,9 +986,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stored_sales_import_id"), table_name="stored_sales")
     op.drop_index(op.f("ix_stored_sales_fingerprint"), table_name="stored_sales")
     op.drop_table("stored_sales")
-    op.drop_index(op.f("ix_cards_user_id_tab_status_changed_at_id"), table_name="cards")
-    op.drop_index(op.f("ix_cards_user_id_tab_price_sort_key_id"), table_name="cards")
-    op.drop_index(op.f("ix_cards_user_id_tab_player_sort_key_id"), table_name="cards")
+    op.drop_index(
+        op.f("ix_cards_user_id_tab_status_changed_at_id"),
+        table_name="cards",
+        postgresql_include=["search_text"],
+    )
+    op.drop_index(
+        op.f("ix_cards_user_id_tab_price_sort_key_id"),
+        table_name="cards",
+        postgresql_include=["search_text"],
+    )
+    op.drop_index(
+        op.f("ix_cards_user_id_tab_player_sort_key_id"),
+        table_name="cards",
+        postgresql_include=["search_text"],
+    )
     op.drop_index(
         op.f("ix_cards_pricing_due_at"),
         table_name="cards",
