@@ -79,13 +79,13 @@ def parse_term(entry: str) -> Term:
 
 
 @cache
-def _load_file(name: str) -> dict[str, Any]:
+def load_data_file(name: str) -> dict[str, Any]:
     return tomllib.loads((files("flipstack.hobby") / "data" / f"{name}.toml").read_text("utf-8"))
 
 
 @cache
 def _load_terms(file_name: str, key: str) -> tuple[Term, ...]:
-    return tuple(map(parse_term, _load_file(file_name)[key]))
+    return tuple(map(parse_term, load_data_file(file_name)[key]))
 
 
 def get_manufacturers() -> tuple[Term, ...]:
@@ -114,7 +114,7 @@ def get_numbered_lines() -> tuple[Term, ...]:
 
 @cache
 def get_brands() -> tuple[Brand, ...]:
-    return tuple(map(_build_brand, _load_file("brands")["brands"]))
+    return tuple(map(_build_brand, load_data_file("brands")["brands"]))
 
 
 def _build_brand(entry: dict[str, Any]) -> Brand:
@@ -140,7 +140,7 @@ def get_set_names() -> tuple[str, ...]:
 
 @cache
 def get_parallels() -> Parallels:
-    return Parallels(**{key: _load_terms("parallels", key) for key in _load_file("parallels")})
+    return Parallels(**{key: _load_terms("parallels", key) for key in load_data_file("parallels")})
 
 
 def get_subsets() -> tuple[Term, ...]:
@@ -155,13 +155,15 @@ def get_inserts() -> tuple[Term, ...]:
 @cache
 def get_sport_markers() -> dict[str, tuple[str, ...]]:
     """Return, for each sport, the words that name it or its leagues."""
-    return {name: tuple(sport["markers"]) for name, sport in _load_file("teams")["sports"].items()}
+    return {
+        name: tuple(sport["markers"]) for name, sport in load_data_file("teams")["sports"].items()
+    }
 
 
 @cache
 def get_teams() -> tuple[Team, ...]:
     """Return professional teams, then college teams."""
-    data = _load_file("teams")
+    data = load_data_file("teams")
     entries = [(name, team) for name, sport in data["sports"].items() for team in sport["teams"]]
     entries += [(None, team) for team in data["colleges"]]
     return tuple(_build_team(entry, sport) for sport, entry in entries)
@@ -181,7 +183,7 @@ def get_graders() -> tuple[Grader, ...]:
             aliases=tuple(entry.get("aliases", [])),
             is_common_word=entry.get("is_common_word", False),
         )
-        for entry in _load_file("graders")["graders"]
+        for entry in load_data_file("graders")["graders"]
     )
 
 
@@ -200,4 +202,4 @@ def get_player_nicknames() -> tuple[Term, ...]:
 
 def get_listing_words(group: str) -> tuple[str, ...]:
     """Return one group of the phrases that sellers use in listing titles, such as "reprint"."""
-    return tuple(_load_file("listing_words")[group])
+    return tuple(load_data_file("listing_words")[group])

@@ -5,6 +5,7 @@ call that it has in progress.
 """
 
 import multiprocessing
+import os
 import signal
 import traceback
 from collections.abc import Callable
@@ -14,6 +15,9 @@ from queue import LifoQueue
 from typing import Any, TypeVar, cast
 
 Result = TypeVar("Result")
+
+# The lowest priority, so that the API and PostgreSQL on the same machine never wait for a core.
+CHILD_NICENESS = 19
 
 
 class ProcessCallError(Exception):
@@ -83,11 +87,13 @@ class ProcessPool:
 def _serve_calls(connection: Connection) -> None:
     # Ctrl-C reaches the whole process group, and the parent lets calls in progress finish.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
+    if hasattr(os, "nice"):
+        os.nice(CHILD_NICENESS)
     with suppress(EOFError, BrokenPipeError, ConnectionResetError):
         while True:
             function, arguments = connection.recv()
             try:
-                response = (function(*arguments), None)
+                result, error_traceback = function(*arguments), ""
             except Exception:
-                response = (None, traceback.format_exc())
-            connection.send(response)
+                result, error_traceback = None, traceback.format_exc()
+            connection.send((result, error_traceback))

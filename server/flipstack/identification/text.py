@@ -1,8 +1,8 @@
 """Recognised text with its position on the card: the input of every parser."""
 
 import math
-from dataclasses import dataclass
-from functools import cached_property
+from dataclasses import dataclass, replace
+from functools import cached_property, lru_cache
 
 from flipstack.hobby.text import split_words
 
@@ -10,6 +10,7 @@ from flipstack.hobby.text import split_words
 CARD_MARGIN = 0.15
 
 
+@lru_cache(maxsize=16384)
 def compact_text(text: str) -> str:
     """Return only the folded letters and digits of `text`, since OCR misplaces spaces."""
     return "".join(split_words(text))
@@ -58,6 +59,27 @@ class TextLine:
     def has_same_box(self, other: "TextLine") -> bool:
         has_same_length = 0.8 < self.length / other.length < 1.25
         return has_same_length and self.contains(other) and other.contains(self)
+
+    def is_continued_by(self, other: "TextLine") -> bool:
+        """Return whether `other` is the next word on this line, in the same type."""
+        ahead, below = self.measure_offset(other)
+        gap = ahead - (self.length + other.length) / 2
+        is_same_size = 0.7 < other.height / self.height < 1.4
+        is_adjacent = abs(below) < self.height / 3 and abs(gap) < self.height / 2
+        return self.is_parallel_to(other) and is_same_size and is_adjacent
+
+    def join(self, other: "TextLine") -> "TextLine":
+        """Return this line extended by `other`, which continues it."""
+        length = self.measure_offset(other)[0] + (self.length + other.length) / 2
+        shift = (length - self.length) / 2
+        return replace(
+            self,
+            text=f"{self.text} {other.text}",
+            score=min(self.score, other.score),
+            x=self.x + shift * math.cos(self.angle),
+            y=self.y + shift * math.sin(self.angle),
+            length=length,
+        )
 
     def is_followed_by(self, other: "TextLine") -> bool:
         """Return whether `other` is next in reading order: just ahead, or just below."""

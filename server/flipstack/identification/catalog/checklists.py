@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from flipstack.cards.attributes import Sport
 from flipstack.hobby.text import normalize_text
-from flipstack.hobby.vocabulary import get_brands, get_set_names
+from flipstack.identification.parsing.set_names import find_set_name
 
 _RELEASE_NAME = re.compile(
     rf"(?:(?P<year>(?:19|20)\d\d)(?:[-/]\d\d(?:\d\d)?)?\s+)?(?P<set>.+?)"
@@ -49,22 +49,8 @@ def split_release_name(name: str) -> tuple[int | None, str, Sport | None]:
         return None, "", None
     year = int(match["year"]) if match["year"] else None
     sport = Sport(match["sport"].lower()) if match["sport"] else None
-    return year, _complete_set_name(match["set"]), sport
+    return year, find_set_name(match["set"]) or match["set"], sport
 
 
 def is_base_subset(name: str) -> bool:
     return _BASE_SUBSET.fullmatch(normalize_text(name)) is not None
-
-
-def _complete_set_name(name: str) -> str:
-    """Use the vocabulary's name, so that "Stadium Club" matches a read "Topps Stadium Club"."""
-    key = normalize_text(name)
-    exact = [set_name for set_name in get_set_names() if normalize_text(set_name) == key]
-    by_line = [
-        line.set_name
-        for brand in get_brands()
-        for line in brand.lines
-        if normalize_text(line.term.name) == key
-    ]
-    matches = exact or by_line
-    return matches[0] if len(matches) == 1 else name

@@ -59,6 +59,8 @@ def parse_release_json(text: str) -> list[Checklist]:
 
 
 def _convert_card(card: _Card, team_names: set[str]) -> ChecklistCard:
-    # The format has no team field, but many releases put the team in the note.
-    team = card.note if card.note in team_names else ""
-    return ChecklistCard(card.number, card.name, team, "RC" in card.attributes)
+    # The format has no team field. Releases put the team in the note, or in brackets in the name.
+    player, _, bracketed = card.name.removesuffix(")").partition(" (")
+    team = next((name for name in (bracketed, card.note) if name in team_names), "")
+    player = player if bracketed in team_names else card.name
+    return ChecklistCard(card.number, player, team, "RC" in card.attributes)

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from flipstack.hobby.text import normalize_card_number
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
-from flipstack.identification.parsing.line_kinds import is_legal, is_prose, is_vitals
+from flipstack.identification.parsing.line_kinds import list_display_lines
 from flipstack.identification.text import CardText, SideText, TextLine, compact_text
 
 LABEL_WEIGHT = 4.0
@@ -47,7 +47,7 @@ _BEFORE_WORDS = re.compile(rf"(?P<code>{_NUMBER})\s+(?P<words>\D{{6,}})")
 _AFTER_WORDS = re.compile(rf"(?P<words>\D{{6,}})[\s#-](?P<code>{_NUMBER})")
 _STATISTIC = re.compile(r"[\d\s.,+-]+")
 # Prefixes of measurements and headings, such as "Wt 210" and "Top 10".
-_NON_CODE_PREFIXES = {"ht", "wt", "age", "top", "rd", "round", "pick", "week", "game"}
+_NON_CODE_PREFIXES = {"ht", "wt", "age", "top", "round", "pick", "week", "game"}
 
 
 @dataclass(frozen=True)
@@ -55,14 +55,11 @@ class _Candidate:
     code: str
     line: TextLine
     weight: float
+    is_labelled: bool
 
 
 def parse_card_number(text: CardText, player: str | None) -> Reading[str]:
-    jersey_numbers = {line.compact for line in text.front.lines}
-    candidates = [
-        _Candidate(code, line, weight - JERSEY_PENALTY * (code in jersey_numbers))
-        for code, line, weight in _list_candidates(text.back, compact_text(player or ""))
-    ]
+    candidates = _list_candidates(text, compact_text(player or ""))
     ranking = sorted(
         (candidate for candidate in candidates if candidate.weight >= MIN_WEIGHT),
         key=lambda candidate: -candidate.weight,
@@ -73,11 +70,11 @@ def parse_card_number(text: CardText, player: str | None) -> Reading[str]:
     key = normalize_card_number(best.code)
     rivals = [item for item in ranking if normalize_card_number(item.code) != key]
     has_clear_margin = not rivals or best.weight - rivals[0].weight >= CLEAR_MARGIN
-    min_weight = CONFIDENT_WEIGHT if rivals else CONFIDENT_UNRIVALLED_WEIGHT
+    min_weight = CONFIDENT_WEIGHT if rivals or len(key) == 1 else CONFIDENT_UNRIVALLED_WEIGHT
     if best.weight < min_weight or not has_clear_margin or best.line.score < RELIABLE_SCORE:
         confidence = 0.45
     else:
-        confidence = 0.97 if best.weight >= LABEL_WEIGHT else 0.8
+        confidence = 0.97 if best.is_labelled else 0.8
     alternatives = tuple(dict.fromkeys(rival.code for rival in rivals))
     return Reading(best.code, confidence, alternatives[:MAX_ALTERNATIVE_COUNT])
 
@@ -87,27 +84,26 @@ def list_number_labels(side: SideText) -> list[TextLine]:
     return [line for line in side.lines if _LABEL_ONLY.fullmatch(line.text)]
 
 
-def _list_candidates(side: SideText, player_key: str) -> Iterator[tuple[str, TextLine, float]]:
-    labels = list_number_labels(side)
-    for line in side.lines:
-        if line.is_table_cell or is_legal(line) or is_vitals(line) or is_prose(line):
-            continue
-        text = line.text.strip(" .,'\"()[]*•·-")
-        match = _LABELLED.fullmatch(text)
-        if match or (match := _ALONE.fullmatch(text)):
-            is_labelled = match.re is _LABELLED or any(
-                label.is_followed_by(line) for label in labels
-            )
-            x, weight = line.x, LABEL_WEIGHT * is_labelled
-        elif match := _BEFORE_WORDS.fullmatch(text) or _AFTER_WORDS.fullmatch(text):
+def _list_candidates(text: CardText, player_key: str) -> Iterator[_Candidate]:
+    labels = list_number_labels(text.back)
+    jersey_numbers = {line.compact for line in text.front.lines}
+    for line in list_display_lines(text.back.lines):
+        wording = line.text.strip(" .,'\"()[]*•·-")
+        if match := _LABELLED.fullmatch(wording) or _ALONE.fullmatch(wording):
+            has_label = match.re is _LABELLED or any(label.is_followed_by(line) for label in labels)
+            x, weight = line.x, LABEL_WEIGHT * has_label
+        elif match := _BEFORE_WORDS.fullmatch(wording) or _AFTER_WORDS.fullmatch(wording):
+            has_label = False
             x = line.x + line.length / 2 * (-1 if match.re is _BEFORE_WORDS else 1)
-            is_beside_name = player_key and player_key[-4:] in compact_text(match["words"])
+            is_beside_name = player_key and player_key in compact_text(match["words"])
             weight = -EMBEDDED_PENALTY * (1 if is_beside_name else 2)
         else:
             continue
         code = _clean_code(match["code"])
         if _is_plausible(code):
-            yield code, line, weight + _weigh_code(code) + _weigh_layout(side, line, x)
+            weight += _weigh_code(code) + _weigh_layout(text.back, line, x)
+            weight -= JERSEY_PENALTY * (code in jersey_numbers)
+            yield _Candidate(code, line, weight, has_label)
 
 
 def _clean_code(code: str) -> str:

@@ -9,12 +9,11 @@ from flipstack.hobby.text import normalize_text
 from flipstack.hobby.vocabulary import Team, get_sport_markers, get_teams
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
-from flipstack.identification.parsing.line_kinds import is_prose, list_display_lines
+from flipstack.identification.parsing.line_kinds import is_prose, is_vitals, list_display_lines
 from flipstack.identification.text import CardText, TextLine, compact_text
 
 LEAGUE_WEIGHT = 3
 TEAM_WEIGHT = 2
-MAX_TEAM_WORD_COUNT = 4
 ROOKIE_MARKS = {"rc", "rookie", "rookiecard", "ratedrookie", "starrookie", "youngguns", "recrue"}
 
 
@@ -72,8 +71,8 @@ def _count_phrases(words: str, phrases: list[str]) -> int:
 
 
 def _find_full_team_names(lines: list[TextLine]) -> list[Team]:
-    keys = [line.compact for line in lines if len(line.words) <= 2 * MAX_TEAM_WORD_COUNT]
-    return [team for team in get_teams() if any(compact_text(team.name) in key for key in keys)]
+    keys = " ".join(line.compact for line in lines if not is_vitals(line))
+    return [team for team in get_teams() if compact_text(team.name) in keys]
 
 
 def _find_team_beside_player(text: CardText, player_key: str) -> str | None:

@@ -1,12 +1,9 @@
 """The vocabulary that only identification uses, and lookups into the shared vocabulary."""
 
 import re
-import tomllib
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from functools import cache
-from importlib.resources import files
-from typing import Any
 
 from rapidfuzz import fuzz, process
 
@@ -17,6 +14,7 @@ from flipstack.identification.text import compact_text
 
 MIN_FUZZY_LENGTH = 5
 MIN_SIMILARITY = 83
+MIN_CONTAINED_SIMILARITY = 87
 
 
 @dataclass(frozen=True)
@@ -52,37 +50,37 @@ class ParallelFamily:
     first_year_by_parallel: dict[str, int] = field(default_factory=dict)
 
 
-@cache
-def _load_file(name: str) -> dict[str, Any]:
-    return tomllib.loads((files("flipstack.hobby") / "data" / f"{name}.toml").read_text("utf-8"))
-
-
 def get_phrases(key: str) -> list[str]:
     """Return one of the lists in card_text.toml."""
-    return list(_load_file("card_text")[key])
+    return list(vocabulary.load_data_file("card_text")[key])
 
 
-def get_label_abbreviations() -> dict[str, str]:
-    return dict(_load_file("card_text")["label_abbreviations"])
+def get_replacements(key: str) -> dict[str, str]:
+    """Return one of the tables in card_text.toml."""
+    return dict(vocabulary.load_data_file("card_text")[key])
 
 
 def get_number_patterns() -> list[NumberPattern]:
-    entries = _load_file("card_text")["number_patterns"]
+    entries = vocabulary.load_data_file("card_text")["number_patterns"]
     return [NumberPattern(**entry) for entry in entries]
 
 
 def get_default_brands() -> list[DefaultBrand]:
-    return [DefaultBrand(**entry) for entry in _load_file("card_text")["default_brands"]]
+    return [
+        DefaultBrand(**entry) for entry in vocabulary.load_data_file("card_text")["default_brands"]
+    ]
 
 
 def get_parallel_family(set_name: str) -> ParallelFamily:
-    families = (ParallelFamily(**entry) for entry in _load_file("print_runs")["families"])
+    families = (
+        ParallelFamily(**entry) for entry in vocabulary.load_data_file("print_runs")["families"]
+    )
     return next((item for item in families if re.search(item.sets, set_name)), ParallelFamily())
 
 
 @cache
 def get_sport_words() -> dict[Sport, SportWords]:
-    sports = _load_file("card_text")["sports"]
+    sports = vocabulary.load_data_file("card_text")["sports"]
     return {Sport(name): SportWords(**words) for name, words in sports.items()}
 
 
@@ -97,8 +95,13 @@ def get_positions() -> frozenset[str]:
 
 
 @cache
+def get_league_names() -> frozenset[str]:
+    return frozenset(name for names in vocabulary.get_sport_markers().values() for name in names)
+
+
+@cache
 def get_given_names() -> frozenset[str]:
-    return frozenset(_load_file("given_names")["names"].split())
+    return frozenset(vocabulary.load_data_file("given_names")["names"].split())
 
 
 @cache
@@ -117,7 +120,7 @@ def get_non_name_phrases() -> tuple[str, ...]:
         *(term.name for term in terms),
         *vocabulary.get_set_names(),
         *(name for team in vocabulary.get_teams() for name in (team.name, team.location) if name),
-        *(marker for markers in vocabulary.get_sport_markers().values() for marker in markers),
+        *get_league_names(),
         *(position for words in get_sport_words().values() for position in words.positions),
     )
 
@@ -125,7 +128,9 @@ def get_non_name_phrases() -> tuple[str, ...]:
 @cache
 def get_layout_words() -> frozenset[str]:
     headings = (heading for words in get_sport_words().values() for heading in words.headings)
-    return frozenset([*_load_file("card_text")["layout_words"].split(), *map(str.lower, headings)])
+    return frozenset(
+        [*vocabulary.load_data_file("card_text")["layout_words"].split(), *map(str.lower, headings)]
+    )
 
 
 @cache
@@ -146,16 +151,17 @@ def find_similar(
 def contains_similar(compact: str, phrase: str) -> bool:
     """Return whether `compact` contains `phrase`, allowing one misread letter in eight."""
     key = compact_text(phrase)
-    return key in compact or (len(compact) >= len(key) and fuzz.partial_ratio(key, compact) >= 87)
+    # Without padding, partial_ratio also matches a part of the key at either end of the text.
+    padding = " " * len(key)
+    return fuzz.partial_ratio(key, padding + compact + padding) >= MIN_CONTAINED_SIMILARITY
 
 
 def format_title(text: str) -> str:
     """Capitalise upper-case print. Abbreviations, which have no vowel or name a league, stay."""
-    markers = {marker for group in vocabulary.get_sport_markers().values() for marker in group}
 
     def format_word(match: re.Match[str]) -> str:
         word = match[0]
-        is_abbreviation = word in markers or not re.search("[AEIOUY]", word)
+        is_abbreviation = word in get_league_names() or not re.search("[AEIOUY]", word)
         return word if is_abbreviation else word.capitalize()
 
     return re.sub(r"[^\W\d_][\w']*", format_word, " ".join(text.upper().split()))

@@ -9,7 +9,7 @@ from flipstack.identification.text import TextLine
 MIN_PROSE_WORD_COUNT = 4
 MAX_DISPLAY_WORD_COUNT = 7
 
-_LEGAL_MARK = re.compile(r"©|\b(INC|LLC|LTD|T\.C\.G)\b", re.IGNORECASE)
+_LEGAL_MARK = re.compile(r"©|\b(INC|LLC|LTD|CORP|BRANDS|PRTD|WWW|T\.C\.G)\b", re.IGNORECASE)
 _LOWER_CASE_WORD = re.compile(r"\b[a-z]{2,}\b")
 
 

@@ -6,7 +6,7 @@ from functools import cache
 from itertools import permutations
 
 from flipstack.hobby.text import split_words
-from flipstack.hobby.vocabulary import get_name_suffixes
+from flipstack.hobby.vocabulary import get_brands, get_name_suffixes
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.line_kinds import list_display_lines
 from flipstack.identification.text import SideText, TextLine, compact_text
@@ -19,6 +19,7 @@ _SEPARATOR = re.compile(r"[•·/|~*+®™©()\[\]]|\s[-–]|[-–]\s|\s{3,}")
 _NICKNAME = re.compile(r'"[^"]*"')
 _NAME_WORD = re.compile(r"[^\W\d_](?:[^\W\d_]|['’.-])*")
 _DIGIT_BESIDE_LETTERS = re.compile(r"(?<=[A-Z]{2})[015]|[015](?=[A-Z]{3})")
+_INITIALS = re.compile(r"[A-Z]\.[A-Z]\.?|[A-Z]J|[^AEIOUY]{2}")
 _LETTER_BY_DIGIT = {"0": "O", "1": "I", "5": "S"}
 
 
@@ -65,7 +66,7 @@ def list_name_candidates(side: SideText) -> list[NameCandidate]:
         for candidate in candidates
         if len(candidate.key) >= MIN_SURNAME_LENGTH
         and len(candidate.words) <= MAX_NAME_WORD_COUNT
-        and not _is_known_phrase(candidate.key)
+        and not _is_known_phrase(candidate)
     ]
 
 
@@ -93,9 +94,8 @@ def _trim_labels(words: list[str]) -> list[str]:
         is_position = len(words) > count and ending in lexicon.get_positions()
         if is_position or (len(words) >= count + 2 and ending in _get_phrase_keys()):
             return _trim_labels(words[:-count])
-    has_label = len(words) > 2 and compact_text(words[0]) in _get_phrase_keys()
-    is_given_name = has_label and compact_text(words[0]) in lexicon.get_given_names()
-    return words[1:] if has_label and not is_given_name else words
+    brand_keys = {compact_text(brand.term.name) for brand in get_brands()}
+    return words[1:] if len(words) > 2 and compact_text(words[0]) in brand_keys else words
 
 
 def _split_joined_name(candidate: NameCandidate) -> NameCandidate:
@@ -109,8 +109,11 @@ def _split_joined_name(candidate: NameCandidate) -> NameCandidate:
     return candidate
 
 
-def _is_known_phrase(key: str) -> bool:
-    return key in lexicon.get_positions() or bool(lexicon.find_similar(key, _get_phrase_keys()))
+def _is_known_phrase(candidate: NameCandidate) -> bool:
+    if candidate.key in lexicon.get_positions() | _get_phrase_keys():
+        return True
+    has_given_name = candidate.keys[0] in lexicon.get_given_names()
+    return not has_given_name and bool(lexicon.find_similar(candidate.key, _get_phrase_keys()))
 
 
 @cache
@@ -132,7 +135,7 @@ def _format_name_word(word: str) -> str:
     key = "".join(split_words(word))
     if key in ("jr", "sr"):
         return f"{key.capitalize()}."
-    is_initials = len(key) == 2 and ("." in word or key.endswith("j") or key[0] == key[1])
+    is_initials = key != "st" and bool(_INITIALS.fullmatch(word.upper()))
     if key in _get_suffixes() or is_initials:
         return word.upper()
     word = word if key == "st" else word.rstrip(".-")

@@ -27,6 +27,7 @@ MAX_ALTERNATIVE_COUNT = 4
 UNCERTAIN_CONFIDENCE = 0.45
 DEFAULT_MARKER = "Refractor"
 NEUTRAL_COLORS = ("White", "Silver")
+PLAIN_FOIL_NAMES = ("Silver", "Foil", "Holo")
 COMMON_COLORS = ("Gold", "Blue", "Red", "Green")
 
 # OCR can lose the serial before the slash. "3 of 20" numbers a checklist, so "of" needs 3 digits.
@@ -75,6 +76,8 @@ def parse_parallel(
     color = None if appearance.color in NEUTRAL_COLORS else appearance.color
     color_name = f"{color} {finish}".strip() if color else None
     if print_run:
+        if printed_name and color_name:
+            return _create_reading(0.65, color_name, printed_name)
         usual_name = None if printed_name else _get_usual_name(family, year, print_run)
         return _name_numbered_parallel(family, usual_name, color_name, plain_name)
     if is_marked:
@@ -84,7 +87,7 @@ def parse_parallel(
         return Reading(None, 0.8)
     if color in family.first_year_by_parallel and (year or 0) >= FIRST_NUMBERED_FLAGSHIP_YEAR:
         return _create_reading(UNCERTAIN_CONFIDENCE, color)
-    choices = _list_choices(color_name or appearance.color, plain_name, "Foil", "Holo")
+    choices = _list_choices(color_name, plain_name, *PLAIN_FOIL_NAMES)
     return Reading(None, UNCERTAIN_CONFIDENCE, choices)
 
 
@@ -106,9 +109,12 @@ def _looks_like_base(appearance: Appearance, family: ParallelFamily, year: int |
         return True
     if appearance.is_iridescent or appearance.color not in (None, *NEUTRAL_COLORS):
         return False
-    if family.marker and not family.is_always_marked:
+    if family.is_always_marked:
+        return True
+    if family.marker:
         return appearance.color == "White"
-    return appearance.color is not None or year not in FOIL_STAMP_YEARS
+    # Without a plain border, a coloured parallel cannot be told from the design.
+    return appearance.color is not None or not (family.sets or year in FOIL_STAMP_YEARS)
 
 
 def _find_printed_name(text: CardText, set_name: str) -> str | None:

@@ -42,6 +42,8 @@ class _Evidence:
     weight: float
     confirmed_word_count: int
     """How many of the first and last names the other side or the biography spells the same."""
+    is_personal: bool
+    """Whether it has a given name or the biography mentions it, unlike an insert's title."""
 
 
 def parse_player(text: CardText) -> Reading[str]:
@@ -102,7 +104,9 @@ def _weigh_candidate(
     if (keys[0] in biography_words) != (keys[-1] in biography_words):
         weight -= MISREAD_PENALTY * _has_other_spelling(end_keys - biography_words, biography_words)
     confirmed_keys = mentioned_keys | (end_keys & other_words)
-    return _Evidence(candidate, weight, 2 if similarity == 100 else len(confirmed_keys))
+    is_personal = keys[0] in lexicon.get_given_names() or bool(mentioned_keys)
+    confirmed_word_count = 2 if similarity == 100 else len(confirmed_keys)
+    return _Evidence(candidate, weight, confirmed_word_count, is_personal)
 
 
 def _measure_wording_penalty(keys: list[str]) -> float:
@@ -149,13 +153,18 @@ def _drop_middle_names(candidate: NameCandidate) -> str:
 
 def _rate_confidence(best: _Evidence, ranking: list[_Evidence]) -> float:
     candidate = best.candidate
-    rivals = [item for item in ranking if not set(item.candidate.keys) & set(candidate.keys)]
+    rivals = [
+        item
+        for item in ranking
+        if item.is_personal >= best.is_personal
+        and not set(item.candidate.keys) & set(candidate.keys)
+    ]
     has_clear_margin = not rivals or best.weight - rivals[0].weight >= CLEAR_MARGIN
     has_given_name = candidate.keys[0] in lexicon.get_given_names()
     if len(candidate.keys) == 1 or not has_clear_margin:
         return 0.4
     if best.confirmed_word_count == 2:
-        return 0.97
+        return 0.97 if best.is_personal else 0.65
     if candidate.score < RELIABLE_SCORE and not best.confirmed_word_count:
         return 0.45
     if has_given_name:

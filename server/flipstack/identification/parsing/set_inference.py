@@ -15,7 +15,7 @@ from flipstack.identification.parsing.brand import (
     rank_brands,
 )
 from flipstack.identification.parsing.line_kinds import is_legal
-from flipstack.identification.parsing.set_names import get_set_name
+from flipstack.identification.parsing.set_names import add_competition, get_set_name
 from flipstack.identification.text import CardText, compact_text
 
 # Before the first year a manufacturer's name implied its flagship set. After the second it had
@@ -27,7 +27,8 @@ UNCERTAIN_CONFIDENCE = 0.5
 MAX_ALTERNATIVE_COUNT = 4
 
 _COPYRIGHT_HOLDER = re.compile(
-    r"(?:19|20)\d\d,? (?:the )?([a-z][a-z' -]{2,30}?),? (?:trading|cards|sports|company|co\b|inc|llc|ltd)",
+    r"(?:19|20)\d\d,? (?:the )?([a-z][a-z' -]{2,30}?),? "
+    r"(?:trading|cards|sports|company|co\b|inc|llc|ltd)",
     re.IGNORECASE,
 )
 
@@ -83,7 +84,7 @@ def _list_brand_sets(
 
 def _rate_product_line(line: ProductLine, evidence: BrandEvidence) -> float:
     name = line.term.name
-    if compact_text(line.set_name) in evidence.legal_text:
+    if any(compact_text(full_name) in evidence.legal_text for full_name in _list_full_names(line)):
         return 0.9
     if name in lexicon.get_phrases("ambiguous_lines"):
         return 0.0
@@ -98,6 +99,15 @@ def _rate_product_line(line: ProductLine, evidence: BrandEvidence) -> float:
         return 0.65
     has_every_word = all(map(evidence.has_logo, name.split()))
     return UNCERTAIN_CONFIDENCE if has_every_word else 0.0
+
+
+def _list_full_names(line: ProductLine) -> list[str]:
+    """Return the names that identify the product wherever they appear in the small print."""
+    names = [line.set_name, get_set_name(line)]
+    is_distinctive = not line.is_common_word and " " in line.term.name
+    if is_distinctive and line.term.name not in lexicon.get_phrases("ambiguous_lines"):
+        names.append(line.term.name)
+    return [name for name in names if len(name) > 2]
 
 
 def _is_misread_trademark(line: ProductLine, evidence: BrandEvidence) -> bool:
@@ -118,10 +128,8 @@ def _rate_flagship(brand: Brand, evidence: BrandEvidence, year: int | None) -> f
 
 def _add_competition(reading: Reading[str], evidence: BrandEvidence) -> Reading[str]:
     """A soccer product is issued for each competition, which the small print licenses."""
-    set_name = reading.value or ""
-    if not any(name in set_name for name in lexicon.get_phrases("single_competition_lines")):
-        competition = next(filter(evidence.mentions, lexicon.get_phrases("competitions")), "")
-        set_name = f"{set_name} {competition}".strip()
+    competition = next(filter(evidence.mentions, lexicon.get_phrases("competitions")), "")
+    set_name = add_competition(reading.value or "", competition)
     return Reading(set_name, min(reading.confidence, UNCERTAIN_CONFIDENCE))
 
 

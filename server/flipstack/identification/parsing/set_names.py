@@ -11,29 +11,61 @@ from flipstack.identification.text import compact_text
 
 MIN_SIMILARITY = 89
 
-_SERIES = re.compile(r"\b(series|ser\.?)\s*(\d|one|two|i+)\b", re.IGNORECASE)
+_IGNORED_WORDING = re.compile(
+    r"\b(series|ser\.?)\s*(\d|one|two|i+)\b|\bextended series\b|\s[-–]|[-–]\s", re.IGNORECASE
+)
+_ZERO_AS_LETTER = re.compile(r"\b0(?=-?[A-Za-z])")
 
 
 def get_set_name(line: ProductLine) -> str:
-    name = line.term.name
-    return name if name in lexicon.get_phrases("standalone_lines") else line.set_name
+    return lexicon.get_replacements("collector_names").get(line.set_name, line.set_name)
+
+
+def find_set_name(name: str) -> str | None:
+    """Return the known set that `name` spells exactly: "Stadium Club" is "Topps Stadium Club"."""
+    return _get_set_name_by_key().get(compact_text(name))
 
 
 def resolve_set_name(printed_name: str) -> tuple[str, bool]:
     """Return the set's name, and whether the vocabulary knows all of it."""
-    words = re.sub(r"\s[-–]|[-–]\s", " ", _SERIES.sub("", printed_name)).split()
-    for count in range(len(words), 0, -1):
-        if set_name := _find_set_name(" ".join(words[:count]), is_exact=count < len(words)):
-            rest = lexicon.format_title(" ".join(words[count:]))
-            return f"{set_name} {rest}".strip(), not rest
+    words = _IGNORED_WORDING.sub(" ", _ZERO_AS_LETTER.sub("O", printed_name)).split()
+    if set_name := _find_similar_set_name(" ".join(words)):
+        return set_name, True
+    for count in range(len(words) - 1, 0, -1):
+        if set_name := find_set_name(" ".join(words[:count])):
+            qualifier = lexicon.format_title(" ".join(words[count:]))
+            if qualifier in lexicon.get_phrases("competitions"):
+                return add_competition(set_name, qualifier), True
+            is_league = qualifier in lexicon.get_league_names()
+            return f"{set_name} {qualifier}", is_league
     return lexicon.format_title(" ".join(words)), False
 
 
-def _find_set_name(text: str, is_exact: bool) -> str | None:
+def resolve_label_set_name(printed_name: str) -> tuple[str, bool]:
+    """As `resolve_set_name`. A label also drops the brand from a common word, as in "ULTRA"."""
+    lines = [
+        line
+        for brand in get_brands()
+        for line in brand.lines
+        if line.is_common_word and compact_text(line.term.name) == compact_text(printed_name)
+    ]
+    if len(lines) == 1 and not find_set_name(printed_name):
+        return get_set_name(lines[0]), True
+    return resolve_set_name(printed_name)
+
+
+def add_competition(set_name: str, competition: str) -> str:
+    if any(name in set_name for name in lexicon.get_phrases("single_competition_lines")):
+        return set_name
+    return f"{set_name} {competition}".strip()
+
+
+def _find_similar_set_name(name: str) -> str | None:
     set_name_by_key = _get_set_name_by_key()
-    key = compact_text(text).replace("0pee", "opee")
-    cutoff = 100 if is_exact else MIN_SIMILARITY
-    match = process.extractOne(key, list(set_name_by_key), scorer=fuzz.ratio, score_cutoff=cutoff)
+    key = compact_text(name)
+    match = process.extractOne(
+        key, list(set_name_by_key), scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY
+    )
     # A longer text has a further word, such as a league, that belongs in the name.
     return set_name_by_key[match[0]] if match and len(key) <= len(match[0]) + 1 else None
 
@@ -44,15 +76,14 @@ def _get_set_name_by_key() -> dict[str, str]:
     branded: dict[str, str] = {}
     unbranded: dict[str, str] = {}
     for brand in get_brands():
-        for prefix in brand.term.spellings:
-            for maker in ("", *brand.manufacturers[:1]):
-                branded.setdefault(compact_text(maker + prefix), brand.term.name)
+        for maker in ("", *brand.manufacturers[:1]):
+            for prefix in (maker + spelling for spelling in brand.term.spellings):
+                branded.setdefault(compact_text(prefix), brand.term.name)
                 for line in brand.lines:
                     for spelling in line.term.spellings:
-                        key = compact_text(maker + prefix + spelling)
-                        branded.setdefault(key, get_set_name(line))
-        for line in brand.lines:
-            if not line.is_common_word or get_set_name(line) != line.set_name:
-                for maker in ("", *brand.manufacturers[:1]):
+                        branded.setdefault(compact_text(prefix + spelling), get_set_name(line))
+            for line in brand.lines:
+                unbranded.setdefault(compact_text(maker + get_set_name(line)), get_set_name(line))
+                if not line.is_common_word:
                     unbranded.setdefault(compact_text(maker + line.term.name), get_set_name(line))
     return unbranded | branded

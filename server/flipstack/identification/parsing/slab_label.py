@@ -8,7 +8,7 @@ from flipstack.hobby import vocabulary
 from flipstack.identification.interfaces import Grade, Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.names import format_name, split_name_runs
-from flipstack.identification.parsing.set_names import resolve_set_name
+from flipstack.identification.parsing.set_names import resolve_label_set_name
 from flipstack.identification.parsing.year import is_plausible_year
 from flipstack.identification.text import CardText, TextLine, compact_text
 
@@ -43,17 +43,30 @@ class SlabLabel:
 
 
 def parse_slab_label(text: CardText) -> SlabLabel | None:
-    for line in text.front.all_lines:
+    lines = _join_split_rows(text.front.all_lines)
+    for line in lines:
         match = _PRODUCT_ROW.fullmatch(line.text)
         if match is None or not is_plausible_year(int(match[1])):
             continue
-        label_lines = [other for other in text.front.all_lines if _is_on_label(line, other)]
+        label_lines = [other for other in lines if _is_on_label(line, other)]
         has_cert_number = any(_CERT_NUMBER.search(other.text) for other in label_lines)
         has_grade_word = any(_get_grade_word(other) in GRADE_BY_WORD for other in label_lines)
         has_number = any(_NUMBER.search(other.text) for other in label_lines)
         if has_cert_number + has_grade_word + has_number >= 2:
             return _parse_rows(text, line, match, label_lines)
     return None
+
+
+def _join_split_rows(pieces: tuple[TextLine, ...]) -> list[TextLine]:
+    """Rejoin a row that detection split at a space. The right column stays separate."""
+    lines: list[TextLine] = []
+    for piece in sorted(pieces, key=lambda piece: piece.x):
+        is_words = piece.text[:1].isalpha() and _get_grade_word(piece) not in GRADE_BY_WORD
+        start = next((line for line in lines if is_words and line.is_continued_by(piece)), None)
+        if start:
+            lines.remove(start)
+        lines.append(start.join(piece) if start else piece)
+    return sorted(lines, key=lambda line: line.y)
 
 
 def _is_on_label(product_row: TextLine, line: TextLine) -> bool:
@@ -73,12 +86,12 @@ def _parse_rows(
     player_row = number_line if is_number_first else next(iter(rows), None)
     player_text = number[2] if number and is_number_first else player_row.text if player_row else ""
     varieties = [_expand_abbreviations(row.text) for row in rows if row is not player_row]
-    set_name, is_known = resolve_set_name(_expand_abbreviations(product[2]))
+    set_name, is_known = resolve_label_set_name(_expand_abbreviations(product[2]))
     name_runs = split_name_runs(re.sub(r"\bRC\b", "", player_text))
     return SlabLabel(
         player=_create_reading(format_name(name_runs[0]) if name_runs else None, player_row),
         year=Reading(int(product[1]), _rate_line(product_row)),
-        set_name=Reading(set_name, _rate_line(product_row) if is_known else 0.65),
+        set_name=Reading(set_name, _rate_line(product_row) if is_known else 0.55),
         card_number=_create_reading(number[1].upper() if number else None, number_line),
         parallel=_parse_variety(" - ".join(varieties)),
         is_rookie=any({"rookie", "rc"} & set(row.words) for row in rows),
@@ -109,7 +122,7 @@ def _create_reading(value: str | None, line: TextLine | None) -> Reading[str]:
 
 
 def _expand_abbreviations(text: str) -> str:
-    abbreviations = lexicon.get_label_abbreviations()
+    abbreviations = lexicon.get_replacements("label_abbreviations")
     words = re.sub("[A-Za-z]+", lambda word: abbreviations.get(word[0].lower(), word[0]), text)
     return " ".join(words.replace(".", " ").split())
 

@@ -46,6 +46,9 @@ def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
         mentions = [int(digits) for line in text.lines for digits in _YEAR.findall(line.text)]
         plausible_mentions = filter(is_plausible_year, mentions)
         return _create_reading(max(statistics_years or plausible_mentions, default=None), 0.5)
+    if sum(value > year + 1 for value in statistics_years) > 1:
+        # A card cannot list seasons after its printing, so the copyright year was misread.
+        return _create_reading(max(statistics_years), 0.5)
     following_year = max((value for value in statistics_years if value <= year + 1), default=0)
     if following_year == year:
         return _create_reading(year, 0.97)

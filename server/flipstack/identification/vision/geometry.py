@@ -35,7 +35,7 @@ def rotate_quad(quad: Quad, quarter_turns: int) -> Quad:
 def transform_points(points: Quad, source: Quad, destination: Quad) -> Quad:
     """Map `points` through the homography that takes `source` to `destination`."""
     homography = cv2.getPerspectiveTransform(source, destination)
-    return cv2.perspectiveTransform(points[np.newaxis], homography)[0].astype(np.float32)
+    return np.asarray(cv2.perspectiveTransform(points[np.newaxis], homography)[0], np.float32)
 
 
 def get_subregion(quad: Quad, left: float, top: float, right: float, bottom: float) -> Quad:

@@ -1,13 +1,14 @@
 """The steps that read a side, and the choice of which to run."""
 
 from collections.abc import Callable
+from functools import partial
 from itertools import product
 
 from flipstack.cards.states import MIN_CONFIDENCE
 from flipstack.identification.interfaces import Identification
 from flipstack.identification.parsing.card_number import list_number_labels
 from flipstack.identification.parsing.line_kinds import is_legal
-from flipstack.identification.text import TextLine
+from flipstack.identification.text import TextLine, compact_text
 from flipstack.identification.vision.geometry import get_subregion
 from flipstack.identification.vision.layout import get_elongation
 from flipstack.identification.vision.side_reader import SideReader
@@ -20,6 +21,7 @@ FRONT_SIZE = 960
 CORNER_SIZE = 288
 FAINT_CORNER_SIZE = 160
 BOTTOM_SIZE = 1216
+FOIL_STAMP_SIZE = 768
 CORNER_SHARE = 0.26
 CLEAR_SCORE = 0.95
 MAX_CODE_LENGTH = 12
@@ -54,11 +56,16 @@ def choose_closer_readings(identification: Identification) -> tuple[list[Step], 
     back_steps: list[Step] = []
     if identification.card_number.confidence < MIN_CONFIDENCE:
         back_steps += [_reread_codes, _read_corners, _read_beside_number_labels]
+    if identification.parallel.confidence < MIN_CONFIDENCE and not identification.print_run.value:
+        back_steps.append(_read_foil_stamps)
     if min(identification.year.confidence, identification.set_name.confidence) < MIN_CONFIDENCE:
         back_steps.append(_reread_small_print)
     if identification.year.value is None or identification.set_name.value is None:
         back_steps.append(_read_bottom)
-    return [_read_front_closely], [SideReader.enhance_contrast, *back_steps] if back_steps else []
+    if back_steps:
+        back_steps.insert(0, SideReader.enhance_contrast)
+    verify_number = partial(_verify_code, identification.card_number.value or "")
+    return [_read_front_closely], [verify_number, *back_steps]
 
 
 def _read_front_closely(front: SideReader) -> None:
@@ -85,6 +92,16 @@ def _read_corners(back: SideReader) -> None:
         corner = get_subregion(region, left, top, left + CORNER_SHARE, top + CORNER_SHARE)
         back.read_region(corner, CORNER_SIZE)
         back.read_faint_text(corner, FAINT_CORNER_SIZE)
+
+
+def _verify_code(code: str, back: SideReader) -> None:
+    for line in back.get_text().lines:
+        if _is_code(line) and code and line.compact.endswith(compact_text(code)):
+            back.reread_line(line)
+
+
+def _read_foil_stamps(back: SideReader) -> None:
+    back.read_region(back.get_text_region(), FOIL_STAMP_SIZE)
 
 
 def _read_bottom(back: SideReader) -> None:

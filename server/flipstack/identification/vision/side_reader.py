@@ -7,7 +7,7 @@ from dataclasses import replace
 import cv2
 import numpy as np
 
-from flipstack.identification.text import SideText, TextLine
+from flipstack.identification.text import SideText, TextLine, compact_text
 from flipstack.identification.vision.geometry import (
     Image,
     Quad,
@@ -96,15 +96,18 @@ class SideReader:
                 )
 
     def reread_line(self, line: TextLine) -> None:
-        """Read `line` again with other framings, and keep the most probable reading."""
+        """Read `line` with other framings. A reliable reading that differs makes it unreliable."""
         box = self._box_by_line.pop(line)
-        margin = line.height / line.length
+        margin = line.height / line.length / 2
         variants = [
-            (get_subregion(box, -margin, 0, 1 + margin, 1), 1.4),
-            (get_subregion(box, 0, 0.12, 1, 0.88), 1.0),
+            (get_subregion(box, -margin, 0, 1 + margin, 1), 1.3),
+            (get_subregion(box, 0, 0.1, 1, 0.9), 1.0),
         ]
         readings = [self._engine.recognize_line(self.image, *variant) for variant in variants]
-        text, score = max([(line.text, line.score), *readings], key=lambda reading: reading[1])
+        readings.append((line.text, line.score))
+        text, score = max(readings, key=lambda reading: reading[1])
+        if len({compact_text(other) for other, rating in readings if rating >= RELIABLE_SCORE}) > 1:
+            score = RELIABLE_SCORE
         self._box_by_line[replace(line, text=text, score=score)] = box
 
     def read_beside(self, line: TextLine) -> None:
