@@ -1,5 +1,6 @@
 """The base model and the blueprint factories of the HTTP API."""
 
+from functools import cache
 from typing import Any
 
 from flask import Response, current_app, request
@@ -19,6 +20,18 @@ class ApiModel(BaseModel):
         str_strip_whitespace=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *arguments: Any, **options: Any) -> dict[str, Any]:
+        """Cache the default schema, which flask-openapi reads to parse every query and form."""
+        if arguments or options:
+            return super().model_json_schema(*arguments, **options)
+        return cls._build_default_json_schema()
+
+    @classmethod
+    @cache
+    def _build_default_json_schema(cls) -> dict[str, Any]:
+        return super().model_json_schema()
 
 
 class ErrorResponse(ApiModel):

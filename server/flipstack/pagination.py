@@ -24,6 +24,10 @@ class Ordering:
     id_column: InstrumentedAttribute[UUID]
     is_descending: bool = False
 
+    @property
+    def columns(self) -> tuple[InstrumentedAttribute[Any], ...]:
+        return self.column, self.id_column
+
 
 @cache
 def _get_cursor_adapter(value_type: type) -> TypeAdapter[Any]:
@@ -39,17 +43,25 @@ def _decode_cursor(cursor: str, ordering: Ordering) -> tuple[Any, UUID]:
     return value, row_id
 
 
+def select_page(
+    statement: Select[Row], ordering: Ordering, cursor: str | None, limit: int
+) -> Select[Row]:
+    """Restrict `statement` to `limit` rows after `cursor`, and one that shows if more follow."""
+    if cursor:
+        key, boundary = tuple_(*ordering.columns), _decode_cursor(cursor, ordering)
+        statement = statement.where(key < boundary if ordering.is_descending else key > boundary)
+    sort_clauses = [
+        column.desc() if ordering.is_descending else column.asc() for column in ordering.columns
+    ]
+    return statement.order_by(*sort_clauses).limit(limit + 1)
+
+
 def fetch_page(
     statement: Select[Row], ordering: Ordering, cursor: str | None, limit: int
 ) -> tuple[Sequence[Row], str | None]:
     """Return up to `limit` rows after `cursor`, and the next page's cursor if there is one."""
-    columns = (ordering.column, ordering.id_column)
-    if cursor:
-        key, boundary = tuple_(*columns), _decode_cursor(cursor, ordering)
-        statement = statement.where(key < boundary if ordering.is_descending else key > boundary)
-    sort_clauses = [column.desc() if ordering.is_descending else column.asc() for column in columns]
-    rows = db.session.scalars(statement.order_by(*sort_clauses).limit(limit + 1)).all()
+    rows = db.session.scalars(select_page(statement, ordering, cursor, limit)).all()
     if len(rows) <= limit:
         return rows, None
-    last_key = [getattr(rows[limit - 1], column.key) for column in columns]
+    last_key = [getattr(rows[limit - 1], column.key) for column in ordering.columns]
     return rows[:limit], urlsafe_b64encode(to_json(last_key)).decode()

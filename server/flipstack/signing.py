@@ -2,12 +2,17 @@
 
 import hashlib
 import hmac
+from functools import cache
 
 from flipstack.config import get_settings
 
 
 def derive_key(purpose: str) -> bytes:
-    secret_key = get_settings().secret_key.get_secret_value()
+    return _derive_key_from_secret(get_settings().secret_key.get_secret_value(), purpose)
+
+
+@cache
+def _derive_key_from_secret(secret_key: str, purpose: str) -> bytes:
     return hmac.digest(secret_key.encode(), purpose.encode(), hashlib.sha256)
 
 

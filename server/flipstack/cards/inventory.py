@@ -17,7 +17,7 @@ from flipstack.cards.schemas import (
 )
 from flipstack.cards.search import build_search_conditions
 from flipstack.database import db
-from flipstack.pagination import Ordering, fetch_page
+from flipstack.pagination import Ordering, fetch_page, select_page
 
 ORDERING_BY_SORT = {
     CardSort.NEWEST: Ordering(Card.status_changed_at, Card.id, is_descending=True),
@@ -30,13 +30,16 @@ ORDERING_BY_SORT = {
 
 
 def list_cards(user: User, query: CardListQuery) -> CardPage:
-    statement = select(Card).where(Card.user_id == user.id, *build_search_conditions(query.q))
+    card_ids = select(Card.id).where(Card.user_id == user.id, *build_search_conditions(query.q))
     if query.tab:
-        statement = statement.where(Card.tab == query.tab)
+        card_ids = card_ids.where(Card.tab == query.tab)
     if query.batch_id:
-        statement = statement.where(Card.batch_id == query.batch_id)
+        card_ids = card_ids.where(Card.batch_id == query.batch_id)
     ordering = ORDERING_BY_SORT[query.sort]
-    cards, next_cursor = fetch_page(statement, ordering, query.cursor, query.limit)
+    # The ids come from an index alone, so a search does not read the rows that it rejects.
+    page_ids = select_page(card_ids, ordering, query.cursor, query.limit)
+    statement = select(Card).where(Card.id.in_(page_ids))
+    cards, next_cursor = fetch_page(statement, ordering, None, query.limit)
     return CardPage(
         cards=[CardResponse.model_validate(card) for card in cards], next_cursor=next_cursor
     )

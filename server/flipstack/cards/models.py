@@ -14,6 +14,10 @@ from flipstack.listing_options import ListingFormat, ShippingMethod
 _TAB_CASES = " ".join(f"WHEN '{status}' THEN '{tab}'" for status, tab in TAB_BY_STATUS.items())
 
 
+def _create_inventory_index(sort_column: str) -> Index:
+    return Index(None, "user_id", "tab", sort_column, "id", postgresql_include=["search_text"])
+
+
 class Batch(Base):
     __tablename__ = "batches"
     __table_args__ = (Index(None, "user_id", "created_at", "id"),)
@@ -29,9 +33,9 @@ class Card(Base):
     __tablename__ = "cards"
     __table_args__ = (
         Index(None, "batch_id", "scan_index", "id"),
-        Index(None, "user_id", "tab", "status_changed_at", "id"),
-        Index(None, "user_id", "tab", "price_sort_key", "id"),
-        Index(None, "user_id", "tab", "player_sort_key", "id"),
+        _create_inventory_index("status_changed_at"),
+        _create_inventory_index("price_sort_key"),
+        _create_inventory_index("player_sort_key"),
         Index(None, "identify_due_at", postgresql_where=text("identify_due_at IS NOT NULL")),
         Index(None, "pricing_due_at", postgresql_where=text("pricing_due_at IS NOT NULL")),
     )

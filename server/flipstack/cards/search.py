@@ -7,6 +7,9 @@ from sqlalchemy import ColumnElement
 
 from flipstack.cards.models import Card
 
+# An index entry holds 2,700 bytes. Only characters that normalisation expands can exceed this.
+MAX_SEARCH_TEXT_LENGTH = 500
+
 
 def split_search_words(text: str) -> list[str]:
     decomposed_text = unicodedata.normalize("NFKD", text.casefold())
@@ -18,8 +21,9 @@ def split_search_words(text: str) -> list[str]:
 def build_search_text(card: Card) -> str:
     parts = [card.player, card.set_name, card.parallel, card.card_number, card.team, card.title]
     words = split_search_words(" ".join([str(card.year or ""), *parts]))
-    return " ".join(dict.fromkeys(words))
+    return " ".join(dict.fromkeys(words))[:MAX_SEARCH_TEXT_LENGTH]
 
 
 def build_search_conditions(query_text: str) -> list[ColumnElement[bool]]:
-    return [Card.search_text.contains(word) for word in split_search_words(query_text)]
+    # A word has only letters and digits, so it needs no escaping.
+    return [Card.search_text.like(f"%{word}%") for word in split_search_words(query_text)]

@@ -76,3 +76,13 @@ def test_lookup_omits_unknown_ids(client, user):
     response = client.post("/cards/lookup", json={"ids": [card_id, str(uuid4())]})
 
     assert [card["id"] for card in response.json["cards"]] == [card_id]
+
+
+def test_text_that_normalisation_expands_fits_the_search_index(client, user):
+    # NFKD turns each of these characters into three to six katakana.
+    text = "".join(chr(code_point) for code_point in range(0x3300, 0x3350))
+    edit = {"player": text, "team": text[::-1], "parallel": text[::2] * 2, "set": text[:9:-1]}
+
+    response = client.patch(f"/cards/{create_card(user).id}", json=edit)
+
+    assert response.status_code == 200
