@@ -1,13 +1,13 @@
 """Keeps each card's median, and any price derived from it, up to date."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Callable, Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Uuid, any_, literal, select, update
+from sqlalchemy import ColumnElement, Text, Uuid, any_, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import load_only
 
@@ -19,6 +19,7 @@ from flipstack.cards.service import get_card, record_card_change
 from flipstack.cards.states import UNREVIEWED_STATUSES, CardStatus
 from flipstack.database import db, get_utc_now
 from flipstack.events import publish_event
+from flipstack.hobby.text import normalize_text
 from flipstack.pricing.comps import Comp, collect_comps, summarize_grades
 from flipstack.pricing.identities import (
     PRICING_COLUMNS,
@@ -30,6 +31,7 @@ from flipstack.pricing.matching import (
     CardIdentity,
     CompGrade,
     get_required_tokens,
+    get_surname,
     get_title_tokens,
 )
 from flipstack.pricing.source_cache import SourceResult, SourceStatus, search_source
@@ -107,7 +109,7 @@ def find_candidate_cards(user_id: UUID, titles: Collection[str]) -> dict[Card, s
         for token in get_title_tokens(title):
             titles_by_token[token].add(title)
     titles_by_card = {}
-    for card in _load_unsold_cards(user_id):
+    for card in _load_unsold_cards(user_id, lambda player: get_surname(player) in titles_by_token):
         identity = get_identity(card)
         tokens = get_required_tokens(identity) if identity else []
         if tokens and (found := set.intersection(*(titles_by_token[token] for token in tokens))):
@@ -120,12 +122,13 @@ def schedule_repricing(user_id: UUID, titles: Collection[str]) -> None:
     _schedule_cards(user_id, [card.id for card in find_candidate_cards(user_id, titles)])
 
 
-def schedule_identity_repricing(user_id: UUID, identity_key: UUID) -> None:
+def schedule_identity_repricing(user_id: UUID, identity: CardIdentity) -> None:
     """Queue each of the seller's copies of one card."""
+    identity_key, player_key = get_identity_key(identity), normalize_text(identity.player)
     card_ids = [
         card.id
-        for card in _load_unsold_cards(user_id)
-        if (identity := get_identity(card)) and get_identity_key(identity) == identity_key
+        for card in _load_unsold_cards(user_id, lambda player: normalize_text(player) == player_key)
+        if (card_identity := get_identity(card)) and get_identity_key(card_identity) == identity_key
     ]
     _schedule_cards(user_id, card_ids)
 
@@ -134,8 +137,12 @@ def schedule_repricing_of_all_cards() -> None:
     _mark_due(Card.pricing_due_at.is_not(None))
 
 
-def _load_unsold_cards(user_id: UUID) -> Sequence[Card]:
-    statement = select(Card).where(Card.user_id == user_id, Card.status != CardStatus.SOLD)
+def _load_unsold_cards(user_id: UUID, is_player_relevant: Callable[[str], bool]) -> Sequence[Card]:
+    """Select by player first, because matching every card of a large inventory takes seconds."""
+    is_unsold = (Card.user_id == user_id) & (Card.status != CardStatus.SOLD)
+    all_players = db.session.scalars(select(Card.player).where(is_unsold).distinct())
+    players = [player for player in all_players if is_player_relevant(player)]
+    statement = select(Card).where(is_unsold, Card.player == any_(literal(players, ARRAY(Text))))
     return db.session.scalars(statement.options(load_only(*PRICING_COLUMNS))).all()
 
 

@@ -119,7 +119,7 @@ def save_comp_choice(
             )
             for report_id in comp.report.all_ids
         )
-    schedule_identity_repricing(user.id, identity_key)
+    schedule_identity_repricing(user.id, pricing.identity)
     db.session.commit()
     return get_comps(user, choice.card_id)
 

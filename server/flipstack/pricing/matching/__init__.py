@@ -5,6 +5,7 @@ contains all of `get_required_tokens(card)`, so a containment index finds the ca
 """
 
 from flipstack.pricing.matching.classify import classify_title
+from flipstack.pricing.matching.profile import get_surname
 from flipstack.pricing.matching.search_tokens import get_required_tokens, get_title_tokens
 from flipstack.pricing.matching.title import ParsedTitle, parse_title
 from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
@@ -16,6 +17,7 @@ __all__ = [
     "ParsedTitle",
     "classify_title",
     "get_required_tokens",
+    "get_surname",
     "get_title_tokens",
     "parse_title",
 ]

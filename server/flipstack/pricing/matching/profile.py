@@ -96,8 +96,18 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
     )
 
 
+def get_surname(player: str) -> str:
+    """Return the first player's surname as a title token, or "" if `player` has no name in it."""
+    names = [word for word in _split_first_player(player) if word not in _SUFFIXES]
+    return names[-1] if names else ""
+
+
+def _split_first_player(player: str) -> tuple[str, ...]:
+    return split_phrase(_PLAYER_SEPARATOR.split(player)[0])
+
+
 def _build_player_profile(player: str) -> PlayerProfile:
-    first_player = split_phrase(_PLAYER_SEPARATOR.split(player)[0])
+    first_player = _split_first_player(player)
     names = [word for word in first_player if word not in _SUFFIXES]
     given_names = set(names[:-1])
     for group in vocabulary.get_given_names():
@@ -106,7 +116,7 @@ def _build_player_profile(player: str) -> PlayerProfile:
             given_names |= spellings
     words = frozenset(split_phrase(player)) - _SUFFIXES
     return PlayerProfile(
-        surname=names[-1] if names else "",
+        surname=get_surname(player),
         given_names=frozenset(given_names),
         suffixes=_SUFFIXES.intersection(first_player),
         words=words,
