@@ -16,8 +16,9 @@ from typing import Any, TypeVar, cast
 
 Result = TypeVar("Result")
 
-# The lowest priority, so that the API and PostgreSQL on the same machine never wait for a core.
-CHILD_NICENESS = 19
+# The API and PostgreSQL get a shared core first. A higher value would let a busy machine starve a
+# call until it times out.
+CHILD_NICENESS = 5
 
 
 class ProcessCallError(Exception):
