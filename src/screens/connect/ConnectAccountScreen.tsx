@@ -162,13 +162,26 @@ export function ConnectAccountScreen(props: Props) {
   return (
     <Screen
       title={TITLE}
-      footer={actionsByState[state].map((action, index) => (
-        <Button
-          key={action.label}
-          variant={index === 0 ? 'primary' : 'text'}
-          {...action}
-        />
-      ))}>
+      footer={
+        <>
+          {state === 'needs_postal_code' && (
+            <TextField
+              {...POSTAL_CODE_FIELD_PROPS}
+              value={postalCodeText}
+              error={postalCodeError}
+              onChangeText={setPostalCodeText}
+              onSubmitEditing={submitPostalCode}
+            />
+          )}
+          {actionsByState[state].map((action, index) => (
+            <Button
+              key={action.label}
+              variant={index === 0 ? 'primary' : 'text'}
+              {...action}
+            />
+          ))}
+        </>
+      }>
       <ConsentNotice progress={progress} />
       {setup.errorMessage && (
         <Notice tone="error" message={setup.errorMessage} />
@@ -188,18 +201,8 @@ export function ConnectAccountScreen(props: Props) {
         {detail && (
           <Notice
             tone="neutral"
-            title="eBay’s reason"
+            title="What went wrong"
             message={detail}
-            style={styles.fullWidth}
-          />
-        )}
-        {state === 'needs_postal_code' && (
-          <TextField
-            {...POSTAL_CODE_FIELD_PROPS}
-            value={postalCodeText}
-            error={postalCodeError}
-            onChangeText={setPostalCodeText}
-            onSubmitEditing={submitPostalCode}
             style={styles.fullWidth}
           />
         )}

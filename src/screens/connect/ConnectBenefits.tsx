@@ -9,12 +9,12 @@ export function ConnectBenefits() {
         <IconRow
           icon="storefront-outline"
           title="Your listings, your money"
-          subtitle="Cards go live on your account, and eBay pays you."
+          subtitle="You keep the sale and the buyer."
         />
         <IconRow
           icon="file-document-check-outline"
           title="Policies made for you"
-          subtitle="Envelope and ground shipping, payment and returns."
+          subtitle="Shipping, payment and returns."
         />
         <IconRow
           icon="chart-line"

@@ -2,7 +2,6 @@ export const POSTAL_CODE_ERROR = 'Enter a 5-digit ZIP code.';
 
 export const POSTAL_CODE_FIELD_PROPS = {
   label: 'ZIP code',
-  placeholder: '10001',
   inputMode: 'numeric',
   autoComplete: 'postal-code',
   maxLength: 10,

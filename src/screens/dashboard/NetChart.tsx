@@ -16,6 +16,7 @@ import {describeBucket, formatBucket, summarizeChart} from './periodLabels';
 const PLOT_HEIGHT = 112;
 /** Keeps the dot and the line's stroke inside the plot. */
 const INSET = 7;
+const MIN_LABELLED_ZERO_HEIGHT = 24;
 const AXIS_LABEL_WIDTH = 64;
 const AXIS_LABEL_STEPS = {day: 6, week: 1, month: 7, year: 3};
 
@@ -68,6 +69,7 @@ export function NetChart({dashboard}: {dashboard: Dashboard}) {
           <NetLine
             values={elapsedBuckets.map(bucket => bucket.netCents)}
             markedIndex={selectedIndex ?? lastIndex}
+            bucketCount={buckets.length}
             width={width}
             bucketSpacing={bucketSpacing}
           />
@@ -87,11 +89,18 @@ export function NetChart({dashboard}: {dashboard: Dashboard}) {
 type NetLineProps = {
   values: number[];
   markedIndex: number;
+  bucketCount: number;
   width: number;
   bucketSpacing: number;
 };
 
-function NetLine({values, markedIndex, width, bucketSpacing}: NetLineProps) {
+function NetLine({
+  values,
+  markedIndex,
+  bucketCount,
+  width,
+  bucketSpacing,
+}: NetLineProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const totalCents = values.reduce((sum, cents) => sum + cents, 0);
@@ -104,6 +113,7 @@ function NetLine({values, markedIndex, width, bucketSpacing}: NetLineProps) {
   const rangeCents = Math.max(0, ...values) - minCents || 1;
   const getHeight = (cents: number) =>
     INSET + ((cents - minCents) / rangeCents) * (PLOT_HEIGHT - INSET);
+  const zeroHeight = getHeight(0);
   return (
     <View aria-hidden style={styles.plot}>
       <LineChart
@@ -127,6 +137,15 @@ function NetLine({values, markedIndex, width, bucketSpacing}: NetLineProps) {
         endFillColor={color}
         startOpacity={hasValues ? 0.3 : 0}
         endOpacity={0}
+        // The zero line is a second series, so that it shares the plot's offsets.
+        data2={Array.from({length: bucketCount}, () => ({value: zeroHeight}))}
+        color2={colors.fieldBorder}
+        thickness2={1}
+        startOpacity2={0}
+        endOpacity2={0}
+        hideDataPoints2
+        zIndex1={1}
+        zIndex2={0}
         hideRules
         hideYAxisText
         yAxisLabelWidth={0}
@@ -137,13 +156,15 @@ function NetLine({values, markedIndex, width, bucketSpacing}: NetLineProps) {
         // Its entry animation runs timers even when it is not shown.
         animationDuration={0}
       />
-      <View style={[styles.zeroLine, {bottom: getHeight(0)}]}>
-        {minCents < 0 && (
-          <Text variant="footnote" color="textSecondary" style={styles.zero}>
-            $0
-          </Text>
-        )}
-      </View>
+      {zeroHeight > MIN_LABELLED_ZERO_HEIGHT && (
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          style={[styles.zeroLabel, {top: CHART_HEIGHT - zeroHeight}]}>
+          $0
+        </Text>
+      )}
     </View>
   );
 }
@@ -203,15 +224,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: 1,
     backgroundColor: colors.outline,
   },
-  zeroLine: {
-    position: 'absolute',
-    zIndex: -1,
-    left: 0,
-    right: 0,
-    height: 1,
-    backgroundColor: colors.divider,
-  },
-  zero: {position: 'absolute', right: 0, top: 2},
+  zeroLabel: {position: 'absolute', right: 0},
   axis: {height: 16, marginBottom: spacing.xs},
   tallAxis: {height: 24},
   axisLabel: {position: 'absolute', width: AXIS_LABEL_WIDTH},

@@ -1,9 +1,9 @@
 import {parseISO} from 'date-fns/parseISO';
-import React, {useState} from 'react';
+import React, {Fragment, useState} from 'react';
 
 import {Chip, ChipGroup, FieldRow, Panel, PickerField} from '../../components';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
-import {useTheme} from '../../theme';
+import {useLayoutSize, useTheme} from '../../theme';
 import {formatFullDate, formatIsoDate} from '../../utils/dates';
 import {listRangePresets, setRangeBound, type DateRange} from './exportRanges';
 
@@ -15,6 +15,7 @@ type RangeFieldsProps = {
 export function RangeFields({range, onChange}: RangeFieldsProps) {
   const {DatePicker} = useDeviceServices();
   const {isDark} = useTheme();
+  const DateFields = useLayoutSize().isCompact ? Fragment : FieldRow;
   const [bound, setBound] = useState<keyof DateRange>('startDate');
   const [isPicking, setIsPicking] = useState(false);
 
@@ -40,7 +41,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
           />
         ))}
       </ChipGroup>
-      <FieldRow>
+      <DateFields>
         <PickerField
           label="From"
           value={formatFullDate(range.startDate)}
@@ -51,7 +52,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
           value={formatFullDate(range.endDate)}
           onPress={() => openPicker('endDate')}
         />
-      </FieldRow>
+      </DateFields>
       <DatePicker
         isVisible={isPicking}
         isDark={isDark}

@@ -112,7 +112,7 @@ export function SaleDetailScreen({route}: RootScreenProps<'SaleDetail'>) {
           ])}
         />
         <IconRow
-          icon="postage-stamp"
+          icon="email-fast-outline"
           title="Postage bought elsewhere"
           value={
             order.externalPostageCents === null

@@ -22,7 +22,7 @@ export function ToShipEntry({style}: {style?: StyleProp<ViewStyle>}) {
         icon="package-variant-closed"
         tone={tone === 'neutral' ? 'primary' : 'warning'}
         title={`${pluralize(data.orderCount, 'order')} to ship`}
-        subtitle={data.orderCount > 1 ? `Earliest: ${label}` : label}
+        subtitle={data.orderCount > 1 ? `${label} (earliest)` : label}
         onPress={() => navigation.navigate('ToShip')}
       />
     </RowGroup>

@@ -5,7 +5,7 @@ import {setHours} from 'date-fns/setHours';
 import type {Dashboard, DashboardBucket, Period} from '../../api/generated';
 import {formatDate, formatFullDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
-import {formatCount, pluralize} from '../../utils/text';
+import {formatCount, joinParts, pluralize} from '../../utils/text';
 
 export const PERIOD_LABELS: Record<Period, string> = {
   day: 'Day',
@@ -48,7 +48,15 @@ export function formatPeriod({period, startDate, endDate}: Dashboard): string {
   }
 }
 
-function formatPreviousPeriod({period, previousDate}: Dashboard): string {
+/** A period in progress is compared with the same part of the one before. */
+function formatPreviousPeriod({
+  period,
+  previousDate,
+  nextDate,
+}: Dashboard): string {
+  if (nextDate === null) {
+    return `this time ${period === 'day' ? 'yesterday' : `last ${period}`}`;
+  }
   const patterns = {day: 'MMM d', month: 'MMM', year: 'y'};
   return period === 'week'
     ? 'week before'
@@ -104,9 +112,12 @@ export function summarizeChart({period, buckets, totals}: Dashboard): string {
     `${formatBucket(period, bucket, 'full')} (${formatMoney(bucket.netCents)})`;
   const best = soldBuckets[0];
   const worst = soldBuckets[soldBuckets.length - 1];
-  return [
-    `${pluralize(totals.saleCount, 'sale')}.`,
-    ...(best.netCents > 0 ? [`Best: ${describe(best)}.`] : []),
-    ...(worst.netCents < 0 ? [`Worst: ${describe(worst)}.`] : []),
-  ].join(' ');
+  const extremes = joinParts(
+    [
+      best.netCents > 0 && `Best: ${describe(best)}.`,
+      worst.netCents < 0 && `Worst: ${describe(worst)}.`,
+    ],
+    '\n',
+  );
+  return joinParts([`${pluralize(totals.saleCount, 'sale')}.`, extremes], ' ');
 }

@@ -60,7 +60,7 @@ export function ConnectionPanel({
 }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {isCompact} = useLayoutSize();
+  const {isCompact, isLargeText} = useLayoutSize();
   const {confirmDisconnect, isDisconnecting} = useDisconnect();
   const {state, username, message, detail} = connection;
   const {chipLabel, icon, tone} = CONNECTION_STATES[state];
@@ -82,7 +82,9 @@ export function ConnectionPanel({
       <View style={styles.account}>
         <IconBadge name="storefront-outline" size={44} />
         <View style={styles.labels}>
-          <Text variant="heading">{joinParts(['eBay', username])}</Text>
+          <Text variant="heading" numberOfLines={isLargeText ? 2 : 1}>
+            {joinParts(['eBay', username])}
+          </Text>
           <StatusChip label={chipLabel} icon={icon} tone={tone} />
         </View>
         {isDisconnectInline && disconnectButton}
