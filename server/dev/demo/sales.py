@@ -27,6 +27,9 @@ from flipstack.listings.states import ListingState
 from flipstack.sales.models import SyncCursor
 from flipstack.sales.sync import sync_sales
 
+# An own sale counts as a comp. The demo keeps one card without comps, and one with round medians.
+UNSOLD_SAMPLE_IDS = {"derek-sato", "andre-whitlock"}
+
 POSTAGE_CENTS = {ShippingMethod.ENVELOPE: 82, ShippingMethod.GROUND: 693}
 LISTING_DURATION = timedelta(days=6)
 EARLIER_ORDER_COUNT = 24
@@ -99,15 +102,14 @@ def _place_order(order: DemoOrder, listings: list[Listing]) -> None:
 def add_demo_sales(user: User) -> None:
     context = get_seller_context(user.id)
     batch = add_batch(user, "Binder 1")
-    # An own sale counts as a comp, and the demo needs one card that has none.
-    samples = [sample for sample in load_sample_cards() if sample.id != "derek-sato"]
+    samples = [sample for sample in load_sample_cards() if sample.id not in UNSOLD_SAMPLE_IDS]
     generator = random.Random(1)
     image_urls: dict[str, str] = {}
     scan_index = 0
     for order in DEMO_ORDERS:
         listings = []
         for _ in range(order.card_count):
-            sample = samples[scan_index * 5 % len(samples)]
+            sample = samples[scan_index * 3 % len(samples)]
             card = add_sample_card(user, batch, scan_index, sample, CardStatus.READY)
             card.price_cents = round(sample.typical_price_cents * generator.uniform(0.85, 1.15))
             card.promote = order.is_promoted

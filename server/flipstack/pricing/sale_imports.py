@@ -161,13 +161,11 @@ def _parse_content(user: User, content: schemas.ImportDocument | schemas.TypedSa
     IMPORT_LIMIT.consume(str(user.id))
     # Parsing can take seconds, so it runs with no transaction open.
     db.session.commit()
-    # Text that was copied up to the middle of an emoji ends in an unpaired surrogate.
-    encoded_text = content.text.encode(errors="ignore")
     try:
         if content.kind == "csv":
-            result = parse_csv(encoded_text, date_order=content.date_order)
+            result = parse_csv(content.text.encode(), date_order=content.date_order)
         else:
-            result = parse_pasted_text(encoded_text.decode(), date_order=content.date_order)
+            result = parse_pasted_text(content.text, date_order=content.date_order)
     except SaleImportError as error:
         status = 413 if error.code is ImportErrorCode.TOO_LARGE else 422
         raise ApiError(status, error.code, error.message) from error

@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Card} from '../../api/types';
 import {Button, Chip, Text} from '../../components';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
-import {spacing} from '../../theme';
+import {spacing, useLayoutSize} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {CardHeading} from './CardHeading';
 import {applyKey, Keypad} from './Keypad';
@@ -29,7 +29,9 @@ export function PriceEntry({
   onChangeText,
   onUsePrice,
 }: PriceEntryProps) {
-  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const {height} = useWindowDimensions();
+  const {isLargeText} = useLayoutSize();
+  const isTall = height >= TALL_SCREEN_HEIGHT && !isLargeText;
   const {haptics} = useDeviceServices();
   const openSoldSearch = useSoldSearch();
   const label = card.format === 'auction' ? 'Starting bid' : 'Price';
