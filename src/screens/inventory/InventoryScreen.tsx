@@ -2,6 +2,7 @@ import React, {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {MAX_SELECTION_COUNT} from '../../api/listingQueries';
+import type {InventoryTab} from '../../api/types';
 import {
   CardListSkeleton,
   HeaderAction,
@@ -56,6 +57,11 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
   const hasCards = list.cardIds.length > 0;
   const hasBulkActions = tab !== 'sold';
 
+  function changeTab(nextTab: InventoryTab) {
+    stopSelecting();
+    setTab(nextTab);
+  }
+
   const publishAll = async () =>
     navigation.navigate('PublishConfirm', {cardIds: await loadSelectableIds()});
   const shortcutsByTab = {
@@ -87,10 +93,10 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
         </>
       );
     }
-    return selectedIds.size > 0 &&
-      list.cardIds
-        .slice(0, MAX_SELECTION_COUNT)
-        .every(id => selectedIds.has(id)) ? (
+    const isAllSelected =
+      selectedIds.size >= MAX_SELECTION_COUNT ||
+      list.cardIds.every(id => selectedIds.has(id));
+    return isAllSelected ? (
       <HeaderAction label="Clear" onPress={() => selectCards([])} />
     ) : (
       <HeaderAction
@@ -116,7 +122,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
         tab={tab}
         searchText={searchText}
         summary={summary}
-        onChangeTab={setTab}
+        onChangeTab={changeTab}
         onClearSearch={() => setSearchInput('')}
       />
     );
@@ -147,20 +153,16 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
           />
         )
       }>
-      {!selectedIds && (
-        <>
-          <View style={styles.search}>
-            <SearchField
-              label="Search inventory"
-              placeholder="Player, set or number"
-              maxLength={MAX_SEARCH_LENGTH}
-              value={searchInput}
-              onChangeText={setSearchInput}
-            />
-          </View>
-          <TabChips tab={tab} summary={summary} onChange={setTab} />
-        </>
-      )}
+      <View style={styles.search}>
+        <SearchField
+          label="Search inventory"
+          placeholder="Player, set or number"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={searchInput}
+          onChangeText={setSearchInput}
+        />
+      </View>
+      <TabChips tab={tab} summary={summary} onChange={changeTab} />
       <CardList
         key={listKey}
         list={list}

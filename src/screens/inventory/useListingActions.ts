@@ -58,6 +58,7 @@ export function useListingActions() {
 
   async function sendEndRequest(cardIds: string[]): Promise<string> {
     if (cardIds.length === 1) {
+      showSnackbar({message: 'Ending the listing…'});
       await dispatch(
         endpoints.endListing.initiate({cardId: cardIds[0]}, UNTRACKED),
       ).unwrap();

@@ -17,15 +17,17 @@ export function usePublishCards() {
     const cards = items
       .filter(item => item.blockers.length === 0)
       .map(({card}) => ({cardId: card.id, version: card.version}));
-    const {error} = await sendPublishRequest({
-      publishRequest: {cards, termsVersion},
-    });
+    const request = sendPublishRequest({publishRequest: {cards, termsVersion}});
+    const {error} = await request;
     if (error) {
       haptics.trigger('error');
       // A refusal means that the cards or the connection differ from the preview.
       dispatch(api.util.invalidateTags(['Card', 'User']));
     } else if (navigation.isFocused()) {
       navigation.dispatch(StackActions.popTo('PublishProgress'));
+    } else {
+      // The seller opened another screen meanwhile, and can return to this one.
+      request.reset();
     }
   }
 
