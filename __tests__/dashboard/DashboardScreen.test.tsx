@@ -74,9 +74,16 @@ it('disables Next in the current period', async () => {
 });
 
 it.each([
-  [{netChangeCents: 369, netChangePercent: 18}, 'Up 18% vs Feb'],
-  [{netChangeCents: -500, netChangePercent: null}, 'Down $5.00 vs Feb'],
-  [{netChangeCents: 0, netChangePercent: 0}, 'Same as Feb'],
+  [
+    {netChangeCents: 369, netChangePercent: 18},
+    'Up 18% vs this time last month',
+  ],
+  [
+    {netChangeCents: -500, netChangePercent: null},
+    'Down $5.00 vs this time last month',
+  ],
+  [{netChangeCents: 0, netChangePercent: 0}, 'Same as this time last month'],
+  [{netChangePercent: 18, nextDate: '2026-04-01'}, 'Up 18% vs Feb'],
 ])('describes the change %j as "%s"', async (change, label) => {
   await renderDashboard(createServer(buildDashboard([buildSale()], change)));
 

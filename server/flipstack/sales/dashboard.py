@@ -11,6 +11,7 @@ from flipstack.sales import queries
 from flipstack.sales.models import Sale, SyncCursor
 from flipstack.sales.periods import (
     PERIOD_LENGTHS,
+    get_comparison_end,
     get_day_start,
     get_period_start,
     list_bucket_starts,
@@ -40,17 +41,19 @@ def _describe_bucket(local_start: datetime, totals: SalesTotals) -> DashboardBuc
 
 def build_dashboard(user: User, query: DashboardQuery) -> Dashboard:
     time_zone = ZoneInfo(user.time_zone)
-    today = get_utc_now().astimezone(time_zone).date()
+    now = get_utc_now()
+    today = now.astimezone(time_zone).date()
     start_date = get_period_start(query.period, query.date or today)
     previous_date = start_date - PERIOD_LENGTHS[query.period]
     next_date = start_date + PERIOD_LENGTHS[query.period]
     end_date = next_date - timedelta(days=1)
 
     bucket_starts = list_bucket_starts(query.period, start_date, time_zone)
-    previous_totals, *bucket_totals = sum_sales_by_interval(
+    previous_totals, _uncompared_totals, *bucket_totals = sum_sales_by_interval(
         user,
         [
             get_day_start(previous_date, time_zone),
+            get_comparison_end(query.period, start_date, now, time_zone),
             *bucket_starts,
             get_day_start(next_date, time_zone),
         ],

@@ -49,3 +49,17 @@ def list_bucket_starts(period: Period, start_date: date, time_zone: ZoneInfo) ->
     else:
         dates = [start_date + timedelta(days=day) for day in range((end_date - start_date).days)]
     return [get_day_start(bucket_date, time_zone) for bucket_date in dates]
+
+
+def get_comparison_end(
+    period: Period, start_date: date, now: datetime, time_zone: ZoneInfo
+) -> datetime:
+    """Return the end of the part of the previous period that this one is compared with.
+
+    A period in progress is compared with the same elapsed wall-clock time of the previous one.
+    """
+    start = datetime.combine(start_date, time.min, time_zone)
+    local_now = now.astimezone(time_zone)
+    if not start <= local_now < start + PERIOD_LENGTHS[period]:
+        return start.astimezone(UTC)
+    return min(start, start - PERIOD_LENGTHS[period] + (local_now - start)).astimezone(UTC)

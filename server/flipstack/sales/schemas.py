@@ -151,7 +151,9 @@ class Dashboard(ApiModel):
     previous_date: dt.date = Field(description="The `date` that requests the previous period.")
     next_date: dt.date | None = Field(description="Null when the next period has not begun.")
     totals: SalesTotals
-    previous_totals: SalesTotals
+    previous_totals: SalesTotals = Field(
+        description="For the current period, only up to the same point in the previous one."
+    )
     net_change_cents: int
     net_change_percent: int | None = Field(description="Null unless the previous net is positive.")
     buckets: list[DashboardBucket]

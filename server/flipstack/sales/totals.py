@@ -37,7 +37,9 @@ def sum_sales_by_interval(user: User, boundaries: Sequence[datetime]) -> list[Sa
         .lateral()
     )
     rows = db.session.execute(
-        select(sums).join_from(intervals, sums, true()).order_by(intervals.c.starts_at)
+        select(sums)
+        .join_from(intervals, sums, true())
+        .order_by(intervals.c.starts_at, intervals.c.ends_at)
     )
     return [
         SalesTotals(

@@ -1,10 +1,13 @@
 from datetime import UTC, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 import pytest
 import time_machine
 
 from tests.factories import create_card, create_user
 from tests.sales.factories import MARCH_NOON, create_sale
+
+NEW_YORK = ZoneInfo("America/New_York")
 
 
 @pytest.fixture
@@ -91,6 +94,38 @@ def test_change_compares_with_the_previous_period(client, user):
     dashboard = get_dashboard(client)
 
     assert (dashboard["netChangeCents"], dashboard["netChangePercent"]) == (500, 25)
+
+
+@pytest.mark.parametrize(
+    ("period", "previous_time"),
+    [
+        ("day", datetime(2026, 3, 9, 11, tzinfo=NEW_YORK)),
+        # Daylight-saving time began between this time and now.
+        ("week", datetime(2026, 3, 3, 11, tzinfo=NEW_YORK)),
+        ("month", datetime(2026, 2, 10, 11, tzinfo=NEW_YORK)),
+        ("year", datetime(2025, 3, 10, 11, tzinfo=NEW_YORK)),
+    ],
+)
+def test_current_period_is_compared_with_the_same_part_of_the_previous_one(
+    client, user, period, previous_time
+):
+    create_sale(user, item_cents=2000, sold_at=previous_time - timedelta(minutes=1))
+    create_sale(user, item_cents=9000, sold_at=previous_time + timedelta(minutes=1))
+
+    with time_machine.travel(datetime(2026, 3, 10, 11, tzinfo=NEW_YORK).timestamp()):
+        dashboard = get_dashboard(client, period, "2026-03-10")
+
+    assert dashboard["previousTotals"]["netCents"] == 2000
+
+
+def test_end_of_a_long_month_is_compared_with_all_of_a_short_one(client, user):
+    create_sale(user, item_cents=2000, sold_at=datetime(2026, 2, 28, 23, tzinfo=NEW_YORK))
+    create_sale(user, item_cents=9000, sold_at=datetime(2026, 3, 1, 1, tzinfo=NEW_YORK))
+
+    with time_machine.travel(datetime(2026, 3, 30, 16, tzinfo=UTC)):
+        dashboard = get_dashboard(client)
+
+    assert dashboard["previousTotals"]["netCents"] == 2000
 
 
 def test_change_from_a_loss_has_no_percentage(client, user):
