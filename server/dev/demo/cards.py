@@ -13,7 +13,7 @@ from flipstack.api import ApiModel
 from flipstack.cards.attributes import Sport
 from flipstack.cards.drafts import refresh_draft
 from flipstack.cards.image_processing import EncodedPhoto, encode_photo
-from flipstack.cards.image_storage import build_image_key, write_photo
+from flipstack.cards.image_storage import build_image_key, get_image_path, get_thumbnail_key
 from flipstack.cards.models import Batch, Card
 from flipstack.cards.schemas import FieldReading, IdentificationDetails
 from flipstack.cards.service import request_pricing
@@ -53,7 +53,11 @@ def _encode_sample_photo(file_name: str) -> EncodedPhoto:
 def _store_sample_photo(card: Card, file_name: str) -> str:
     photo = _encode_sample_photo(file_name)
     image_key = build_image_key(card.user_id, card.id, photo)
-    write_photo(image_key, photo)
+    path = get_image_path(image_key)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    # `write_photo` waits for the disk after each file, which sample data does not need.
+    path.write_bytes(photo.full_size)
+    get_image_path(get_thumbnail_key(image_key)).write_bytes(photo.thumbnail)
     return image_key
 
 

@@ -11,10 +11,18 @@ from dev.fake_ebay.api.oauth import DEFAULT_USERNAME
 from dev.fake_ebay.app import Call, FakeEbayApp
 from dev.fake_ebay.order_simulator import OrderSimulator
 from dev.fake_ebay.shipping import ShippingTerms, get_shipping_terms
-from dev.fake_ebay.state import Keyset, Listing, Seller, get_current_time
+from dev.fake_ebay.state import (
+    FIRST_LISTING_ID,
+    FIRST_OFFER_ID,
+    Keyset,
+    Listing,
+    Offer,
+    Seller,
+    get_current_time,
+)
 from dev.fake_ebay.store import Store
 from dev.fake_ebay.transport import ExchangeObserver, InProcessTransport
-from dev.fake_ebay.wire import format_amount, format_time
+from dev.fake_ebay.wire import Json, format_amount, format_time
 
 
 class FakeEbay:
@@ -77,6 +85,21 @@ class FakeEbay:
     def create_deletion_notification(self, username: str = DEFAULT_USERNAME) -> tuple[bytes, str]:
         """Return a signed account-deletion request: its body and X-EBAY-SIGNATURE header."""
         return create_deletion_notification(self.get_seller(username))
+
+    def add_listing(self, user_id: str, item: Json, offer: Json) -> str:
+        """Add an active fixed-price listing without calls or validation, and return its id."""
+        with self.store.edit() as state:
+            seller = next(seller for seller in state.sellers.values() if seller.user_id == user_id)
+            listing_id, offer_id = (
+                state.create_id(FIRST_LISTING_ID),
+                state.create_id(FIRST_OFFER_ID),
+            )
+            seller.items[offer["sku"]] = item
+            seller.offers[offer_id] = Offer(offer_id, offer, listing_id)
+            state.listings[listing_id] = Listing(
+                listing_id, seller.username, item, offer, get_current_time(), None
+            )
+            return listing_id
 
     def get_listing(self, listing_id: str) -> Listing:
         with self.store.lock:

@@ -6,6 +6,9 @@ from typing import Any
 
 from dev.fake_ebay.wire import Json, parse_cents
 
+FIRST_OFFER_ID = 8_400_000_000
+FIRST_LISTING_ID = 110_550_000_000
+
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
@@ -83,6 +86,11 @@ class Listing:
             raise ValueError(f"bid_cents {bid_cents} is below the price, {self.price_cents}")
         self.high_bid_cents = bid_cents
 
+    def restock(self) -> None:
+        """A sold-out fixed-price listing returns when its item has a quantity again."""
+        if self.status == "OUT_OF_STOCK":
+            self.status, self.order_id = "ACTIVE", None
+
     def end_auction(self) -> None:
         self.status = "ENDED"
         self.sold_quantity = 0 if self.high_bid_cents is None else 1
@@ -148,6 +156,7 @@ class Order:
     created_at: datetime
     modified_at: datetime
     ship_by: datetime
+    is_paid: bool = True
     is_fulfilled: bool = False
     is_cancelled: bool = False
     refunds: list[Refund] = field(default_factory=list)

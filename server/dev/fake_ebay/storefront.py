@@ -76,7 +76,7 @@ def show_image(image_id: str) -> Response:
 
 
 @blueprint.post("/itm/<listing_id>/<any(bid, close):action>")
-def act_on_auction(listing_id: str, action: str) -> ResponseReturnValue:
+def update_auction(listing_id: str, action: str) -> ResponseReturnValue:
     listing = find_listing(listing_id)
     if action == "bid":
         listing.place_bid(listing.price_cents + BID_INCREMENT_CENTS)
@@ -113,7 +113,7 @@ def show_orders(order_id: str | None = None) -> str:
 
 
 @blueprint.post("/orders/<order_id>")
-def act_on_order(order_id: str) -> ResponseReturnValue:
+def update_order(order_id: str) -> ResponseReturnValue:
     order = get_state().orders.get(order_id) or abort(404)
     simulator = OrderSimulator(get_store())
     match request.form.get("action"):

@@ -23,13 +23,13 @@ from flipstack.marketplace import (
     RefusedError,
     SellerCredentials,
     ShippingCharges,
-    ShippingService,
     UnavailableError,
 )
 
 # A seller can edit or delete policies on the marketplace, so a result is trusted for a while only.
 READY_RESULT_MAX_AGE = timedelta(hours=1)
 BLOCKED_RESULT_MAX_AGE = timedelta(minutes=1)
+ENVELOPE_REFUSED_MESSAGE = "eBay didn’t allow envelope shipping on this account. Choose ground."
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -62,13 +62,10 @@ class SellerContext:
     def build_terms(self, method: ShippingMethod, listing_format: ListingFormat) -> ListingTerms:
         """Return a new listing's terms, or raise `RefusedError` unless `can_ship(method)`."""
         if not self.can_ship(method):
-            raise RefusedError(
-                "eBay didn’t allow envelope shipping on this account. Choose ground.",
-                RefusalReason.ENVELOPE_INELIGIBLE,
-            )
+            raise RefusedError(ENVELOPE_REFUSED_MESSAGE, RefusalReason.ENVELOPE_INELIGIBLE)
         slot = PolicySlot(method)
         return ListingTerms(
-            shipping_service=ShippingService(method),
+            shipping_service=method,
             charges=self.charges.get(slot),
             fulfillment_policy_id=self.policies[slot].policy_id,
             payment_policy_id=self.auction_payment_policy_id

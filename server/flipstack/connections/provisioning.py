@@ -8,13 +8,13 @@ from flipstack.connections.states import (
     PolicySlot,
     get_unusable_reason,
 )
+from flipstack.listing_options import ShippingMethod
 from flipstack.marketplace import (
     Marketplace,
     Policy,
     RefusalReason,
     RefusedError,
     SellerCredentials,
-    ShippingService,
 )
 
 
@@ -102,5 +102,5 @@ def _ensure_app_policy(
         return marketplace.ensure_payment_policy(seller)
     if slot is PolicySlot.RETURN:
         return marketplace.ensure_return_policy(seller)
-    service = ShippingService(slot)
+    service = ShippingMethod(slot)
     return marketplace.ensure_fulfillment_policy(seller, service, request.handling_days)

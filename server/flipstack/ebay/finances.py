@@ -2,14 +2,16 @@
 
 from datetime import UTC, datetime, timedelta
 
+from pydantic import Field
+
 from flipstack.ebay.client import EbayClient
+from flipstack.ebay.paging import Page, read_all_pages
 from flipstack.ebay.wire import (
     MARKETPLACE_HEADERS,
     Amount,
     WireModel,
     format_timestamp,
     get_cents,
-    parse_response,
 )
 from flipstack.marketplace import LineFee, SellerCredentials, Transaction, TransactionKind
 
@@ -25,6 +27,8 @@ _KINDS = {
     "DISPUTE": TransactionKind.DISPUTE,
     "CREDIT": TransactionKind.CREDIT,
 }
+# These move the seller's money without earning or spending it, whatever order they name.
+_FUNDING_TYPES = {"TRANSFER", "LOAN_REPAYMENT", "WITHDRAWAL"}
 _COST_KINDS = {
     TransactionKind.PROMOTION_FEE,
     TransactionKind.OTHER_FEE,
@@ -93,9 +97,8 @@ class _Transaction(WireModel):
         return _KINDS.get(self.transaction_type, TransactionKind.OTHER)
 
 
-class _TransactionPage(WireModel):
-    transactions: tuple[_Transaction, ...] = ()
-    next: str | None = None
+class _TransactionPage(Page[_Transaction]):
+    records: tuple[_Transaction, ...] = Field(default=(), validation_alias="transactions")
 
 
 def list_transactions(
@@ -105,20 +108,17 @@ def list_transactions(
     end = min(until, datetime.now(UTC)) + timedelta(microseconds=999)
     start = max(since, end - MAX_SPAN)
     date_range = f"[{format_timestamp(start)}..{format_timestamp(end)}]"
-    params = {"filter": f"transactionDate:{date_range}", "limit": PAGE_SIZE}
-    transactions: dict[str, Transaction] = {}
-    offset = 0
-    while True:
-        response = client.send(
-            "GET",
-            f"{client.hosts.apiz}/sell/finances/v1/transaction",
-            seller,
-            headers=MARKETPLACE_HEADERS,
-            params=params | {"offset": offset},
-        )
-        page = parse_response(_TransactionPage, response)
-        for transaction in (item.to_transaction() for item in page.transactions):
-            transactions[transaction.key] = transaction
-        if not (page.next and page.transactions):
-            return list(transactions.values())
-        offset += len(page.transactions)
+    records = read_all_pages(
+        client,
+        f"{client.hosts.apiz}/sell/finances/v1/transaction",
+        seller,
+        _TransactionPage,
+        params={"filter": f"transactionDate:{date_range}", "limit": PAGE_SIZE},
+        headers=MARKETPLACE_HEADERS,
+    )
+    transactions = (
+        record.to_transaction()
+        for record in records
+        if record.transaction_type not in _FUNDING_TYPES
+    )
+    return list({transaction.key: transaction for transaction in transactions}.values())

@@ -3,7 +3,6 @@
 from dataclasses import replace
 
 import httpx
-from pydantic import ConfigDict
 
 from flipstack.ebay.client import EbayClient
 from flipstack.ebay.errors import USER_ERROR, EbayApiError, OutcomeUnknownError
@@ -17,8 +16,6 @@ from flipstack.ebay.wire import MARKETPLACE_ID, JsonObject, WireModel, parse_res
 from flipstack.marketplace import (
     ListingContent,
     ListingStatus,
-    RefusalReason,
-    RefusedError,
     RemoteListing,
     SellerCredentials,
 )
@@ -49,9 +46,6 @@ class _Listing(WireModel):
 
 
 class _Offer(WireModel):
-    # The other fields are kept so that a half-applied revision can be undone.
-    model_config = ConfigDict(extra="allow")
-
     offer_id: str
     format: str = ""
     status: str = ""
@@ -78,35 +72,30 @@ class InventoryApi:
         retrying = self._client.create_retrying(OutcomeUnknownError)
         return retrying(self._adopt_or_publish, seller, content)
 
-    def revise_listing(self, seller: SellerCredentials, content: ListingContent) -> RemoteListing:
-        check_envelope_eligibility(content)
-        item, offer = build_inventory_item(content), build_offer(content)
-        offers = self._list_offers(seller, content.sku)
-        listing = self._select_listing(offers)
-        # Writing the item of a sold listing would put the card back in stock.
+    def revise_listing(
+        self, seller: SellerCredentials, current: ListingContent, revised: ListingContent
+    ) -> RemoteListing | None:
+        check_envelope_eligibility(revised)
+        listing = self._read_and_withdraw_if_restocked(seller, current.sku)
         if listing is None or listing.status is not ListingStatus.ACTIVE:
-            raise RefusedError(
-                "This listing has sold or ended, so it can’t be changed.",
-                RefusalReason.LISTING_NOT_ACTIVE,
-            )
-
-        self._put_offer(seller, listing.offer_id, offer)
-        try:
-            self._put_item(seller, content.sku, item)
-        except EbayApiError:
-            # The price and the title are separate writes, and a refusal must change neither.
-            previous = next(o for o in offers if o.offer_id == listing.offer_id).model_dump()
-            restored = {name: previous[name] for name in offer if name in previous}
-            self._put_offer(seller, listing.offer_id, restored)
-            raise
-        return listing
+            return listing
+        self._put_offer(seller, listing.offer_id, build_offer(revised))
+        item = build_inventory_item(revised)
+        if item != build_inventory_item(current):
+            try:
+                self._put_item(seller, current.sku, item)
+            except EbayApiError:
+                # The price and the title are separate writes, and a refusal must change neither.
+                self._put_offer(seller, listing.offer_id, build_offer(current))
+                raise
+        return self._read_and_withdraw_if_restocked(seller, current.sku)
 
     def end_listing(self, seller: SellerCredentials, sku: str) -> RemoteListing | None:
         listing = self.find_listing(seller, sku)
         if listing is None or listing.status is not ListingStatus.ACTIVE:
             return listing
         try:
-            self._client.send("POST", f"{self._base_url}/offer/{listing.offer_id}/withdraw", seller)
+            self._withdraw_offer(seller, listing.offer_id)
         except EbayApiError:
             # It may have sold, or a retried request may have ended it already.
             current = self.find_listing(seller, sku)
@@ -159,6 +148,19 @@ class InventoryApi:
             return existing_offer_id
         return parse_response(_Offer, response).offer_id
 
+    def _read_and_withdraw_if_restocked(
+        self, seller: SellerCredentials, sku: str
+    ) -> RemoteListing | None:
+        """An item write sets the quantity to 1, which puts a card that just sold back on sale."""
+        offers = self._list_offers(seller, sku)
+        for offer in offers:
+            if offer.listing.sold_quantity > 0 and offer.listing.listing_status == "ACTIVE":
+                self._withdraw_offer(seller, offer.offer_id)
+        return self._select_listing(offers)
+
+    def _withdraw_offer(self, seller: SellerCredentials, offer_id: str) -> None:
+        self._client.send("POST", f"{self._base_url}/offer/{offer_id}/withdraw", seller)
+
     def _put_item(self, seller: SellerCredentials, sku: str, payload: JsonObject) -> None:
         self._client.send("PUT", f"{self._base_url}/inventory_item/{sku}", seller, json=payload)
 
@@ -192,7 +194,6 @@ class InventoryApi:
             listing_id=listing_id,
             url=f"{self._client.hosts.web}/itm/{listing_id}",
             status=state.get_status(),
-            sold_quantity=state.sold_quantity,
             is_on_hold=state.listing_on_hold,
         )
 

@@ -10,6 +10,7 @@ from flipstack.ebay.media import MediaApi
 from flipstack.ebay.notifications import NotificationApi
 from flipstack.ebay.oauth import ApplicationToken, OAuthApi
 from flipstack.ebay.settings import EbayHosts, EbaySettings
+from flipstack.listing_options import ShippingMethod
 from flipstack.marketplace import (
     AccessToken,
     AccountDeletion,
@@ -23,7 +24,6 @@ from flipstack.marketplace import (
     SellerCredentials,
     SellerIdentity,
     SellerStatus,
-    ShippingService,
     Transaction,
 )
 
@@ -64,7 +64,7 @@ class EbayMarketplace(Marketplace):
         return policies.list_policies(self.client, seller, kind)
 
     def ensure_fulfillment_policy(
-        self, seller: SellerCredentials, service: ShippingService, handling_days: int
+        self, seller: SellerCredentials, service: ShippingMethod, handling_days: int
     ) -> Policy:
         return policies.ensure_fulfillment_policy(self.client, seller, service, handling_days)
 
@@ -83,8 +83,10 @@ class EbayMarketplace(Marketplace):
     def find_listing(self, seller: SellerCredentials, sku: str) -> RemoteListing | None:
         return self._inventory.find_listing(seller, sku)
 
-    def revise_listing(self, seller: SellerCredentials, content: ListingContent) -> RemoteListing:
-        return self._inventory.revise_listing(seller, content)
+    def revise_listing(
+        self, seller: SellerCredentials, current: ListingContent, revised: ListingContent
+    ) -> RemoteListing | None:
+        return self._inventory.revise_listing(seller, current, revised)
 
     def end_listing(self, seller: SellerCredentials, sku: str) -> RemoteListing | None:
         return self._inventory.end_listing(seller, sku)

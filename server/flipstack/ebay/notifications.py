@@ -3,25 +3,19 @@
 import base64
 import hashlib
 import json
-import re
-import time
-from functools import lru_cache
 
-import httpx
 from cryptography.exceptions import InvalidSignature
-from cryptography.hazmat.primitives import hashes, serialization
+from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import Field
 
 from flipstack.ebay.client import EbayClient, TokenSource
-from flipstack.ebay.errors import EbayApiError
+from flipstack.ebay.public_keys import PublicKeyCache
 from flipstack.ebay.settings import EbaySettings
-from flipstack.ebay.wire import WireModel, parse_response
-from flipstack.marketplace import AccountDeletion, InvalidSignatureError, UnavailableError
+from flipstack.ebay.wire import WireModel
+from flipstack.marketplace import AccountDeletion, InvalidSignatureError
 
 DELETION_TOPIC = "MARKETPLACE_ACCOUNT_DELETION"
-KEY_CACHE_SECONDS = 3600
-KEY_CACHE_SIZE = 64
 
 
 class _SignatureHeader(WireModel):
@@ -30,16 +24,10 @@ class _SignatureHeader(WireModel):
     signature: str
 
 
-class _PublicKey(WireModel):
-    key: str
-
-
 class NotificationApi:
     def __init__(self, client: EbayClient, settings: EbaySettings, tokens: TokenSource) -> None:
-        self._client = client
         self._settings = settings
-        self._tokens = tokens
-        self._get_cached_key = lru_cache(KEY_CACHE_SIZE)(self._fetch_key)
+        self._keys = PublicKeyCache(client, tokens)
 
     def answer_challenge(self, challenge_code: str) -> str:
         # The configured URL is hashed because a proxy can change the request's own.
@@ -57,7 +45,7 @@ class NotificationApi:
         except (ValueError, RecursionError) as error:
             raise InvalidSignatureError("The signature header or the body is malformed") from error
 
-        key = self._get_cached_key(header.kid, int(time.time() // KEY_CACHE_SECONDS))
+        key = self._keys.find_key(header.kid)
         if key is None:
             raise InvalidSignatureError(f"eBay has no public key with id {header.kid}")
         try:
@@ -67,19 +55,4 @@ class NotificationApi:
 
         if payload["metadata"]["topic"] != DELETION_TOPIC:
             return None
-        notification = payload["notification"]
-        return AccountDeletion(notification["notificationId"], notification["data"]["userId"])
-
-    def _fetch_key(self, key_id: str, _period_index: int) -> ec.EllipticCurvePublicKey | None:
-        """`_period_index` is part of the cache key, so that an entry expires with its period."""
-        url = f"{self._client.hosts.api}/commerce/notification/v1/public_key/{key_id}"
-        try:
-            response = self._client.send("GET", url, self._tokens)
-        except EbayApiError as error:
-            if error.status_code == httpx.codes.NOT_FOUND:
-                return None
-            raise UnavailableError from error
-        # The PEM text has no line breaks, so its base64 content is read as DER.
-        encoded_key = re.sub(r"-----[A-Z ]+-----", "", parse_response(_PublicKey, response).key)
-        key = serialization.load_der_public_key(base64.b64decode(encoded_key))
-        return key if isinstance(key, ec.EllipticCurvePublicKey) else None
+        return AccountDeletion(payload["notification"]["data"]["userId"])

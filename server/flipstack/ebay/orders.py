@@ -2,14 +2,16 @@
 
 from datetime import UTC, datetime, timedelta
 
+from pydantic import Field
+
 from flipstack.ebay.client import EbayClient
+from flipstack.ebay.paging import Page, read_all_pages
 from flipstack.ebay.wire import (
     SERVICES_BY_CODE,
     Amount,
     WireModel,
     format_timestamp,
     get_cents,
-    parse_response,
 )
 from flipstack.marketplace import Order, OrderLine, PaymentStatus, SellerCredentials
 
@@ -116,28 +118,19 @@ class _Order(WireModel):
         )
 
 
-class _OrderPage(WireModel):
-    orders: tuple[_Order, ...] = ()
-    next: str | None = None
+class _OrderPage(Page[_Order]):
+    records: tuple[_Order, ...] = Field(default=(), validation_alias="orders")
 
 
 def list_orders(
     client: EbayClient, seller: SellerCredentials, modified_since: datetime
 ) -> list[Order]:
     start = max(modified_since, datetime.now(UTC) - MAX_HISTORY)
-    params = {"filter": f"lastmodifieddate:[{format_timestamp(start)}..]", "limit": PAGE_SIZE}
-    # An order that arrives between two requests shifts another onto both pages.
-    orders: dict[str, Order] = {}
-    offset = 0
-    while True:
-        response = client.send(
-            "GET",
-            f"{client.hosts.api}/sell/fulfillment/v1/order",
-            seller,
-            params=params | {"offset": offset},
-        )
-        page = parse_response(_OrderPage, response)
-        orders.update((order.order_id, order.to_order(client.hosts.web)) for order in page.orders)
-        if not (page.next and page.orders):
-            return list(orders.values())
-        offset += len(page.orders)
+    records = read_all_pages(
+        client,
+        f"{client.hosts.api}/sell/fulfillment/v1/order",
+        seller,
+        _OrderPage,
+        params={"filter": f"lastmodifieddate:[{format_timestamp(start)}..]", "limit": PAGE_SIZE},
+    )
+    return list({record.order_id: record.to_order(client.hosts.web) for record in records}.values())

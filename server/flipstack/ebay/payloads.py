@@ -6,15 +6,14 @@ from html import escape
 from flipstack.ebay.conditions import build_condition
 from flipstack.ebay.policies import SERVICE_SORT_ORDER
 from flipstack.ebay.wire import SPORTS_CARD_CATEGORY_ID, JsonObject, format_amount
+from flipstack.listing_options import ENVELOPE_CAP_CENTS, ShippingMethod
 from flipstack.marketplace import (
-    ENVELOPE_PRICE_CAP_CENTS,
     Auction,
     CardDetails,
     FixedPrice,
     ListingContent,
     RefusalReason,
     RefusedError,
-    ShippingService,
 )
 
 MAX_ASPECT_LENGTH = 50
@@ -31,14 +30,14 @@ _REMOVED_CHARACTERS = {"<", ">", "\N{VARIATION SELECTOR-16}"}
 
 def check_envelope_eligibility(content: ListingContent) -> None:
     """eBay publishes an ineligible envelope listing, and refuses only the label after the sale."""
-    if content.terms.shipping_service is not ShippingService.ENVELOPE:
+    if content.terms.shipping_service is not ShippingMethod.ENVELOPE:
         return
     if content.card.grading:
         raise RefusedError(
             "Graded cards can’t ship by envelope. Choose ground.",
             RefusalReason.ENVELOPE_INELIGIBLE,
         )
-    if content.pricing.price_cents >= ENVELOPE_PRICE_CAP_CENTS:
+    if content.pricing.price_cents >= ENVELOPE_CAP_CENTS:
         raise RefusedError(
             "Envelope shipping is only for cards under $20.00. Choose ground.",
             RefusalReason.ENVELOPE_INELIGIBLE,
@@ -105,7 +104,8 @@ def _build_listing_policies(content: ListingContent) -> JsonObject:
     if isinstance(pricing, FixedPrice) and pricing.accepts_offers:
         best_offer: JsonObject = {"bestOfferEnabled": True}
         if pricing.auto_decline_cents:
-            best_offer["autoDeclinePrice"] = format_amount(pricing.auto_decline_cents)
+            # eBay also declines an offer equal to this price, and the seller's floor is acceptable.
+            best_offer["autoDeclinePrice"] = format_amount(pricing.auto_decline_cents - 1)
         policies["bestOfferTerms"] = best_offer
     return policies
 

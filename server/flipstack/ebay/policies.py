@@ -18,13 +18,14 @@ from flipstack.ebay.wire import (
     get_cents,
     parse_response,
 )
-from flipstack.marketplace import Policy, PolicyKind, SellerCredentials, ShippingService
+from flipstack.listing_options import ShippingMethod
+from flipstack.marketplace import Policy, PolicyKind, SellerCredentials
 
 CATEGORY_TYPE = "ALL_EXCLUDING_MOTORS_VEHICLES"
 # The position of the only service in the app's fulfillment policies; overrides refer to it.
 SERVICE_SORT_ORDER = 1
 # A flat-rate policy needs a charge, although every offer overrides it with the seller's own.
-BASE_CHARGE_CENTS = {ShippingService.ENVELOPE: 125, ShippingService.GROUND: 499}
+BASE_CHARGE_CENTS = {ShippingMethod.ENVELOPE: 125, ShippingMethod.GROUND: 499}
 RETURN_PERIOD_DAYS = 30
 
 _CREATE_PATHS = {
@@ -71,7 +72,7 @@ class _Policy(WireModel):
             name=self.name,
             shipping_service=SERVICES_BY_CODE.get(first_service.shipping_service_code),
             offers_envelope=any(
-                service.shipping_service_code == SERVICE_CODES[ShippingService.ENVELOPE]
+                service.shipping_service_code == SERVICE_CODES[ShippingMethod.ENVELOPE]
                 for service in services
             ),
             shipping_charge_cents=get_cents(first_service.shipping_cost) if is_flat_rate else None,
@@ -99,12 +100,12 @@ def list_policies(client: EbayClient, seller: SellerCredentials, kind: PolicyKin
 
 
 def ensure_fulfillment_policy(
-    client: EbayClient, seller: SellerCredentials, service: ShippingService, handling_days: int
+    client: EbayClient, seller: SellerCredentials, service: ShippingMethod, handling_days: int
 ) -> Policy:
     def has_terms(policy: Policy) -> bool:
         return (
             policy.shipping_service is service
-            and policy.offers_envelope == (service is ShippingService.ENVELOPE)
+            and policy.offers_envelope == (service is ShippingMethod.ENVELOPE)
             and policy.shipping_charge_cents is not None
             and policy.handling_days == handling_days
         )

@@ -1,7 +1,7 @@
 """Values and encodings that eBay's APIs share."""
 
 from datetime import UTC, datetime
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from typing import Any, TypeVar
 
 import httpx
@@ -9,15 +9,17 @@ import structlog
 from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
 
-from flipstack.marketplace import ShippingService, UnavailableError
+from flipstack.listing_options import ShippingMethod
+from flipstack.marketplace import UnavailableError
+from flipstack.money import format_decimal_amount, round_to_cents
 
 MARKETPLACE_ID = "EBAY_US"
 MARKETPLACE_HEADERS = {"X-EBAY-C-MARKETPLACE-ID": MARKETPLACE_ID}
 SPORTS_CARD_CATEGORY_ID = "261328"
 SERVICE_CODES = {
-    ShippingService.ENVELOPE: "US_eBayStandardEnvelope",
+    ShippingMethod.ENVELOPE: "US_eBayStandardEnvelope",
     # Ground Advantage kept this code; eBay rejects "USPSGroundAdvantage".
-    ShippingService.GROUND: "USPSParcel",
+    ShippingMethod.GROUND: "USPSParcel",
 }
 SERVICES_BY_CODE = {code: service for service, code in SERVICE_CODES.items()}
 
@@ -37,7 +39,7 @@ class Amount(WireModel):
 
     @property
     def cents(self) -> int:
-        return int((self.value * 100).to_integral_value(ROUND_HALF_UP))
+        return round_to_cents(self.value * 100)
 
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
@@ -62,7 +64,7 @@ def get_cents(amount: Amount | None) -> int:
 
 
 def format_amount(cents: int) -> JsonObject:
-    return {"value": f"{Decimal(cents) / 100:.2f}", "currency": "USD"}
+    return {"value": format_decimal_amount(cents), "currency": "USD"}
 
 
 def format_timestamp(moment: datetime) -> str:

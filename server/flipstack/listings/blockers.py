@@ -8,7 +8,7 @@ from flipstack.cards.drafts import find_envelope_refusal
 from flipstack.cards.editing import find_readiness_errors
 from flipstack.cards.models import Card
 from flipstack.cards.states import UNREVIEWED_STATUSES, CardStatus
-from flipstack.connections.context import SellerContext
+from flipstack.connections.context import ENVELOPE_REFUSED_MESSAGE, SellerContext
 from flipstack.connections.schemas import ConnectionResponse
 from flipstack.connections.states import ConnectionState
 from flipstack.listing_options import ShippingMethod
@@ -25,9 +25,7 @@ MESSAGES = {
     ),
     BlockerCode.MISSING_SPORT: "eBay needs this card’s sport.",
     BlockerCode.MISSING_PHOTO: "This card needs photos of its front and back.",
-    BlockerCode.ENVELOPE_POLICY_REFUSED: (
-        "eBay didn’t allow envelope shipping on this account. Choose ground."
-    ),
+    BlockerCode.ENVELOPE_POLICY_REFUSED: ENVELOPE_REFUSED_MESSAGE,
     BlockerCode.SELLING_LIMIT: (
         "This card would go over your monthly eBay selling limit. "
         "Leave it out, or ask eBay for a higher limit in Seller Hub."

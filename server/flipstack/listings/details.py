@@ -9,6 +9,7 @@ from flipstack.database import db, get_utc_now
 from flipstack.errors import NotFoundError
 from flipstack.listings.accounts import is_account_connected
 from flipstack.listings.blockers import find_status_blocker
+from flipstack.listings.promoting import find_promotion_refusal
 from flipstack.listings.queries import find_current_listing, load_pending_tasks
 from flipstack.listings.schemas import ListingDetail
 from flipstack.listings.states import ENDABLE_STATES, ListingState
@@ -42,6 +43,7 @@ def describe_listing(user: User, card_id: UUID) -> ListingDetail:
         pending_action=task.action if task else None,
         is_account_connected=is_connected,
         can_revise=is_active and is_connected and task is None,
+        can_promote=is_active and is_connected and find_promotion_refusal(listing) is None,
         can_end=is_endable and is_connected,
         can_relist=find_status_blocker(card, listing) is None,
         can_forget=is_endable and not is_connected,

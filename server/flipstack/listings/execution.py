@@ -58,7 +58,7 @@ def _publish_listing(claim: Claim, seller: SellerCredentials) -> None:
     content = claim.content
     if not content.image_urls:
         content = replace(content, image_urls=_upload_photos(claim, seller))
-    if not _commit_intent_to_send(claim, content):
+    if not _commit_sent_at(claim, content):
         return
     remote = get_marketplace().publish_listing(seller, content)
     if task := lock_claimed_task(claim):
@@ -75,7 +75,7 @@ def _upload_photos(claim: Claim, seller: SellerCredentials) -> tuple[str, ...]:
     return tuple(get_marketplace().upload_image(seller, photo) for photo in photos)
 
 
-def _commit_intent_to_send(claim: Claim, content: ListingContent) -> bool:
+def _commit_sent_at(claim: Claim, content: ListingContent) -> bool:
     """Record that the listing may be live from now on. Returns False if `claim` is not valid."""
     task = lock_claimed_task(claim)
     if task is None:
@@ -92,11 +92,14 @@ def _commit_intent_to_send(claim: Claim, content: ListingContent) -> bool:
 def _revise_listing(claim: Claim, seller: SellerCredentials) -> None:
     if claim.revision is None:
         raise ValueError(f"task {claim.task_id} has no revision")
-    get_marketplace().revise_listing(seller, claim.revision.content)
+    remote = get_marketplace().revise_listing(seller, claim.content, claim.revision.content)
     task = lock_claimed_task(claim)
     if task is None:
         return
     listing = task.listing
+    if remote is None or remote.status is not ListingStatus.ACTIVE:
+        apply_remote_state(listing, remote)
+        raise RefusedError("This listing has sold or ended, so it can’t be changed.")
     listing.content = claim.revision.content
     listing.shipping_charge_cents = claim.revision.shipping_charge_cents
     card = find_tracking_card(listing)

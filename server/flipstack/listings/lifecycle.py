@@ -11,8 +11,8 @@ from flipstack.listing_options import ListingFormat
 from flipstack.listings.card_updates import copy_listing_to_card, set_card_notice
 from flipstack.listings.check_schedule import RECHECK_DELAY, calculate_next_check
 from flipstack.listings.models import Listing, ListingTask
-from flipstack.listings.orders import make_listing_current, mark_listing_sold
-from flipstack.listings.queries import find_card_of, find_tracking_card
+from flipstack.listings.orders import make_listing_current, mark_listing_sold, release_listing
+from flipstack.listings.queries import find_tracking_card
 from flipstack.listings.states import FailureCode, ListingState, TaskAction, TaskStatus
 from flipstack.listings.task_queue import add_task, complete_task, fail_task
 from flipstack.marketplace import Auction, ListingStatus, RemoteListing
@@ -25,7 +25,7 @@ UNCONFIRMED_MESSAGE = "Flipstack couldn’t confirm whether this card went live,
 LATE_NOTICE = "This went live after all, with the details you confirmed when you published it."
 ON_HOLD_NOTICE = "eBay is hiding this listing until you fix a problem. Check your eBay messages."
 WON_NOTICE = "Your auction was won. It moves to Sold when the buyer pays."
-UNPAID_NOTICE = "The winner didn’t pay within 30 days, so you can list this card again."
+UNPAID_NOTICE = "The buyer didn’t pay within 30 days, so you can list this card again."
 UNSOLD_NOTICE = "The auction ended without a winner."
 REMOVED_NOTICE = "eBay removed this listing. Check your eBay messages before you relist it."
 ENDED_ELSEWHERE_NOTICE = "This listing was ended on eBay."
@@ -39,15 +39,16 @@ def apply_remote_state(
     if remote:
         _record_identity(listing, remote)
     if listing.state is ListingState.SOLD:
-        # Only the order's cancellation undoes a sale.
         if card := find_tracking_card(listing):
             copy_listing_to_card(listing, card, CardStatus.SOLD)
+        if not listing.paid_order_ids:
+            _enforce_payment_window(listing)
     elif listing.listed_at is None:
         _confirm_not_live(listing)
     elif remote and remote.status is ListingStatus.ACTIVE:
         _mark_active(listing, remote.is_on_hold)
     elif listing.state is ListingState.WON:
-        _expire_unpaid_win(listing)
+        _enforce_payment_window(listing)
     elif remote and remote.status is ListingStatus.SOLD:
         _mark_bought(listing)
     elif listing.state is ListingState.ENDED:
@@ -83,7 +84,8 @@ def _record_identity(listing: Listing, remote: RemoteListing) -> None:
     pricing = listing.content.pricing
     if isinstance(pricing, Auction):
         listing.ends_at = listing.listed_at + timedelta(days=pricing.duration_days)
-    if task := _find_failed_publish_task(listing):
+    has_failed = listing.state is not ListingState.PUBLISHING
+    if has_failed and (task := _find_failed_publish_task(listing)):
         complete_task(task)
 
 
@@ -117,22 +119,22 @@ def _mark_active(listing: Listing, is_on_hold: bool) -> None:
 
 
 def _mark_bought(listing: Listing) -> None:
+    """In either format, the buyer can leave without paying, and then no order appears."""
     if listing.format is ListingFormat.FIXED:
         mark_listing_sold(listing)
-        return
-    card = find_card_of(listing)
-    if card and card.status is not CardStatus.SOLD:
-        make_listing_current(listing, card)
-    _close_listing(listing, ListingState.WON, WON_NOTICE)
+    else:
+        card = listing.card
+        if card and card.status is not CardStatus.SOLD:
+            make_listing_current(listing, card)
+        _close_listing(listing, ListingState.WON, WON_NOTICE)
     listing.check_due_at = get_utc_now() + PAYMENT_WINDOW
 
 
-def _expire_unpaid_win(listing: Listing) -> None:
+def _enforce_payment_window(listing: Listing) -> None:
     now = get_utc_now()
     listing.check_due_at = (listing.ended_at or now) + PAYMENT_WINDOW
     if listing.check_due_at <= now:
-        _close_listing(listing, ListingState.ENDED, UNPAID_NOTICE)
-        listing.check_due_at = None
+        release_listing(listing, UNPAID_NOTICE)
 
 
 def _explain_ending(listing: Listing, remote: RemoteListing | None) -> str:

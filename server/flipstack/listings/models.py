@@ -3,10 +3,11 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, ForeignKey, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from flipstack.cards.models import Card
 from flipstack.database import Base, get_utc_now
 from flipstack.listing_options import ListingFormat, ShippingMethod
 from flipstack.listings.states import FailureCode, ListingState, TaskAction, TaskStatus
@@ -25,6 +26,11 @@ class Listing(Base):
     __table_args__ = (
         Index(None, "user_id", "state"),
         Index(None, "check_due_at", postgresql_where=text("check_due_at IS NOT NULL")),
+        Index(
+            "ix_listings_unconfirmed",
+            "check_due_at",
+            postgresql_where=text("state = 'unconfirmed'"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -61,9 +67,13 @@ class Listing(Base):
     # The scheduled end of an auction.
     ends_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
+    # The marketplace's ids of the paid orders for this listing that are not cancelled.
+    paid_order_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     checked_at: Mapped[datetime | None]
     # When the monitor next reads the listing's state. A claim moves it forward, as a lease.
     check_due_at: Mapped[datetime | None]
+
+    card: Mapped[Card | None] = relationship(viewonly=True)
 
     @property
     def content(self) -> ListingContent:
@@ -77,10 +87,10 @@ class Listing(Base):
         self.title = content.title
         self.price_cents = content.pricing.price_cents
         self.format = ListingFormat.AUCTION if is_auction else ListingFormat.FIXED
-        self.shipping_method = ShippingMethod(content.terms.shipping_service)
+        self.shipping_method = content.terms.shipping_service
 
     def request_check(self) -> None:
-        """Make the monitor's check due now. A task owns a publishing listing; a sale is final."""
+        """Make the monitor's check due now. Tasks own publishing listings; orders, sold ones."""
         if self.state not in {ListingState.PUBLISHING, ListingState.SOLD}:
             self.check_due_at = get_utc_now()
 

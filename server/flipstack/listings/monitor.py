@@ -14,7 +14,7 @@ from flipstack.listings.card_updates import set_card_notice
 from flipstack.listings.check_schedule import calculate_next_check
 from flipstack.listings.lifecycle import apply_remote_state
 from flipstack.listings.models import Listing
-from flipstack.listings.queries import find_card_of, find_tracking_card, lock_listing
+from flipstack.listings.queries import find_tracking_card, lock_listing
 from flipstack.listings.states import ListingState
 from flipstack.marketplace import MarketplaceError, RateLimitedError, RefusedError
 
@@ -59,7 +59,7 @@ def check_next_listing() -> bool:
 
 
 def _report_untracked_listing(listing: Listing, error: MarketplaceError) -> None:
-    card = find_card_of(listing)
+    card = listing.card
     if card and isinstance(error, RefusedError):
         notice = f"This card has a second listing on eBay, item {listing.marketplace_listing_id}."
         set_card_notice(card, f"{notice} End that one on eBay. {error.message}")

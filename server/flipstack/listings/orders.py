@@ -1,7 +1,4 @@
-"""What an order does to a listing and its card. Each function joins the caller's transaction."""
-
-from collections.abc import Collection
-from uuid import UUID
+"""What a purchase and its order do to a locked listing and its card. The caller commits."""
 
 from sqlalchemy import select
 
@@ -10,37 +7,35 @@ from flipstack.cards.states import CardStatus
 from flipstack.database import db, get_utc_now
 from flipstack.listings.card_updates import copy_listing_to_card
 from flipstack.listings.models import Listing
-from flipstack.listings.queries import (
-    find_card_of,
-    find_current_listing,
-    find_tracking_card,
-    lock_listing,
-)
+from flipstack.listings.queries import find_current_listing, find_tracking_card
 from flipstack.listings.states import ListingState
 
 CANCELLED_NOTICE = "The order was cancelled, so you can list this card again."
 
 
-def find_listings_by_sku(
-    user_id: UUID, account_id: str, skus: Collection[str]
-) -> dict[str, Listing]:
-    """Match order lines to listings in any state, including those of relisted or deleted cards."""
-    listings = db.session.scalars(
-        select(Listing).where(
-            Listing.user_id == user_id, Listing.account_id == account_id, Listing.sku.in_(skus)
-        )
-    )
-    return {listing.sku: listing for listing in listings}
+def record_paid_order(listing: Listing, order_id: str) -> None:
+    """Idempotent."""
+    listing.paid_order_ids = sorted({*listing.paid_order_ids, order_id})
+    listing.check_due_at = None
+    if listing.state is not ListingState.SOLD:
+        mark_listing_sold(listing)
+
+
+def record_cancelled_order(listing: Listing, order_id: str) -> None:
+    """Idempotent. The listing stays sold while it has another paid order."""
+    listing.paid_order_ids = sorted(set(listing.paid_order_ids) - {order_id})
+    if listing.paid_order_ids:
+        return
+    if listing.state in {ListingState.ACTIVE, ListingState.WON, ListingState.SOLD}:
+        release_listing(listing, CANCELLED_NOTICE)
+    elif listing.state is ListingState.ENDED:
+        listing.check_due_at = None
 
 
 def mark_listing_sold(listing: Listing) -> None:
-    """Mark the listing and its card sold. Idempotent. A newer listing of the card is ended."""
-    lock_listing(listing.id)
-    if listing.state is ListingState.SOLD:
-        return
-    listing.state, listing.check_due_at = ListingState.SOLD, None
+    listing.state = ListingState.SOLD
     listing.ended_at = listing.ended_at or get_utc_now()
-    if card := find_card_of(listing):
+    if card := listing.card:
         make_listing_current(listing, card)
         copy_listing_to_card(listing, card, CardStatus.SOLD)
 
@@ -54,14 +49,9 @@ def make_listing_current(listing: Listing, card: Card) -> None:
     card.sku = listing.sku
 
 
-def mark_order_cancelled(listing: Listing) -> None:
-    """Return the card of a cancelled order to Ended, where it can be relisted. Idempotent."""
-    lock_listing(listing.id)
-    if listing.state is ListingState.ENDED:
-        # The marketplace still counts the cancelled sale, so a further check would report it sold.
-        listing.check_due_at = None
-    if listing.state not in {ListingState.ACTIVE, ListingState.WON, ListingState.SOLD}:
-        return
+def release_listing(listing: Listing, notice: str) -> None:
+    """End a listing whose purchase will not be paid, so that its card can be relisted."""
+    # The marketplace still counts the purchase, so a further check would report it sold.
     listing.state, listing.check_due_at = ListingState.ENDED, None
     listing.ended_at = listing.ended_at or get_utc_now()
     card = find_tracking_card(listing)
@@ -73,4 +63,4 @@ def mark_order_cancelled(listing: Listing) -> None:
     if other_sale:
         copy_listing_to_card(other_sale, card, CardStatus.SOLD)
     else:
-        copy_listing_to_card(listing, card, CardStatus.ENDED, CANCELLED_NOTICE)
+        copy_listing_to_card(listing, card, CardStatus.ENDED, notice)

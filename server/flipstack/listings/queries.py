@@ -1,9 +1,13 @@
-"""Reads and locks of listings. Every writer locks the card, then its listing, then its task."""
+"""Reads and locks of listings.
+
+Every writer locks cards first, in the order of their ids, then listings, then tasks.
+"""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm.attributes import set_committed_value
 
 from flipstack.cards.models import Card
 from flipstack.database import db
@@ -34,6 +38,19 @@ def load_current_listings(cards: Sequence[Card]) -> dict[UUID, Listing]:
     return {listing.card_id: listing for listing in listings if listing.card_id}
 
 
+def load_listings_by_sku(
+    user_id: UUID, account_id: str, skus: Collection[str], *, for_update: bool = False
+) -> dict[str, Listing]:
+    """Return listings in any state, including those of relisted or deleted cards."""
+    statement = select(Listing).where(
+        Listing.user_id == user_id, Listing.account_id == account_id, Listing.sku.in_(skus)
+    )
+    if for_update:
+        statement = statement.order_by(Listing.card_id, Listing.id).with_for_update()
+    listings = db.session.scalars(statement.execution_options(populate_existing=True))
+    return {listing.sku: listing for listing in listings}
+
+
 def find_current_listing(card: Card) -> Listing | None:
     return load_current_listings([card]).get(card.id)
 
@@ -51,21 +68,21 @@ def load_pending_tasks(listings: Collection[Listing]) -> dict[UUID, ListingTask]
 
 def lock_listing(listing_id: UUID) -> Listing | None:
     """Lock the listing's card and the listing. Returns None after the account's deletion."""
-    db.session.scalar(
+    card = db.session.scalar(
         select(Card)
         .join(Listing, Listing.card_id == Card.id)
         .where(Listing.id == listing_id)
         .with_for_update(of=Card)
         .execution_options(populate_existing=True)
     )
-    return db.session.get(Listing, listing_id, with_for_update=True, populate_existing=True)
-
-
-def find_card_of(listing: Listing) -> Card | None:
-    return db.session.get(Card, listing.card_id) if listing.card_id else None
+    listing = db.session.get(Listing, listing_id, with_for_update=True, populate_existing=True)
+    if listing:
+        # The session references rows weakly, and would otherwise read the card again.
+        set_committed_value(listing, "card", card)
+    return listing
 
 
 def find_tracking_card(listing: Listing) -> Card | None:
     """Return the card whose current listing this is, unless it was deleted or published again."""
-    card = find_card_of(listing)
+    card = listing.card
     return card if card and card.sku == listing.sku else None

@@ -9,13 +9,10 @@ from flipstack.cards.models import Card
 from flipstack.cards.service import get_card
 from flipstack.connections.context import get_seller_context
 from flipstack.database import db
-from flipstack.errors import ApiError
-from flipstack.listings.accounts import OTHER_ACCOUNT_MESSAGE
 from flipstack.listings.content import build_revision
-from flipstack.listings.immediate import ListingBusyError, execute_immediately
+from flipstack.listings.immediate import ListingBusyError, execute_immediately, lock_active_listing
 from flipstack.listings.progress import start_progress
 from flipstack.listings.queries import (
-    find_current_listing,
     load_cards,
     load_current_listings,
     load_pending_tasks,
@@ -31,12 +28,7 @@ BULK_REVISION_LIMIT = RateLimit("bulk_revision", 30, timedelta(hours=1))
 def revise_listing(user: User, card_id: UUID, edit: ListingEdit) -> Card:
     get_card(user, card_id)
     context = get_seller_context(user.id)
-    card = get_card(user, card_id, for_update=True)
-    listing = find_current_listing(card)
-    if listing is None or listing.state is not ListingState.ACTIVE:
-        raise ApiError(409, "not_listed", "This card isn’t live on eBay, so it can’t be changed.")
-    if listing.account_id != context.account_id:
-        raise ApiError(409, "other_account", OTHER_ACCOUNT_MESSAGE)
+    card, listing = lock_active_listing(user, card_id)
     if load_pending_tasks([listing]):
         raise ListingBusyError
     revision = build_revision(listing, card, edit, context, user.envelope_threshold_cents)

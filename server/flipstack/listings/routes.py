@@ -10,6 +10,7 @@ from flipstack.listings import (
     markdown,
     preview,
     progress,
+    promoting,
     publishing,
     revising,
     schemas,
@@ -94,6 +95,13 @@ def get_listing(path: CardPath) -> Response:
 def revise_listing(path: CardPath, body: schemas.ListingEdit) -> Response:
     """Change a live listing now. After 503 `change_pending`, the worker completes the change."""
     card = revising.revise_listing(get_current_user(), path.card_id, body)
+    return to_response(CardResponse.model_validate(card))
+
+
+@blueprint.post("/cards/<uuid:cardId>/listing/promote", responses={200: CardResponse})
+def promote_listing(path: CardPath, body: schemas.ListingPromotion) -> Response:
+    """Promote a live fixed-price listing now. After 503 `change_pending`, the worker does it."""
+    card = promoting.promote_listing(get_current_user(), path.card_id, body.promote_rate)
     return to_response(CardResponse.model_validate(card))
 
 

@@ -8,7 +8,7 @@ from flipstack.api import ApiModel
 from flipstack.cards.field_types import Title
 from flipstack.cards.schemas import CardResponse
 from flipstack.connections.schemas import ConnectionResponse, PolicyInUse
-from flipstack.listing_options import ListingFormat, PriceCents, ShippingMethod
+from flipstack.listing_options import ListingFormat, PriceCents, PromoteRate, ShippingMethod
 from flipstack.listings.states import FailureCode, ListingState, TaskAction, TaskStatus
 
 MAX_PUBLISH_COUNT = 500
@@ -132,6 +132,7 @@ class ListingDetail(ApiModel):
     pending_action: TaskAction | None
     is_account_connected: bool = Field(description="Whether this listing's eBay account is.")
     can_revise: bool
+    can_promote: bool
     can_end: bool
     can_relist: bool
     can_forget: bool
@@ -142,6 +143,10 @@ class ListingEdit(ApiModel):
 
     title: Title | None = None
     price_cents: PriceCents | None = None
+
+
+class ListingPromotion(ApiModel):
+    promote_rate: PromoteRate
 
 
 class ListingChange(ListingEdit, CardVersion):

@@ -5,12 +5,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.orm.attributes import set_committed_value
 
 from flipstack.database import db, get_utc_now
 from flipstack.events import publish_event
 from flipstack.listings.content import REVISION_ADAPTER, Revision
 from flipstack.listings.models import Listing, ListingTask
-from flipstack.listings.queries import find_card_of, lock_listing
+from flipstack.listings.queries import lock_listing
 from flipstack.listings.states import FailureCode, TaskAction, TaskStatus
 from flipstack.marketplace import ListingContent
 
@@ -97,7 +98,7 @@ def claim_task(task: ListingTask) -> Claim:
     task.claimed_at = get_utc_now()
     renew_lease(task)
     listing = task.listing
-    card = find_card_of(listing)
+    card = listing.card
     image_keys = (card.front_image_key, card.back_image_key) if card else ()
     revision_json = task.revision_json
     claim = Claim(
@@ -127,6 +128,7 @@ def lock_claimed_task(claim: Claim) -> ListingTask | None:
     listing = lock_listing(claim.listing_id)
     task = db.session.get(ListingTask, claim.task_id, with_for_update=True, populate_existing=True)
     if task and task.status is TaskStatus.PENDING and task.attempt_count == claim.attempt_count:
+        set_committed_value(task, "listing", listing)
         return task
     if listing and listing.sent_at:
         # This attempt may have changed the listing after its successor finished.

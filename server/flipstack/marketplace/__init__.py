@@ -11,7 +11,6 @@ from flipstack.marketplace.errors import (
 )
 from flipstack.marketplace.interface import Marketplace
 from flipstack.marketplace.listings import (
-    ENVELOPE_PRICE_CAP_CENTS,
     Auction,
     CardDetails,
     FixedPrice,
@@ -40,11 +39,9 @@ from flipstack.marketplace.sellers import (
     SellerIdentity,
     SellerStatus,
     SellingLimit,
-    ShippingService,
 )
 
 __all__ = [
-    "ENVELOPE_PRICE_CAP_CENTS",
     "AccessToken",
     "AccountDeletion",
     "Auction",
@@ -74,7 +71,6 @@ __all__ = [
     "SellerStatus",
     "SellingLimit",
     "ShippingCharges",
-    "ShippingService",
     "Transaction",
     "TransactionKind",
     "UnavailableError",

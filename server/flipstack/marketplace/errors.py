@@ -48,7 +48,6 @@ class RefusalReason(StrEnum):
     ENVELOPE_INELIGIBLE = "envelope_ineligible"
     IMAGE = "image"
     REVISION_BLOCKED = "revision_blocked"
-    LISTING_NOT_ACTIVE = "listing_not_active"
     PROMOTION = "promotion"
     OTHER = "other"
 

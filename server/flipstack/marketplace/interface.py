@@ -3,6 +3,7 @@
 from datetime import datetime
 from typing import Protocol
 
+from flipstack.listing_options import ShippingMethod
 from flipstack.marketplace.listings import ListingContent, RemoteListing
 from flipstack.marketplace.orders import Order, Transaction
 from flipstack.marketplace.sellers import (
@@ -14,7 +15,6 @@ from flipstack.marketplace.sellers import (
     SellerCredentials,
     SellerIdentity,
     SellerStatus,
-    ShippingService,
 )
 
 
@@ -51,7 +51,7 @@ class Marketplace(Protocol):
         """Return the account's policies of one kind, whoever created them."""
 
     def ensure_fulfillment_policy(
-        self, seller: SellerCredentials, service: ShippingService, handling_days: int
+        self, seller: SellerCredentials, service: ShippingMethod, handling_days: int
     ) -> Policy:
         """Return the app-named policy with these terms, creating it if absent.
 
@@ -86,10 +86,13 @@ class Marketplace(Protocol):
         and its offer was withdrawn or deleted.
         """
 
-    def revise_listing(self, seller: SellerCredentials, content: ListingContent) -> RemoteListing:
-        """Replace the active listing for `content.sku` with `content`; the format cannot change.
+    def revise_listing(
+        self, seller: SellerCredentials, current: ListingContent, revised: ListingContent
+    ) -> RemoteListing | None:
+        """Change an active listing from `current` to `revised`, which has the same SKU and format.
 
-        Refuses with `LISTING_NOT_ACTIVE` when it has sold or ended.
+        Returns its final state, as `end_listing` does. Unless that is `ACTIVE`, the listing sold
+        or ended before or during the change.
         """
 
     def end_listing(self, seller: SellerCredentials, sku: str) -> RemoteListing | None:

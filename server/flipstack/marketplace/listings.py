@@ -3,10 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from flipstack.marketplace.sellers import ShippingService
-
-# The envelope service carries only ungraded cards priced below this amount.
-ENVELOPE_PRICE_CAP_CENTS = 2000
+from flipstack.listing_options import ShippingMethod
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,7 +38,7 @@ class CardDetails:
 
 @dataclass(frozen=True, slots=True)
 class FixedPrice:
-    """`auto_decline_cents` applies only with `accepts_offers`, and is below `price_cents`."""
+    """With `accepts_offers`, offers below `auto_decline_cents` (< `price_cents`) are declined."""
 
     price_cents: int
     accepts_offers: bool = False
@@ -72,7 +69,7 @@ class ListingTerms:
     policy's own.
     """
 
-    shipping_service: ShippingService
+    shipping_service: ShippingMethod
     charges: ShippingCharges | None
     fulfillment_policy_id: str
     payment_policy_id: str
@@ -114,6 +111,5 @@ class RemoteListing:
     listing_id: str
     url: str
     status: ListingStatus
-    sold_quantity: int = 0
     # Hidden from buyers until the seller resolves a policy violation.
     is_on_hold: bool = False

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 
-from flipstack.marketplace.sellers import ShippingService
+from flipstack.listing_options import ShippingMethod
 
 
 class PaymentStatus(StrEnum):
@@ -50,7 +50,7 @@ class Order:
     # Selling fees without ad fees and labels; None until the marketplace reports them.
     fee_cents: int | None
     # None when the buyer chose another service.
-    shipping_service: ShippingService | None
+    shipping_service: ShippingMethod | None
     # The marketplace page on which the seller buys the label.
     label_url: str
     lines: tuple[OrderLine, ...]
@@ -66,7 +66,7 @@ class TransactionKind(StrEnum):
     DISPUTE = "dispute"
     # Usually the reversal of a dispute's hold.
     CREDIT = "credit"
-    # Transfers, adjustments and loans.
+    # Such as an adjustment. Transfers and loan repayments are not reported.
     OTHER = "other"
 
 

@@ -5,6 +5,8 @@ from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 from typing import Protocol
 
+from flipstack.listing_options import ShippingMethod
+
 # A token is renewed this long before it expires, so that it outlasts a call and its retries.
 _EXPIRY_MARGIN = timedelta(minutes=5)
 
@@ -62,11 +64,6 @@ class SellerStatus:
     selling_limit: SellingLimit | None
 
 
-class ShippingService(StrEnum):
-    ENVELOPE = "envelope"
-    GROUND = "ground"
-
-
 class PolicyKind(StrEnum):
     FULFILLMENT = "fulfillment"
     PAYMENT = "payment"
@@ -81,7 +78,7 @@ class Policy:
     kind: PolicyKind
     name: str
     # The first domestic service; None when it is neither envelope nor ground.
-    shipping_service: ShippingService | None = None
+    shipping_service: ShippingMethod | None = None
     # True when any domestic service is the envelope, so that its eligibility rules apply.
     offers_envelope: bool = False
     # None when the charge is calculated for each buyer.
@@ -96,5 +93,4 @@ class Policy:
 class AccountDeletion:
     """A verified notice that a marketplace user closed their account."""
 
-    notification_id: str
     account_id: str

@@ -115,7 +115,7 @@ def allocate_order(
     less `external_postage_cents`. Until then, the order's own figures stand in for it.
     """
 
-    def select(*kinds: TransactionKind) -> list[Transaction]:
+    def select_kinds(*kinds: TransactionKind) -> list[Transaction]:
         return select_transactions(transactions, *kinds)
 
     item_cents = [line.item_cents for line in order.lines]
@@ -126,25 +126,29 @@ def allocate_order(
         weight * line.is_promoted for weight, line in zip(weights, order.lines, strict=True)
     ]
 
-    payments = select(TransactionKind.SALE)
+    payments = select_kinds(TransactionKind.SALE)
     unexplained_cents = _sum_gross_cents(payments) - sum(weights) if payments else 0
     provisional_fee_cents = 0 if payments else order.fee_cents or 0
-    held_cents = -_sum_gross_cents(select(TransactionKind.DISPUTE, TransactionKind.CREDIT))
+    held_cents = -_sum_gross_cents(select_kinds(TransactionKind.DISPUTE, TransactionKind.CREDIT))
     adjustment_cents = (
-        unexplained_cents + _sum_gross_cents(select(TransactionKind.OTHER)) + max(-held_cents, 0)
+        unexplained_cents
+        + _sum_gross_cents(select_kinds(TransactionKind.OTHER))
+        + max(-held_cents, 0)
     )
-    label_cents = -_sum_gross_cents(select(TransactionKind.SHIPPING_LABEL))
+    label_cents = -_sum_gross_cents(select_kinds(TransactionKind.SHIPPING_LABEL))
 
     refunds = _split_refunds(order, transactions, weights)
     disputes = split_cents(max(held_cents, 0), weights)
     adjustments = split_cents(adjustment_cents, weights)
     fees = _add_shares(
         _split_deducted_fees(order, transactions, weights),
-        _split_charges(order, select(TransactionKind.OTHER_FEE), weights),
+        _split_charges(order, select_kinds(TransactionKind.OTHER_FEE), weights),
         split_cents(provisional_fee_cents, weights),
     )
     promo_fees = _split_charges(
-        order, select(TransactionKind.PROMOTION_FEE), _choose_weights(promoted_weights, weights)
+        order,
+        select_kinds(TransactionKind.PROMOTION_FEE),
+        _choose_weights(promoted_weights, weights),
     )
     labels = split_cents(label_cents, weights)
     external_postage = split_cents(external_postage_cents, weights)

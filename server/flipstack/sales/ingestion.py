@@ -16,10 +16,12 @@ from flipstack.accounts.models import User
 from flipstack.database import db
 from flipstack.events import publish_event
 from flipstack.listings.models import Listing
-from flipstack.listings.orders import find_listings_by_sku, mark_listing_sold, mark_order_cancelled
+from flipstack.listings.orders import record_cancelled_order, record_paid_order
+from flipstack.listings.queries import load_cards, load_listings_by_sku
 from flipstack.pricing.importing import SaleFormat
 from flipstack.pricing.interfaces import SoldListing
 from flipstack.pricing.own_sales import update_own_sales
+from flipstack.pricing.repricing import find_candidate_cards
 from flipstack.sales.ledger import lock_orders, recalculate_order
 from flipstack.sales.models import Order, Sale
 from flipstack.sales.statuses import REVERSED_STATUSES, PendingCost
@@ -43,11 +45,10 @@ def store_orders(
     changed_snapshots = [
         snapshot
         for snapshot in sorted(snapshots, key=lambda snapshot: snapshot.created_at)
-        if snapshot.payment_status not in UNPAID_STATUSES
+        if (_is_paid(snapshot) or snapshot.is_cancelled)
         and _is_newer(snapshot, orders_by_id.get(snapshot.order_id))
     ]
-    skus = {line.sku for snapshot in changed_snapshots for line in snapshot.lines if line.sku}
-    listings_by_sku = find_listings_by_sku(user_id, account_id, skus)
+    listings_by_sku = _lock_ordered_listings(user_id, account_id, changed_snapshots)
 
     changed_orders, new_sale_count = [], 0
     for snapshot in changed_snapshots:
@@ -56,13 +57,12 @@ def store_orders(
             for line in snapshot.lines
             if line.sku is not None and line.sku in listings_by_sku
         }
-        if not listings_by_line:
+        record_order = record_cancelled_order if snapshot.is_cancelled else record_paid_order
+        for listing in listings_by_line.values():
+            record_order(listing, snapshot.order_id)
+        if not (listings_by_line and _is_paid(snapshot)):
             continue
         order = orders_by_id.get(snapshot.order_id)
-        if order is None or order.snapshot.is_cancelled != snapshot.is_cancelled:
-            mark_listing = mark_order_cancelled if snapshot.is_cancelled else mark_listing_sold
-            for listing in listings_by_line.values():
-                mark_listing(listing)
         if order is None:
             order = _build_order(user_id, account_id, snapshot, listings_by_line)
             new_sale_count += len(order.sales)
@@ -70,7 +70,7 @@ def store_orders(
         recalculate_order(order)
         db.session.add(order)
         changed_orders.append(order)
-    _announce_changes(user_id, changed_orders)
+    _propagate_changes(user_id, changed_orders)
     return OrderChanges(new_sale_count, bool(changed_orders))
 
 
@@ -104,7 +104,7 @@ def store_transactions(
         recalculate_order(order)
         if any(db.session.is_modified(sale) for sale in order.sales):
             changed_orders.append(order)
-    _announce_changes(user_id, changed_orders)
+    _propagate_changes(user_id, changed_orders)
 
 
 def _has_order_id(order_ids: Collection[str]) -> ColumnElement[bool]:
@@ -114,6 +114,28 @@ def _has_order_id(order_ids: Collection[str]) -> ColumnElement[bool]:
 def _load_orders(user_id: UUID, condition: ColumnElement[bool]) -> Sequence[Order]:
     statement = select(Order).where(Order.user_id == user_id, condition)
     return db.session.scalars(statement.options(selectinload(Order.sales))).all()
+
+
+def _lock_ordered_listings(
+    user_id: UUID, account_id: str, snapshots: Sequence[marketplace.Order]
+) -> dict[str, Listing]:
+    """Lock the listings of the orders' lines, and return them by SKU.
+
+    Their cards, and the cards that the sales reprice, are locked first and in one statement.
+    Locking them one by one would deadlock with a bulk change.
+    """
+    skus = {line.sku for snapshot in snapshots for line in snapshot.lines if line.sku}
+    listings = load_listings_by_sku(user_id, account_id, skus).values()
+    if not listings:
+        return {}
+    repriced_cards = find_candidate_cards(user_id, {listing.title for listing in listings})
+    card_ids = [listing.card_id for listing in listings if listing.card_id]
+    load_cards(user_id, card_ids + [card.id for card in repriced_cards], for_update=True)
+    return load_listings_by_sku(user_id, account_id, skus, for_update=True)
+
+
+def _is_paid(snapshot: marketplace.Order) -> bool:
+    return snapshot.payment_status not in UNPAID_STATUSES
 
 
 def _is_newer(snapshot: marketplace.Order, order: Order | None) -> bool:
@@ -160,7 +182,7 @@ def _build_comp(sale: Sale, time_zone: ZoneInfo) -> SoldListing | None:
     )
 
 
-def _announce_changes(user_id: UUID, changed_orders: Sequence[Order]) -> None:
+def _propagate_changes(user_id: UUID, changed_orders: Sequence[Order]) -> None:
     """Update the seller's private comps, and tell their devices."""
     if not changed_orders:
         return

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 import structlog
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from flipstack.connections.errors import ConnectionNotReadyError
 from flipstack.connections.models import MarketplaceConnection
@@ -16,7 +16,7 @@ logger = structlog.get_logger()
 
 
 def sync_due_account() -> bool:
-    """Sync one connected account that neither the app nor this job has synced recently."""
+    """Sync the connected account whose sync is the most overdue."""
     if get_external_services().marketplace is None:
         return False
     user_id = _claim_due_account()
@@ -30,16 +30,19 @@ def sync_due_account() -> bool:
 
 
 def _claim_due_account() -> UUID | None:
-    is_postponed = exists().where(
-        SyncCursor.user_id == MarketplaceConnection.user_id,
-        SyncCursor.account_id == MarketplaceConnection.account_id,
-        SyncCursor.due_at > get_utc_now(),
+    is_accounts_cursor = (SyncCursor.user_id == MarketplaceConnection.user_id) & (
+        SyncCursor.account_id == MarketplaceConnection.account_id
     )
     account = db.session.execute(
         select(MarketplaceConnection.user_id, MarketplaceConnection.account_id)
-        .where(MarketplaceConnection.encrypted_refresh_token.is_not(None), ~is_postponed)
+        .outerjoin(SyncCursor, is_accounts_cursor)
+        .where(
+            MarketplaceConnection.encrypted_refresh_token.is_not(None),
+            SyncCursor.due_at.is_(None) | (SyncCursor.due_at <= get_utc_now()),
+        )
+        .order_by(SyncCursor.due_at.nulls_first())
         .limit(1)
-        .with_for_update(skip_locked=True, key_share=True)
+        .with_for_update(of=MarketplaceConnection, skip_locked=True, key_share=True)
     ).one_or_none()
     if account is None:
         return None

@@ -13,7 +13,6 @@ from flipstack.cards.models import Batch, Card
 from flipstack.connections.models import MarketplaceConnection
 from flipstack.database import db
 from flipstack.errors import NotFoundError
-from flipstack.listing_options import ShippingMethod
 from flipstack.pagination import Ordering, fetch_page
 from flipstack.sales import schemas
 from flipstack.sales.models import Order, Sale
@@ -61,13 +60,12 @@ def _summarize_sale(user: User, sale: Sale) -> schemas.SaleSummary:
 
 def _describe_order(order: Order) -> schemas.SaleOrder:
     snapshot = order.snapshot
-    service = snapshot.shipping_service
     return schemas.SaleOrder(
         card_count=len(order.sales),
         other_item_count=len(snapshot.lines) - len(order.sales),
         is_awaiting_shipment=order.is_awaiting_shipment,
         ship_by=order.ship_by,
-        shipping_method=ShippingMethod(service) if service else None,
+        shipping_method=snapshot.shipping_service,
         label_url=snapshot.label_url,
         external_postage_cents=order.external_postage_cents,
     )

@@ -86,15 +86,15 @@ def sync_sales(user_id: UUID) -> SyncResult:
 
     overlap = RECONCILIATION_OVERLAP if is_reconciling else OVERLAP
     orders = get_marketplace().list_orders(seller, (orders_read_at or first_listing_time) - overlap)
-    outcome = store_orders(user_id, seller.account_id, orders)
+    changes = store_orders(user_id, seller.account_id, orders)
     _advance_cursor(user_id, seller, SyncCursor.orders_read_at, now)
     if is_reconciling:
         _advance_cursor(user_id, seller, SyncCursor.reconciled_at, now)
     db.session.commit()
 
-    if are_transactions_due or outcome.has_changes or _has_recent_pending_cost(user_id, seller):
+    if are_transactions_due or changes.has_changes or _has_recent_pending_cost(user_id, seller):
         _sync_transactions(user_id, seller, (transactions_read_at or first_listing_time) - overlap)
-    return SyncResult(new_sale_count=outcome.new_sale_count, synced_at=now)
+    return SyncResult(new_sale_count=changes.new_sale_count, synced_at=now)
 
 
 def _find_first_listing_time(user_id: UUID, account_id: str) -> datetime | None:

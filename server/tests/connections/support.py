@@ -1,5 +1,10 @@
+from datetime import timedelta
+
+import time_machine
+
 from dev.fake_ebay.api.oauth import DEFAULT_USERNAME
 from flipstack.connections.context import get_seller_context
+from flipstack.database import get_utc_now
 from flipstack.listing_options import ListingFormat, ShippingMethod
 from tests.ebay.support import create_content
 
@@ -10,7 +15,7 @@ def request_consent(client, fake_ebay, username=DEFAULT_USERNAME, agrees=True):
     return fake_ebay.submit_consent(authorization_url, username, agrees=agrees)
 
 
-def connect(client, fake_ebay, username=DEFAULT_USERNAME):
+def connect_account(client, fake_ebay, username=DEFAULT_USERNAME):
     return client.post("/marketplace/connection", json=request_consent(client, fake_ebay, username))
 
 
@@ -29,3 +34,7 @@ def publish_ground_listing(user):
     terms = context.build_terms(ShippingMethod.GROUND, ListingFormat.FIXED)
     content = create_content(context.marketplace, context.credentials, terms=terms)
     return context.marketplace.publish_listing(context.credentials, content).listing_id
+
+
+def advance_clock(**duration):
+    return time_machine.travel(get_utc_now() + timedelta(**duration))

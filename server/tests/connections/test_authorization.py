@@ -1,18 +1,17 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 
 import httpx
 import pytest
-import time_machine
 from sqlalchemy import func, select
 
 from dev.fake_ebay import Fault
 from flipstack.connections.jobs import delete_expired_authorization_requests
 from flipstack.connections.models import AuthorizationRequest
 from flipstack.connections.queries import find_connection
-from flipstack.database import db, get_utc_now
+from flipstack.database import db
 from tests.connections.support import (
-    connect,
+    advance_clock,
+    connect_account,
     get_connection,
     get_policy_ids,
     publish_ground_listing,
@@ -37,14 +36,14 @@ def test_server_without_keys_says_that_it_is_not_configured(client):
 
 
 def test_consent_connects_the_account(client, fake_ebay):
-    connection = connect(client, fake_ebay, "dayton_cards").json
+    connection = connect_account(client, fake_ebay, "dayton_cards").json
 
     assert (connection["state"], connection["username"]) == ("ready", "dayton_cards")
     assert client.get("/me").json["marketplaceConnected"]
 
 
 def test_connecting_creates_the_four_app_named_policies(client, fake_ebay):
-    policies = connect(client, fake_ebay).json["policies"]
+    policies = connect_account(client, fake_ebay).json["policies"]
 
     assert [policy["name"] for policy in policies] == [
         "Flipstack Envelope (2-day handling)",
@@ -56,10 +55,10 @@ def test_connecting_creates_the_four_app_named_policies(client, fake_ebay):
 
 
 def test_connecting_again_reuses_the_policies(client, fake_ebay):
-    first_policies = connect(client, fake_ebay).json["policies"]
+    first_policies = connect_account(client, fake_ebay).json["policies"]
     client.delete("/marketplace/connection")
 
-    assert connect(client, fake_ebay).json["policies"] == first_policies
+    assert connect_account(client, fake_ebay).json["policies"] == first_policies
     assert len(get_policy_ids(fake_ebay)) == 4
 
 
@@ -81,7 +80,7 @@ def test_another_account_gets_its_own_policies_and_listings(client, fake_ebay, c
     payment_policy_id = connected_user.payment_policy_id
     client.put("/marketplace/policies/payment", json={"policyId": payment_policy_id})
 
-    policies = connect(client, fake_ebay, "second_account").json["policies"]
+    policies = connect_account(client, fake_ebay, "second_account").json["policies"]
 
     assert {p["policyId"] for p in policies} == get_policy_ids(fake_ebay, "second_account")
     listing_id = publish_ground_listing(connected_user)
@@ -137,7 +136,7 @@ def test_state_of_another_user_is_refused(client, fake_ebay):
 def test_expired_state_is_refused(client, fake_ebay):
     callback = request_consent(client, fake_ebay)
 
-    with time_machine.travel(get_utc_now() + timedelta(hours=1)):
+    with advance_clock(hours=1):
         response = client.post("/marketplace/connection", json=callback)
 
     assert response.json["code"] == "invalid_state"
@@ -146,7 +145,7 @@ def test_expired_state_is_refused(client, fake_ebay):
 def test_expired_states_are_deleted(client):
     client.post("/marketplace/authorizations")
 
-    with time_machine.travel(get_utc_now() + timedelta(hours=1)):
+    with advance_clock(hours=1):
         run_until_idle(delete_expired_authorization_requests)
 
     assert db.session.scalar(select(func.count()).select_from(AuthorizationRequest)) == 0
@@ -165,7 +164,7 @@ def test_invalid_code_keeps_the_existing_connection(client, fake_ebay):
 def test_outage_during_the_exchange_is_reported(client, fake_ebay):
     fake_ebay.faults.inject("create_token", Fault.ERROR_BEFORE_COMMIT, count=None)
 
-    response = connect(client, fake_ebay)
+    response = connect_account(client, fake_ebay)
 
     assert (response.status_code, response.json["code"]) == (503, "marketplace_unavailable")
 

@@ -1,8 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 
 import pytest
-import time_machine
 from pydantic import SecretStr
 from sqlalchemy import text
 
@@ -11,9 +9,9 @@ from flipstack.config import get_settings
 from flipstack.connections.context import get_seller_context
 from flipstack.connections.credentials import get_seller_credentials
 from flipstack.connections.jobs import run_due_setup
-from flipstack.database import db, get_utc_now
+from flipstack.database import db
 from flipstack.marketplace import ReauthRequiredError, UnavailableError
-from tests.connections.support import connect, get_connection
+from tests.connections.support import advance_clock, connect_account, get_connection
 from tests.support import run_until_idle
 
 pytestmark = pytest.mark.usefixtures("connected_user")
@@ -33,7 +31,7 @@ def test_tokens_are_encrypted_at_rest(fake_ebay):
 
 
 def test_expired_access_token_is_refreshed_once_and_stored(marketplace, fake_ebay, user):
-    with time_machine.travel(get_utc_now() + timedelta(hours=3)):
+    with advance_clock(hours=3):
         marketplace.get_seller_status(get_seller_credentials(user.id))
         marketplace.get_seller_status(get_seller_credentials(user.id))
 
@@ -98,7 +96,7 @@ def test_reconnecting_keeps_the_sellers_choice_of_policy(client, fake_ebay, user
     fake_ebay.revoke_tokens()
     client.post("/marketplace/setup")
 
-    connection = connect(client, fake_ebay).json
+    connection = connect_account(client, fake_ebay).json
 
     assert connection["state"] == "ready"
     assert [p["slot"] for p in connection["policies"] if p["isSellerChoice"]] == ["ground"]
@@ -107,7 +105,7 @@ def test_reconnecting_keeps_the_sellers_choice_of_policy(client, fake_ebay, user
 def test_reconnecting_during_a_failing_refresh_is_not_undone(marketplace, client, fake_ebay, user):
     seller = get_seller_credentials(user.id)
     fake_ebay.revoke_tokens()
-    fake_ebay.faults.inject("create_token", lambda: connect(client, fake_ebay))
+    fake_ebay.faults.inject("create_token", lambda: connect_account(client, fake_ebay))
 
     with pytest.raises(UnavailableError):
         marketplace.get_seller_status(seller)
@@ -117,7 +115,7 @@ def test_reconnecting_during_a_failing_refresh_is_not_undone(marketplace, client
 
 def test_credentials_never_switch_to_another_account(marketplace, client, fake_ebay, user):
     seller = get_seller_credentials(user.id)
-    connect(client, fake_ebay, "second_account")
+    connect_account(client, fake_ebay, "second_account")
     fake_ebay.expire_access_tokens()
 
     with pytest.raises(ReauthRequiredError):

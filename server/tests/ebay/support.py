@@ -2,13 +2,13 @@ from dataclasses import replace
 from uuid import uuid4
 
 from dev.fake_ebay.api.oauth import DEFAULT_USERNAME
+from flipstack.listing_options import ShippingMethod
 from flipstack.marketplace import (
     CardDetails,
     FixedPrice,
     ListingContent,
     ListingTerms,
     ShippingCharges,
-    ShippingService,
 )
 from tests.factories import encode_image
 
@@ -52,7 +52,7 @@ def create_terms(marketplace, seller, service):
     )
 
 
-def create_content(marketplace, seller, service=ShippingService.GROUND, terms=None, **changes):
+def create_content(marketplace, seller, service=ShippingMethod.GROUND, terms=None, **changes):
     content = ListingContent(
         sku=uuid4().hex,
         title="2023 Apex Chrome Mateo Vargas #27 NM",

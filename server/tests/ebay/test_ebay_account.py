@@ -1,15 +1,15 @@
 import pytest
 
 from dev.fake_ebay import Fault
+from flipstack.listing_options import ShippingMethod
 from flipstack.marketplace import (
     PolicyKind,
     RefusalReason,
     RefusedError,
     SellingLimit,
-    ShippingService,
 )
 
-GROUND = ShippingService.GROUND
+GROUND = ShippingMethod.GROUND
 
 
 def get_fulfillment_policies(fake_ebay):
@@ -51,7 +51,7 @@ def test_location_is_created_once_after_a_timeout(marketplace, fake_ebay, seller
 
 @pytest.mark.parametrize(
     ("service", "expected_code"),
-    [(GROUND, "USPSParcel"), (ShippingService.ENVELOPE, "US_eBayStandardEnvelope")],
+    [(GROUND, "USPSParcel"), (ShippingMethod.ENVELOPE, "US_eBayStandardEnvelope")],
 )
 def test_policy_uses_ebays_service_code(marketplace, fake_ebay, seller, service, expected_code):
     policy = marketplace.ensure_fulfillment_policy(seller, service, 2)

@@ -3,6 +3,7 @@ import hashlib
 import json
 
 import pytest
+import time_machine
 from sqlalchemy import select
 
 from dev.ebay import connect_seller, create_ebay_settings
@@ -10,7 +11,8 @@ from dev.fake_ebay import Fault
 from flipstack.cards.states import CardStatus
 from flipstack.connections.credentials import get_seller_credentials
 from flipstack.connections.queries import find_connection
-from flipstack.database import Base, db
+from flipstack.database import Base, db, get_utc_now
+from flipstack.ebay.public_keys import CACHE_DURATION, MAX_UNKNOWN_LOOKUP_COUNT
 from flipstack.listings.models import Listing
 from flipstack.listings.states import ListingState
 from flipstack.sales.sync import sync_sales
@@ -160,3 +162,25 @@ def test_key_outage_asks_ebay_to_deliver_again(anonymous_client, fake_ebay, noti
     fake_ebay.faults.inject("get_public_key", Fault.ERROR_BEFORE_COMMIT, count=None)
 
     assert post_notification(anonymous_client, *notification).status_code == 503
+
+
+def post_unknown_key_ids(client, notification):
+    body, signature = notification
+    for index in range(MAX_UNKNOWN_LOOKUP_COUNT + 1):
+        post_notification(client, body, replace_key_id(signature, f"unknown-{index}"))
+
+
+def test_unknown_key_ids_cannot_exhaust_the_quota(anonymous_client, fake_ebay, notification):
+    post_unknown_key_ids(anonymous_client, notification)
+
+    assert len(fake_ebay.get_calls("get_public_key")) == MAX_UNKNOWN_LOOKUP_COUNT
+
+
+def test_known_key_is_refreshed_despite_unknown_key_ids(anonymous_client, notification):
+    post_notification(anonymous_client, *notification)
+
+    with time_machine.travel(get_utc_now() + CACHE_DURATION):
+        post_unknown_key_ids(anonymous_client, notification)
+        response = post_notification(anonymous_client, *notification)
+
+    assert response.status_code == 204

@@ -2,7 +2,8 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from flipstack.marketplace import LineFee, PaymentStatus, ShippingService, TransactionKind
+from flipstack.listing_options import ShippingMethod
+from flipstack.marketplace import LineFee, PaymentStatus, TransactionKind
 from tests.ebay.support import create_content
 
 LONG_AGO = datetime(2001, 1, 1, tzinfo=UTC)
@@ -44,7 +45,7 @@ def test_order_line_names_its_listing(marketplace, seller, content, listing):
 def test_unshipped_order_says_how_and_when_to_ship(marketplace, seller, order):
     [found] = marketplace.list_orders(seller, LONG_AGO)
 
-    assert (found.is_fulfilled, found.shipping_service) == (False, ShippingService.GROUND)
+    assert (found.is_fulfilled, found.shipping_service) == (False, ShippingMethod.GROUND)
     assert found.lines[0].ship_by.date() == order.ship_by.date()
 
 

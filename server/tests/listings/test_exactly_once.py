@@ -199,6 +199,8 @@ def test_partial_result_lists_the_accepted_cards_once(client, user, fake_ebay):
     assert_listed_once(fake_ebay, first_card, last_card)
 
 
+# eBay documents no 207 for this call, so the default transport replaces the validating one.
+@pytest.mark.parametrize("ebay_transport", [None])
 def test_207_without_a_listing_id_is_not_taken_for_success(client, card, fake_ebay, clock):
     fake_ebay.faults.inject("publish_offer", EbayError(207, 25001, "A system error has occurred."))
 

@@ -133,6 +133,58 @@ def test_unpaid_auction_is_released_after_the_payment_window(user, won_card, clo
     assert "you can list this card again" in won_card.listing_notice
 
 
+def test_unpaid_purchase_is_released_after_the_payment_window(
+    client, user, listed_card, fake_ebay, run_next_check, clock
+):
+    fake_ebay.orders.buy(listed_card.listing_id).is_paid = False
+    run_next_check()
+    sync_sales(user.id)
+
+    clock.shift(PAYMENT_WINDOW)
+    run_monitor()
+
+    assert listed_card.status is CardStatus.ENDED
+    assert "you can list this card again" in listed_card.listing_notice
+
+
+def test_paid_purchase_stays_sold_after_the_payment_window(
+    user, listed_card, fake_ebay, run_next_check, clock
+):
+    fake_ebay.orders.buy(listed_card.listing_id)
+    run_next_check()
+    sync_sales(user.id)
+
+    clock.shift(PAYMENT_WINDOW)
+    run_monitor()
+
+    assert listed_card.status is CardStatus.SOLD
+
+
+def test_cancelled_unpaid_order_releases_a_won_card(client, user, won_card, fake_ebay):
+    order = fake_ebay.orders.buy(won_card.listing_id, delays_sale_transaction=True)
+    order.is_paid, order.is_cancelled = False, True
+
+    result = sync_sales(user.id)
+
+    assert result.new_sale_count == 0
+    assert get_blocker_codes(client, won_card) == []
+
+
+@pytest.mark.parametrize("cancelled_index", [0, 1])
+def test_cancelling_one_of_two_orders_keeps_the_card_sold(
+    user, listed_card, fake_ebay, cancelled_index
+):
+    first_order = fake_ebay.orders.buy(listed_card.listing_id)
+    fake_ebay.get_listing(listed_card.listing_id).restock()
+    orders = [first_order, fake_ebay.orders.buy(listed_card.listing_id)]
+    sync_sales(user.id)
+
+    fake_ebay.orders.cancel(orders[cancelled_index].order_id)
+    sync_sales(user.id)
+
+    assert listed_card.status is CardStatus.SOLD
+
+
 def test_cancelled_order_lets_the_card_be_relisted(client, user, listed_card, fake_ebay):
     order = fake_ebay.orders.buy(listed_card.listing_id)
     sync_sales(user.id)

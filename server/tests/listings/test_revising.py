@@ -20,7 +20,7 @@ from tests.listings.support import (
 from tests.support import create_signed_in_client
 
 
-def revise(client, card, **changes):
+def request_revision(client, card, **changes):
     return client.patch(f"/cards/{card.id}/listing", json=changes)
 
 
@@ -33,7 +33,7 @@ def apply_changes(client, preview):
 
 
 def test_revision_changes_the_listing_and_the_card(client, listed_card, fake_ebay):
-    response = revise(client, listed_card, title="A better title", priceCents=1000)
+    response = request_revision(client, listed_card, title="A better title", priceCents=1000)
 
     listing = fake_ebay.get_listing(listed_card.listing_id)
     assert (listing.title, listing.price_cents) == ("A better title", 1000)
@@ -55,7 +55,7 @@ def test_shipping_follows_the_price_within_the_sellers_choice(
     card = create_ready_card(user, **attributes)
     list_cards(client, card)
 
-    revise(client, card, priceCents=new_price_cents)
+    request_revision(client, card, priceCents=new_price_cents)
 
     terms = fake_ebay.get_shipping_terms(card.listing_id)
     assert (terms.service_code, terms.cost_cents) == (expected_service, expected_charge_cents)
@@ -64,7 +64,7 @@ def test_shipping_follows_the_price_within_the_sellers_choice(
 def test_revision_keeps_the_confirmed_shipping_charge(client, listed_card, fake_ebay):
     client.patch("/me", json={"envelopeChargeCents": 200})
 
-    revise(client, listed_card, priceCents=1000)
+    request_revision(client, listed_card, priceCents=1000)
 
     assert fake_ebay.get_shipping_terms(listed_card.listing_id).cost_cents == 125
 
@@ -73,7 +73,7 @@ def test_price_below_the_offer_floor_removes_the_floor(client, user):
     card = create_ready_card(user, best_offer=True, auto_decline_cents=900)
     list_cards(client, card)
 
-    revise(client, card, priceCents=800)
+    request_revision(client, card, priceCents=800)
 
     assert (card.price_cents, card.best_offer, card.auto_decline_cents) == (800, True, None)
 
@@ -81,7 +81,7 @@ def test_price_below_the_offer_floor_removes_the_floor(client, user):
 def test_refused_revision_changes_nothing(client, listed_card, fake_ebay):
     fake_ebay.faults.inject("create_or_replace_inventory_item", TITLE_REFUSAL)
 
-    response = revise(client, listed_card, title="Refused", priceCents=1000)
+    response = request_revision(client, listed_card, title="Refused", priceCents=1000)
 
     assert response.json["message"] == "eBay says: The title is not allowed."
     assert listed_card.price_cents == 1200
@@ -90,7 +90,7 @@ def test_refused_revision_changes_nothing(client, listed_card, fake_ebay):
 
 def test_worker_completes_a_revision_with_an_unknown_outcome(client, listed_card, fake_ebay, clock):
     fake_ebay.faults.inject("update_offer", Fault.TIMEOUT_AFTER_COMMIT, count=None)
-    response = revise(client, listed_card, priceCents=1000)
+    response = request_revision(client, listed_card, priceCents=1000)
     fake_ebay.faults.clear()
 
     run_all_retries(clock)
@@ -101,7 +101,7 @@ def test_worker_completes_a_revision_with_an_unknown_outcome(client, listed_card
 
 def test_revision_that_never_completes_leaves_a_notice(client, listed_card, fake_ebay, clock):
     start_outage(fake_ebay)
-    revise(client, listed_card, priceCents=1000)
+    request_revision(client, listed_card, priceCents=1000)
 
     run_all_retries(clock)
 
@@ -110,15 +110,38 @@ def test_revision_that_never_completes_leaves_a_notice(client, listed_card, fake
 
 def test_second_revision_waits_for_the_first(client, listed_card, fake_ebay):
     start_outage(fake_ebay)
-    revise(client, listed_card, priceCents=1000)
+    request_revision(client, listed_card, priceCents=1000)
 
-    assert revise(client, listed_card, priceCents=900).json["code"] == "listing_busy"
+    assert request_revision(client, listed_card, priceCents=900).json["code"] == "listing_busy"
+
+
+@pytest.mark.parametrize("changes", [{"priceCents": 1000}, {"title": "A better title"}])
+def test_purchase_during_a_revision_is_not_restocked(client, listed_card, fake_ebay, changes):
+    listing_id = listed_card.listing_id
+    fake_ebay.faults.inject("update_offer", lambda: fake_ebay.orders.buy(listing_id))
+
+    request_revision(client, listed_card, **changes)
+
+    assert fake_ebay.get_active_listings() == []
+    assert listed_card.status is CardStatus.SOLD
+
+
+def test_restocked_listing_is_withdrawn_after_an_outage(client, listed_card, fake_ebay, clock):
+    listing_id = listed_card.listing_id
+    fake_ebay.faults.inject("update_offer", lambda: fake_ebay.orders.buy(listing_id))
+    fake_ebay.faults.inject("create_or_replace_inventory_item", lambda: start_outage(fake_ebay))
+    request_revision(client, listed_card, title="A better title")
+    fake_ebay.faults.clear()
+
+    run_all_retries(clock)
+
+    assert fake_ebay.get_active_listings() == []
 
 
 def test_revising_a_bought_card_discovers_the_sale(client, listed_card, fake_ebay):
     fake_ebay.orders.buy(listed_card.listing_id)
 
-    response = revise(client, listed_card, priceCents=1000)
+    response = request_revision(client, listed_card, priceCents=1000)
     run_monitor()
 
     assert response.status_code == 409
@@ -128,13 +151,13 @@ def test_revising_a_bought_card_discovers_the_sale(client, listed_card, fake_eba
 def test_listing_of_another_account_cannot_be_revised(client, user, listed_card, fake_ebay):
     connect_seller(user, fake_ebay, "other_seller")
 
-    assert revise(client, listed_card, priceCents=1000).json["code"] == "other_account"
+    assert request_revision(client, listed_card, priceCents=1000).json["code"] == "other_account"
 
 
 def test_another_user_cannot_revise(listed_card):
     other_client = create_signed_in_client(create_user())
 
-    assert revise(other_client, listed_card, priceCents=99).status_code == 404
+    assert request_revision(other_client, listed_card, priceCents=99).status_code == 404
 
 
 def test_markdown_changes_only_older_listings(client, user, listed_card, fake_ebay, clock):

@@ -6,15 +6,15 @@ from itertools import count
 from random import Random
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from dev.ebay import create_marketplace
 from flipstack.cards.models import Card
 from flipstack.cards.states import CardStatus
 from flipstack.database import db
-from flipstack.listing_options import ListingFormat
+from flipstack.listing_options import ENVELOPE_CAP_CENTS
 from flipstack.listings.task_queue import LEASE_DURATION
-from tests.factories import create_batch, create_card, create_ready_card
+from tests.factories import create_card
 from tests.listings.support import (
     TITLE_REFUSAL,
     WorkerKilled,
@@ -31,6 +31,15 @@ KILL_COUNT = 24
 REFUSAL_COUNT = 5
 WORKER_COUNT = 4
 MAX_RESTART_COUNT = 30
+SHARED_COLUMNS = (
+    "user_id",
+    "batch_id",
+    "player",
+    "set_name",
+    "sport",
+    "front_image_key",
+    "back_image_key",
+)
 
 
 @pytest.fixture
@@ -53,23 +62,28 @@ def marketplace(fake_ebay, killed_call_indexes):
 
 
 def create_cards(user):
-    """The cards share one pair of photos, because writing 1,000 is slow."""
-    random, batch = Random(SEED), create_batch(user)
-    draft = create_card(user, has_images=True)
-    image_keys = {"front_image_key": draft.front_image_key, "back_image_key": draft.back_image_key}
-    return [
-        create_ready_card(
-            user,
-            batch=batch,
-            has_images=False,
-            **image_keys,
-            title=f"Card {index}",
-            price_cents=random.randrange(99, 6000),
-            format=random.choice(list(ListingFormat)),
-            promote=random.random() < 0.2,
+    """The cards share one pair of photos and one INSERT, because 500 factory calls are slow."""
+    random, draft = Random(SEED), create_card(user, has_images=True)
+    shared_values = {name: getattr(draft, name) for name in SHARED_COLUMNS}
+    rows = []
+    for index in range(CARD_COUNT):
+        price_cents = random.randrange(99, 6000)
+        is_auction = random.random() < 0.5
+        rows.append(
+            {
+                **shared_values,
+                "scan_index": index,
+                "status": CardStatus.READY,
+                "title": f"Card {index}",
+                "price_cents": price_cents,
+                "shipping_method": "envelope" if price_cents < ENVELOPE_CAP_CENTS else "ground",
+                "format": "auction" if is_auction else "fixed",
+                "promote": not is_auction and random.random() < 0.2,
+            }
         )
-        for index in range(CARD_COUNT)
-    ]
+    cards = db.session.execute(insert(Card).returning(Card.id), rows).all()
+    db.session.commit()
+    return cards
 
 
 def run_workers_until_idle_or_killed(app):

@@ -1,20 +1,12 @@
-from flipstack.listings.jobs import run_next_task
 from tests.factories import create_ready_card
-from tests.support import create_signed_in_client, run_until_idle
+from tests.listings.support import list_cards
+from tests.support import create_signed_in_client
 
 
 def list_card(user, **attributes):
     """Publish a new card, by default at $30.00, as the app and the worker do."""
     card = create_ready_card(user, **{"price_cents": 3000, **attributes})
-    client = create_signed_in_client(user)
-    preview = client.post("/listings/preview", json={"cardIds": [card.id]}).json
-    confirmation = {
-        "cards": [{"cardId": card.id, "version": card.version}],
-        "termsVersion": preview["termsVersion"],
-    }
-    response = client.post("/listings/publish", json=confirmation)
-    assert response.status_code == 202, response.json
-    run_until_idle(run_next_task)
+    list_cards(create_signed_in_client(user), card)
     return card
 
 

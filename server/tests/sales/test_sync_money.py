@@ -3,6 +3,7 @@
 import pytest
 
 from dev.fake_ebay import OtherItem
+from dev.fake_ebay.order_simulator import post_transaction
 from flipstack.listing_options import ListingFormat
 from tests.sales.support import get_only_sale, list_card, sync_and_get_sale, sync_sales
 
@@ -229,3 +230,15 @@ def test_negative_postage_is_refused(client, order):
     sale_id = sync_and_get_sale(client)["id"]
 
     assert client.put(f"/sales/{sale_id}/postage", json={"postageCents": -1}).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("transaction_type", "signed_cents"), [("LOAN_REPAYMENT", -300), ("TRANSFER", 2000)]
+)
+def test_funding_that_names_an_order_is_not_revenue(
+    client, seller, fake_ebay, transaction_type, signed_cents
+):
+    order = fake_ebay.orders.buy(list_card(seller).listing_id, shipping_cents=0)
+    post_transaction(fake_ebay.state, order, transaction_type, signed_cents, {})
+
+    assert sync_and_get_sale(client)["saleCents"] == 3000

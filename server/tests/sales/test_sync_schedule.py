@@ -3,25 +3,26 @@
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
-import time_machine
-from sqlalchemy import select
+from sqlalchemy import select, text
+from tenacity import Retrying, stop_after_delay, wait_fixed
 
 from dev.ebay import connect_seller
 from dev.fake_ebay import Fault
+from flipstack.cards.models import Card
+from flipstack.connections.queries import find_connection
 from flipstack.database import db, get_utc_now
 from flipstack.ebay import finances, orders
 from flipstack.sales.ingestion import store_orders
 from flipstack.sales.jobs import sync_due_account
-from flipstack.sales.models import Order
-from flipstack.sales.sync import REQUEST_LIMIT
+from flipstack.sales.models import Order, SyncCursor
+from flipstack.sales.sync import REQUEST_LIMIT, postpone_next_sync
+from tests.connections.support import advance_clock
+from tests.factories import create_user
 from tests.sales.support import get_only_sale, list_card, sync_and_get_sale, sync_sales
 from tests.support import run_until_idle
-
-
-def travel_forward(**duration):
-    return time_machine.travel(get_utc_now() + timedelta(**duration))
 
 
 @pytest.fixture
@@ -56,7 +57,7 @@ def test_job_records_a_sale_while_the_app_is_closed(client, order):
 def test_job_waits_15_minutes_after_any_sync(
     fake_ebay, settled_order, minutes, expected_call_count
 ):
-    with travel_forward(minutes=minutes):
+    with advance_clock(minutes=minutes):
         run_until_idle(sync_due_account)
 
     assert len(fake_ebay.get_calls("get_orders")) == expected_call_count
@@ -68,6 +69,49 @@ def test_concurrent_syncs_record_a_sale_once(client, order):
 
     assert sum(result["newSaleCount"] for result in results) == 1
     assert get_only_sale(client)["feeCents"] == 504
+
+
+def wait_until_a_lock_is_awaited():
+    statement = text(
+        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    for attempt in Retrying(stop=stop_after_delay(20), wait=wait_fixed(0.02), reraise=True):
+        with attempt:
+            assert db.session.scalar(statement) > 0
+
+
+@pytest.mark.parametrize("is_first_card_sold", [True, False])
+def test_sync_locks_cards_in_the_order_that_bulk_changes_do(
+    client, seller, fake_ebay, is_first_card_sold
+):
+    """An unsold card is locked too, because the other card's sale is a new comp for it."""
+    first_card, second_card = (list_card(seller, id=UUID(int=index)) for index in (1, 2))
+    fake_ebay.orders.buy(second_card.listing_id)
+    if is_first_card_sold:
+        fake_ebay.orders.buy(first_card.listing_id)
+    db.session.refresh(first_card, with_for_update=True)
+
+    with ThreadPoolExecutor(1) as executor:
+        executor.submit(sync_sales, client)
+        wait_until_a_lock_is_awaited()
+        unlocked_ids = db.session.scalars(select(Card.id).with_for_update(skip_locked=True)).all()
+        db.session.rollback()
+
+    assert second_card.id in unlocked_ids
+
+
+def test_job_syncs_the_most_overdue_account_first(seller, fake_ebay):
+    overdue_seller = create_user()
+    connect_seller(overdue_seller, fake_ebay, "overdue_seller")
+    for user, hours in ((seller, 1), (overdue_seller, 2)):
+        cursor = postpone_next_sync(user.id, find_connection(user.id).account_id)
+        cursor.due_at = get_utc_now() - timedelta(hours=hours)
+    db.session.commit()
+
+    sync_due_account()
+
+    postponed_cursors = select(SyncCursor.user_id).where(SyncCursor.due_at > get_utc_now())
+    assert db.session.scalars(postponed_cursors).all() == [overdue_seller.id]
 
 
 def test_older_snapshot_does_not_replace_a_newer_one(client, seller, settled_order):
@@ -96,11 +140,11 @@ def test_every_page_is_read(client, seller, fake_ebay, monkeypatch):
 @pytest.mark.parametrize("delay", [{"hours": 3}, {"days": 10}])
 def test_order_that_becomes_searchable_late_is_found(client, fake_ebay, order, delay):
     del fake_ebay.state.orders[order.order_id]
-    with travel_forward(**delay):
+    with advance_clock(**delay):
         sync_sales(client)
         fake_ebay.state.orders[order.order_id] = order
 
-        with travel_forward(days=1):
+        with advance_clock(days=1):
             sale = sync_and_get_sale(client)
 
     assert sale["pendingCosts"] == ["shipping"]
@@ -115,7 +159,7 @@ def test_finances_is_not_polled_when_nothing_is_pending(client, fake_ebay, settl
 def test_daily_poll_finds_a_dispute_on_a_settled_order(client, fake_ebay, settled_order):
     fake_ebay.orders.open_dispute(settled_order.order_id, 2995)
 
-    with travel_forward(hours=25):
+    with advance_clock(hours=25):
         assert sync_and_get_sale(client)["status"] == "disputed"
 
 
@@ -123,7 +167,7 @@ def test_ad_fee_that_never_comes_stops_being_pending(client, seller, fake_ebay):
     fake_ebay.orders.buy(list_card(seller, promote=True).listing_id)
     sync_sales(client)
 
-    with travel_forward(days=15):
+    with advance_clock(days=15):
         assert sync_and_get_sale(client)["pendingCosts"] == ["shipping"]
 
 
@@ -175,7 +219,7 @@ def test_reconnection_backfills_the_missed_months(client, seller, fake_ebay):
     client.post("/sales/sync")
     fake_ebay.orders.buy(listing_id)
 
-    with travel_forward(days=60):
+    with advance_clock(days=60):
         connect_seller(seller, fake_ebay)
         sale = sync_and_get_sale(client)
 

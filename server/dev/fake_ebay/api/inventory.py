@@ -4,7 +4,7 @@ from flask import Blueprint, request
 from flask.typing import ResponseReturnValue
 
 from dev.fake_ebay.context import authenticate_seller, get_state, read_json_body
-from dev.fake_ebay.listing_rules import validate_item, validate_revision, validate_sku
+from dev.fake_ebay.listing_rules import get_quantity, validate_item, validate_revision, validate_sku
 from dev.fake_ebay.wire import Json, require
 
 blueprint = Blueprint("inventory", __name__, url_prefix="/sell/inventory/v1")
@@ -56,5 +56,7 @@ def create_or_replace_inventory_item(sku: str) -> ResponseReturnValue:
         if offer.body["sku"] == sku and (listing := get_state().get_active_listing(offer)):
             validate_revision(seller, listing, item, listing.offer)
             listing.item = item
+        elif offer.body["sku"] == sku and offer.listing_id and get_quantity(item) > 0:
+            get_state().get_listing(offer.listing_id).restock()
     seller.items[sku] = item
     return "", 204

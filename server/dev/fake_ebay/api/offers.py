@@ -15,7 +15,14 @@ from dev.fake_ebay.listing_rules import (
     validate_revision,
     validate_sku,
 )
-from dev.fake_ebay.state import Listing, Offer, Seller, get_current_time
+from dev.fake_ebay.state import (
+    FIRST_LISTING_ID,
+    FIRST_OFFER_ID,
+    Listing,
+    Offer,
+    Seller,
+    get_current_time,
+)
 from dev.fake_ebay.wire import EbayError, Json, require
 
 KEY_FIELDS = ("sku", "marketplaceId", "format")
@@ -73,7 +80,7 @@ def create_offer() -> ResponseReturnValue:
         if existing.body["format"] == body["format"]:
             message = "A user error has occurred. Offer entity already exists."
             raise EbayError(400, 25002, message, offerId=existing.offer_id)
-    offer = Offer(get_state().create_id(8_400_000_000), body)
+    offer = Offer(get_state().create_id(FIRST_OFFER_ID), body)
     seller.offers[offer.offer_id] = offer
     return {"offerId": offer.offer_id}, 201
 
@@ -121,7 +128,7 @@ def publish_offer(offer_id: str) -> Json:
         require(get_quantity(item) >= 1, 25760, message)
         ends_at = started_at + timedelta(days=AUCTION_DAYS[offer.body["listingDuration"]])
     require(get_quantity(item) >= 1, 25004, "The listing has an invalid quantity.")
-    listing_id = state.create_id(110_550_000_000)
+    listing_id = state.create_id(FIRST_LISTING_ID)
     listing = Listing(listing_id, seller.username, item, offer.body, started_at, ends_at)
     check_selling_limit(seller, listing)
     state.listings[listing_id] = listing

@@ -32,6 +32,8 @@ def get_fulfillment_status(order: Order) -> str:
 
 
 def get_payment_status(order: Order) -> str:
+    if not order.is_paid:
+        return "PENDING"
     if all(line.unrefunded_cents == 0 for line in order.lines):
         return "FULLY_REFUNDED"
     return "PARTIALLY_REFUNDED" if order.refunds else "PAID"

@@ -22,8 +22,8 @@
       {% if listing.order_id %}
       <a href="{{ url_for('.show_orders', order_id=listing.order_id) }}">Sold. View the order</a>
       {% elif listing.is_active and listing.is_auction %}
-      <button class="primary" formaction="{{ url_for('.act_on_auction', listing_id=listing.listing_id, action='bid') }}">Place a bid</button>
-      <button formaction="{{ url_for('.act_on_auction', listing_id=listing.listing_id, action='close') }}">End the auction now</button>
+      <button class="primary" formaction="{{ url_for('.update_auction', listing_id=listing.listing_id, action='bid') }}">Place a bid</button>
+      <button formaction="{{ url_for('.update_auction', listing_id=listing.listing_id, action='close') }}">End the auction now</button>
       {% elif listing.is_active %}
       <button class="primary">Buy It Now</button>
       {% elif listing.sold_quantity %}
@@ -36,7 +36,7 @@
     <table>
       <tr><th>Seller</th><td>{{ listing.username }}</td></tr>
       <tr><th>Shipping</th><td>{{ shipping.cost_cents | dollars }} {{ shipping.service_name }}</td></tr>
-      <tr><th>Each additional card</th><td>{{ shipping.additional_cost_cents | dollars }}</td></tr>
+      <tr><th>Each additional unit</th><td>{{ shipping.additional_cost_cents | dollars }}</td></tr>
       <tr><th>Condition</th><td>{{ condition }}</td></tr>
       {% for name, values in listing.item.product.aspects.items() %}
       <tr><th>{{ name }}</th><td>{{ values | join(", ") }}</td></tr>

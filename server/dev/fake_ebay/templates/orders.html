@@ -5,7 +5,7 @@
 {% for entry in entries %}
 {% set order = entry.order %}
 {% set is_refundable = order.lines | sum(attribute="unrefunded_cents") > 0 %}
-<form class="panel" method="post" action="{{ url_for('.act_on_order', order_id=order.order_id) }}">
+<form class="panel" method="post" action="{{ url_for('.update_order', order_id=order.order_id) }}">
   <strong>Order {{ order.order_id }}</strong>
   <span class="chip">
     {%- if order.is_cancelled %}Cancelled
