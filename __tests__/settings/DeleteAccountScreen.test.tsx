@@ -82,7 +82,7 @@ it('keeps the account when the seller leaves while listings end', async () => {
 
   await act(async () => navigation.goBack());
   finishEnding();
-  await act(() => new Promise(resolve => setTimeout(resolve, 1500)));
+  await act(() => new Promise<void>(resolve => setTimeout(resolve, 1500)));
 
   expect(countDeletions()).toBe(0);
 });
