@@ -92,6 +92,7 @@ export const api = generatedApi.enhanceEndpoints({
     deleteCard: {invalidatesTags: ['CardTotals', 'Publishing']},
     getListing: {providesTags: ['CardTotals', 'Publishing', 'User']},
     reviseListing: listingChange,
+    promoteListing: listingChange,
     endListing: listingChange,
     forgetListing: listingChange,
     getBatch: {providesTags: ['CardTotals']},
