@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import * as cardLabels from '../../src/utils/cardLabels';
@@ -113,6 +113,28 @@ it('mounts a screenful of rows out of 10,000 cards', async () => {
 
   expect(rows.length).toBeLessThan(30);
   expect(await screen.findByText('10,000 cards to review')).toBeVisible();
+});
+
+it('loads the next page when the end was reached during a refetch', async () => {
+  const cards = Array.from({length: 101}, () => buildCard());
+  const {server, deviceServices} = await renderInventory(cards);
+  await screen.findAllByTestId('inventory-row');
+  const heldResponses: (() => void)[] = [];
+  server.on('GET /cards', async () => {
+    await new Promise<void>(resolve => heldResponses.push(resolve));
+    return {cards: cards.slice(0, 100), nextCursor: '100'};
+  });
+  act(() => deviceServices.liveUpdates.emitChange({topic: 'cards', ids: []}));
+  await waitFor(() => expect(heldResponses).toHaveLength(1));
+
+  fireEvent(screen.getByTestId('inventory-list'), 'endReached');
+  await act(async () => heldResponses[0]());
+
+  await waitFor(() =>
+    expect(
+      server.getRequests('GET /cards').map(({query}) => query.get('cursor')),
+    ).toContain('100'),
+  );
 });
 
 it('renders one row when one card changes', async () => {

@@ -49,7 +49,9 @@ test('takes a card from a new account’s camera to a live listing', async ({
   });
 
   await test.step('publish', async () => {
-    await expect(page.getByText('1 card · $17.25')).toBeVisible();
+    await expect(
+      page.getByRole('heading', {name: '1 card · $17.25'}),
+    ).toBeVisible();
     await getButton(page, 'Publish 1 listing').click();
     await expect(page.getByText('1 listing is live')).toBeVisible();
   });

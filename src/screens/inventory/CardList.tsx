@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import React, {useRef, useState, type ReactElement} from 'react';
+import React, {useEffect, useRef, useState, type ReactElement} from 'react';
 import {
   ActivityIndicator,
   RefreshControl,
@@ -46,6 +46,15 @@ export function CardList({
   const listRef = useRef<FlashListRef<string>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  // FlashList reports the end once, and `loadMore` does nothing during a refetch,
+  // so the call repeats until the rows change.
+  const [rowCountAtEnd, setRowCountAtEnd] = useState<number>();
+  useEffect(() => {
+    if (rowCountAtEnd === list.cardIds.length && !list.loadMoreError) {
+      list.loadMore();
+    }
+  }, [list, rowCountAtEnd]);
+
   async function refreshList() {
     setIsRefreshing(true);
     await onRefresh();
@@ -69,7 +78,7 @@ export function CardList({
       keyboardShouldPersistTaps="handled"
       onLoad={restoreOffset}
       onScroll={event => onOffsetChange(event.nativeEvent.contentOffset.y)}
-      onEndReached={list.loadMore}
+      onEndReached={() => setRowCountAtEnd(list.cardIds.length)}
       onEndReachedThreshold={2}
       refreshControl={
         <RefreshControl

@@ -121,7 +121,7 @@ function CardRow({
         onAccessibilityAction={action?.onPress}
         onPress={isSelecting ? toggleCard : openCard}
         onLongPress={toggleCard}
-        style={styles.row}>
+        style={[styles.row, isLargeText && styles.tallRow]}>
         {isSelecting && (
           <Icon
             name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -158,7 +158,7 @@ function CardRow({
             <DraftStatusChip card={card} />
           )}
           {problem ? (
-            <Text variant="footnote" color="error">
+            <Text variant="footnote" color="error" numberOfLines={2}>
               {problem}
             </Text>
           ) : null}
@@ -191,6 +191,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
+  tallRow: {alignItems: 'flex-start'},
   content: {flex: 1, gap: 5},
   columns: {flexDirection: 'row', gap: spacing.sm},
   labels: {flex: 1},

@@ -79,7 +79,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
         <>
           {hasBulkActions && hasCards && (
             <IconButton
-              icon="checkbox-multiple-marked-circle-outline"
+              icon="checkbox-multiple-marked-outline"
               label="Select cards"
               onPress={() => selectCards([])}
             />

@@ -54,16 +54,18 @@ type RowActionsProps = {
 
 export function RowActions({title, actions, leading}: RowActionsProps) {
   return (
-    <View style={styles.actions}>
+    <View style={[styles.wrappingRow, styles.actions]}>
       {leading && <View style={styles.leading}>{leading}</View>}
-      {actions.map(action => (
-        <Button
-          key={action.label}
-          variant="text"
-          accessibilityLabel={`${action.label}: ${title}`}
-          {...action}
-        />
-      ))}
+      <View style={styles.wrappingRow}>
+        {actions.map(action => (
+          <Button
+            key={action.label}
+            variant="text"
+            accessibilityLabel={`${action.label}: ${title}`}
+            {...action}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -73,12 +75,13 @@ const styles = StyleSheet.create({
   content: {flex: 1, gap: spacing.xs},
   heading: {flexDirection: 'row', gap: spacing.md},
   title: {flex: 1},
-  actions: {
+  wrappingRow: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.lg,
-    marginVertical: -spacing.sm,
   },
+  actions: {marginVertical: -spacing.sm},
   leading: {flexGrow: 1, flexShrink: 1, paddingVertical: 11},
 });

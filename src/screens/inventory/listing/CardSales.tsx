@@ -2,7 +2,7 @@ import React from 'react';
 
 import {getErrorMessage} from '../../../api/errors';
 import {api} from '../../../api/tags';
-import {Notice, RowGroup} from '../../../components';
+import {Notice, RowGroup, SectionLabel} from '../../../components';
 import {IconRowSkeleton} from '../../../components/IconRowSkeleton';
 import {SaleRow} from '../../dashboard/SaleRow';
 
@@ -32,10 +32,13 @@ export function CardSales({cardId}: {cardId: string}) {
     );
   }
   return (
-    <RowGroup>
-      {currentData.sales.map(sale => (
-        <SaleRow key={sale.id} sale={sale} />
-      ))}
-    </RowGroup>
+    <>
+      <SectionLabel>Sale</SectionLabel>
+      <RowGroup>
+        {currentData.sales.map(sale => (
+          <SaleRow key={sale.id} sale={sale} />
+        ))}
+      </RowGroup>
+    </>
   );
 }
