@@ -232,6 +232,29 @@ describe('setup', () => {
     });
   });
 
+  it('stays open when only the offline copy was not ready', async () => {
+    const server = createServer(buildConnection('setting_up'));
+    const {deviceServices} = await openScreen(server);
+    await screen.findByText('Almost there');
+    screen.unmount();
+    let respond = () => {};
+    server.on(
+      'GET /marketplace/connection',
+      () =>
+        new Promise(
+          resolve => (respond = () => resolve(buildConnection('ready'))),
+        ),
+    );
+    const {navigation} = await launchApp(server, deviceServices);
+    await act(async () => navigation.navigate('ConnectAccount'));
+    await screen.findByText('Almost there');
+
+    respond();
+
+    expect(await screen.findByText('eBay is connected')).toBeVisible();
+    expect(navigation.getCurrentRoute()?.name).toBe('ConnectAccount');
+  });
+
   it('returns by itself when the worker finishes the setup', async () => {
     const server = createServer(buildConnection('opt_in_pending'));
     const {deviceServices, expectReturnToOpener} = await openScreen(server);

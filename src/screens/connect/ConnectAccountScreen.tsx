@@ -75,7 +75,13 @@ export function ConnectAccountScreen(props: Props) {
   const {progress, openConsentPage} = useConsent(props);
   const setup = useSetupActions(connection?.state);
   const isExchanging = progress.step === 'exchanging';
-  const closeScreen = useReturnWhenReady(navigation, connection, isExchanging);
+  // Until the first response, `connection` may be an outdated offline copy.
+  const serverConnection = query.fulfilledTimeStamp ? connection : undefined;
+  const closeScreen = useReturnWhenReady(
+    navigation,
+    serverConnection,
+    isExchanging,
+  );
   const [postalCodeText, setPostalCodeText] = useState('');
   const [postalCodeError, setPostalCodeError] = useState<string>();
 
