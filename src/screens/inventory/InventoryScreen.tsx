@@ -1,4 +1,4 @@
-import React, {useRef, useState} from 'react';
+import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {MAX_SELECTION_COUNT} from '../../api/listingQueries';
@@ -23,6 +23,7 @@ import {ProgressBanner} from '../publish/ProgressBanner';
 import {CardList} from './CardList';
 import {EmptyInventory} from './EmptyInventory';
 import {MarkdownSheet} from './MarkdownSheet';
+import {getListKey, RetainedLists, useScrollPositions} from './scrollPositions';
 import {SelectionBar} from './SelectionBar';
 import {TabChips} from './TabChips';
 import {SORT_LABELS} from './tabs';
@@ -52,8 +53,8 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
   );
   const [openSheet, setOpenSheet] = useState<'sort' | 'markdown'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const offsetsByListKey = useRef(new Map<string, number>());
-  const listKey = JSON.stringify(filter);
+  const {scrolledFilters, initialOffset, saveOffset} =
+    useScrollPositions(filter);
   const hasCards = list.cardIds.length > 0;
   const hasBulkActions = tab !== 'sold';
 
@@ -163,14 +164,15 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
         />
       </View>
       <TabChips tab={tab} summary={summary} onChange={changeTab} />
+      <RetainedLists filters={scrolledFilters} />
       <CardList
-        key={listKey}
+        key={getListKey(filter)}
         list={list}
         selectedIds={selectedIds}
         onToggle={hasBulkActions ? toggleCard : undefined}
         onRefresh={refreshInventory}
-        initialOffset={offsetsByListKey.current.get(listKey) ?? 0}
-        onOffsetChange={offset => offsetsByListKey.current.set(listKey, offset)}
+        initialOffset={initialOffset}
+        onOffsetChange={saveOffset}
         placeholder={renderPlaceholder()}
         header={
           <View style={styles.listHeader}>
