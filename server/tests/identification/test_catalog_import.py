@@ -62,6 +62,16 @@ def test_release_option_supplies_the_year_and_set(import_text):
     assert list_rows() == EXPECTED_ROWS
 
 
+def test_directory_is_imported_without_its_index_files(app, tmp_path):
+    (tmp_path / "soccer").mkdir()
+    (tmp_path / "soccer" / "2023.csv").write_text(CSV_TEXT, "utf-8")
+    (tmp_path / "soccer.json").write_text('{"category": {}}')
+
+    app.test_cli_runner().invoke(args=["catalog", "import", str(tmp_path)])
+
+    assert list_rows() == EXPECTED_ROWS
+
+
 def test_second_import_replaces_the_release(import_text):
     import_text(CSV_TEXT.replace("Ferreira", "Fereira"))
 

@@ -39,7 +39,11 @@ def import_catalog(paths: tuple[Path, ...], release: str, encoding: str) -> None
 def _list_files(paths: tuple[Path, ...]) -> list[Path]:
     files = [path for path in paths if path.is_file()]
     for directory in filter(Path.is_dir, paths):
-        files += sorted(
-            path for path in directory.rglob("*.*") if path.suffix.lower() in CHECKLIST_SUFFIXES
-        )
+        files += sorted(filter(_is_checklist_file, directory.rglob("*.*")))
     return list(dict.fromkeys(files))
+
+
+def _is_checklist_file(path: Path) -> bool:
+    # CardLists keeps an index such as baseball.json beside each sport's directory.
+    is_index = path.suffix == ".json" and path.with_suffix("").is_dir()
+    return path.suffix.lower() in CHECKLIST_SUFFIXES and not is_index

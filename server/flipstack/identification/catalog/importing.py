@@ -7,6 +7,7 @@ from pathlib import Path
 
 from sqlalchemy import delete, func, insert, select
 
+from flipstack.cards.field_types import clean_listing_text
 from flipstack.database import acquire_transaction_lock, db
 from flipstack.hobby.text import normalize_card_number
 from flipstack.identification.catalog.checklist_csv import parse_checklist_csv
@@ -72,14 +73,18 @@ def _insert_checklist(checklist: Checklist) -> None:
             "checklist_id": row.id,
             "card_number": card.card_number[:MAX_CARD_NUMBER_LENGTH],
             "number_key": normalize_card_number(card.card_number[:MAX_CARD_NUMBER_LENGTH]),
-            "player": card.player,
+            "player": _clean_text(card.player),
             "player_key": build_player_key(card.player)[:MAX_TERM_LENGTH],
-            "team": card.team,
+            "team": _clean_text(card.team),
             "is_rookie": card.is_rookie,
         }
         for card in checklist.cards
     ]
     db.session.execute(insert(CatalogCard), cards)
+
+
+def _clean_text(text: str) -> str:
+    return clean_listing_text(text).replace("’", "'")
 
 
 def _rebuild_terms() -> None:

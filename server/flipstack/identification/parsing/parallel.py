@@ -20,6 +20,7 @@ from flipstack.identification.text import CardText, compact_text
 FIRST_PARALLEL_YEAR = 1992
 # In these years many parallels differed from the base card only by a foil stamp.
 FOIL_STAMP_YEARS = range(1994, 2010)
+FIRST_COLOR_PARALLEL_YEAR = 1999
 FIRST_NUMBERED_FLAGSHIP_YEAR = 2001
 MIN_RUN_WITHOUT_SERIAL = 10
 MIN_NAME_SIMILARITY = 88
@@ -94,11 +95,14 @@ def parse_parallel(
 def _name_numbered_parallel(
     family: ParallelFamily, usual_name: str | None, color_name: str | None, plain_name: str
 ) -> Reading[str]:
-    """Be confident only when the print run implies one name, and the border does not dispute it."""
+    """Be confident when the print run or the border gives a name and the other allows it."""
     if usual_name in family.first_year_by_parallel or (usual_name and usual_name == color_name):
         return _create_reading(0.8, usual_name, color_name)
     if usual_name and not color_name and not _names_color(usual_name):
         return _create_reading(0.65, usual_name, plain_name)
+    if color_name and not usual_name and not color_name.startswith("Black"):
+        # Black is excluded because a dark holder or background looks the same.
+        return _create_reading(0.6, color_name, plain_name)
     common_names = (f"{color} {family.finish}".strip() for color in COMMON_COLORS)
     return _create_reading(UNCERTAIN_CONFIDENCE, color_name, usual_name, plain_name, *common_names)
 
@@ -107,8 +111,10 @@ def _looks_like_base(appearance: Appearance, family: ParallelFamily, year: int |
     """Judge a card that has no serial number and no printed marker."""
     if year is not None and year < FIRST_PARALLEL_YEAR:
         return True
-    if appearance.is_iridescent or appearance.color not in (None, *NEUTRAL_COLORS):
+    if appearance.is_iridescent:
         return False
+    if appearance.color not in (None, *NEUTRAL_COLORS):
+        return not family.marker and year is not None and year < FIRST_COLOR_PARALLEL_YEAR
     if family.is_always_marked:
         return True
     if family.marker:

@@ -162,7 +162,11 @@ def _parse_grade(text: CardText, lines: list[TextLine], is_number_first: bool) -
     agreeing = [number for number in numbers if word_grade and abs(number - word_grade) <= 0.5]
     value = next(iter(agreeing or numbers), word_grade)
     company = _find_company(text, is_number_first)
-    confidence = 0.97 if company and agreeing else 0.5
+    if company and agreeing:
+        confidence = 0.97
+    else:
+        # At PSA, unlike the others, each word stands for one grade.
+        confidence = 0.7 if company is GradingCompany.PSA and word_grade and not numbers else 0.5
     return Grade(company, value, next(cert_numbers, ""), confidence)
 
 
