@@ -137,6 +137,23 @@ it('loads the next page when the end was reached during a refetch', async () => 
   );
 });
 
+it('keeps every page of a scrolled tab while another tab is open', async () => {
+  const cards = Array.from({length: 101}, () => buildCard());
+  const {server, deviceServices} = await renderInventory(cards);
+  const getSecondPageRequests = () =>
+    server.getRequests('GET /cards').filter(({query}) => query.has('cursor'));
+  await screen.findAllByTestId('inventory-row');
+  const list = screen.getByTestId('inventory-list');
+  fireEvent.scroll(list, {nativeEvent: {contentOffset: {x: 0, y: 500}}});
+  fireEvent(list, 'endReached');
+  await waitFor(() => expect(getSecondPageRequests()).toHaveLength(1));
+  await pressEnabled('Listed', 'tab');
+
+  act(() => deviceServices.liveUpdates.emitChange({topic: 'cards', ids: []}));
+
+  await waitFor(() => expect(getSecondPageRequests()).toHaveLength(2));
+});
+
 it('renders one row when one card changes', async () => {
   const cards = [buildListedCard(), buildListedCard(), buildListedCard()];
   const {server, deviceServices} = await renderInventory(cards);
