@@ -86,5 +86,11 @@ def to_response(model: BaseModel, status: int = 200) -> Response:
     return Response(model.model_dump_json(), status, mimetype="application/json")
 
 
+def disable_default_caching(response: Response) -> Response:
+    """Keep a seller's data out of the phone's HTTP cache, which outlives a sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 def create_empty_response() -> Response:
     return Response(status=204)

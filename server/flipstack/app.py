@@ -9,7 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from flipstack import health
 from flipstack.accounts import routes as account_routes
 from flipstack.accounts.sessions import authenticate_request
-from flipstack.api import ErrorResponse, StrictJsonProvider
+from flipstack.api import ErrorResponse, StrictJsonProvider, disable_default_caching
 from flipstack.body_limits import limit_request_body
 from flipstack.cards import routes as card_routes
 from flipstack.config import Settings
@@ -81,6 +81,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> OpenA
     register_error_handlers(app)
     app.before_request(limit_request_body)
     app.before_request(authenticate_request)
+    app.after_request(disable_default_caching)
     for blueprint in BLUEPRINTS:
         # register_api replaces the documented methods of a path that two blueprints share.
         earlier_paths = dict(app.paths)
