@@ -1,8 +1,8 @@
 import {
   fetchBaseQuery,
+  type BaseQueryApi,
   type BaseQueryFn,
   type FetchArgs,
-  type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query';
 
 import type {StoreDependencies} from '../store/dependencies';
@@ -11,100 +11,89 @@ import {
   sessionExpired,
   type SessionState,
 } from '../store/sessionSlice';
-import {OFFLINE_MESSAGE, UNKNOWN_ERROR_MESSAGE, type ApiError} from './errors';
+import type {ApiError} from './errors';
+import {toApiError} from './toApiError';
 
-// Android's HTTP client has no default timeout.
-const REQUEST_TIMEOUT_MS = 30_000;
+// Android's HTTP client has no default timeout. The server takes about 40 s to
+// report that eBay has stalled.
+export const REQUEST_TIMEOUT_MS = 60_000;
 
-interface ErrorBody {
-  code: string;
-  message: string;
-  fields?: Record<string, string> | null;
+const TIMEOUT_ERROR: ApiError = {
+  status: null,
+  code: 'timeout',
+  message: 'That took too long. Check your connection and try again.',
+  fields: {},
+};
+
+const SESSION_CHANGED_ERROR: ApiError = {
+  status: null,
+  code: 'session_changed',
+  message: 'Sign in again to continue.',
+  fields: {},
+};
+
+export interface RequestOptions {
+  /** The request ends the session, so its response is accepted after the end. */
+  isSessionEnding?: boolean;
 }
 
-function isErrorBody(body: unknown): body is ErrorBody {
-  return (
-    typeof body === 'object' &&
-    body !== null &&
-    'code' in body &&
-    'message' in body
-  );
-}
+/**
+ * Replaces the `timeout` option of `fetchBaseQuery`. That option recognises a
+ * timeout by the abort reason, which React Native's AbortController discards.
+ */
+async function fetchWithTimeout(
+  {timeout = REQUEST_TIMEOUT_MS, ...request}: FetchArgs,
+  queryApi: BaseQueryApi,
+  token: string | null,
+): Promise<{data?: unknown; error?: ApiError}> {
+  const {apiBaseUrl, fetchFn} = queryApi.extra as StoreDependencies;
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeout);
+  queryApi.signal.addEventListener('abort', abortRequest);
+  if (queryApi.signal.aborted) {
+    abortRequest();
+  }
 
-function toApiError(error: FetchBaseQueryError): ApiError {
-  const unknownError = {
-    code: 'unknown',
-    message: UNKNOWN_ERROR_MESSAGE,
-    fields: {},
-  };
-  switch (error.status) {
-    case 'FETCH_ERROR':
-      return {
-        status: null,
-        code: 'offline',
-        message: OFFLINE_MESSAGE,
-        fields: {},
-      };
-    case 'TIMEOUT_ERROR':
-      return {
-        status: null,
-        code: 'timeout',
-        message: 'That took too long. Check your connection and try again.',
-        fields: {},
-      };
-    case 'PARSING_ERROR':
-    case 'CUSTOM_ERROR':
-      return {...unknownError, status: null};
-    default:
-      return isErrorBody(error.data)
-        ? {
-            status: error.status,
-            code: error.data.code,
-            message: error.data.message,
-            fields: error.data.fields ?? {},
-          }
-        : {...unknownError, status: error.status};
+  try {
+    const {data, error} = await fetchBaseQuery({
+      baseUrl: apiBaseUrl,
+      fetchFn,
+      // Parses JSON bodies and returns others, such as the CSV export, as text.
+      responseHandler: 'content-type',
+      headers: token ? {Authorization: `Bearer ${token}`} : {},
+    })(request, {...queryApi, signal: controller.signal}, {});
+    const hasTimedOut = controller.signal.aborted && !queryApi.signal.aborted;
+    return {
+      data,
+      error: error && (hasTimedOut ? TIMEOUT_ERROR : toApiError(error)),
+    };
+  } finally {
+    clearTimeout(timer);
+    queryApi.signal.removeEventListener('abort', abortRequest);
   }
 }
 
 export const baseQuery: BaseQueryFn<
-  string | FetchArgs,
+  FetchArgs,
   unknown,
-  ApiError
-> = async (request, queryApi, options) => {
-  const {apiBaseUrl, fetchFn} = queryApi.extra as StoreDependencies;
+  ApiError,
+  RequestOptions
+> = async (request, queryApi, {isSessionEnding} = {}) => {
   const getToken = () =>
     (queryApi.getState() as {session: SessionState}).session.token;
   const token = getToken();
-
-  const result = await fetchBaseQuery({
-    baseUrl: apiBaseUrl,
-    fetchFn,
-    timeout: REQUEST_TIMEOUT_MS,
-    // Parses JSON bodies and returns others, such as the CSV export, as text.
-    responseHandler: 'content-type',
-    headers: token ? {Authorization: `Bearer ${token}`} : {},
-  })(request, queryApi, options);
+  const {data, error} = await fetchWithTimeout(request, queryApi, token);
 
   // A response to an earlier session must not reach the current user's state.
-  if (token !== null && token !== getToken()) {
-    return {
-      error: {
-        status: null,
-        code: 'session_changed',
-        message: 'Sign in again to continue.',
-        fields: {},
-      },
-    };
+  const hasSessionChanged = token !== null && token !== getToken();
+  if (hasSessionChanged && (error || !isSessionEnding)) {
+    return {error: SESSION_CHANGED_ERROR};
   }
-  if (!result.error) {
-    return {data: result.data};
-  }
-  const error = toApiError(result.error);
-  if (error.status === 401 && token !== null) {
+  if (error?.status === 401 && token !== null) {
     queryApi.dispatch(
       error.code === 'reauth' ? reconnectRequired() : sessionExpired(),
     );
   }
-  return {error};
+  return error ? {error} : {data};
 };

@@ -1,42 +1,45 @@
 import type {FetchArgs} from '@reduxjs/toolkit/query';
 
 import type {AppThunk} from '../store/types';
-import {baseQuery} from './baseQuery';
+import {baseQuery, type RequestOptions} from './baseQuery';
 
 /**
  * Sends a request outside RTK Query and rejects with an `ApiError`. RTK Query
  * postpones tag invalidation while any of its requests is pending, so a long
  * upload queue would otherwise stop every screen from refreshing.
+ * `__tests__/store/apiContract.test.ts` checks the paths against the OpenAPI file.
  */
 export function sendRequest<Response>(
   request: FetchArgs,
   signal: AbortSignal,
+  options: RequestOptions = {},
 ): AppThunk<Promise<Response>> {
   return async (dispatch, getState, extra) => {
-    // `signal` outlives many requests, and baseQuery never removes its listener.
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    if (signal.aborted) {
-      abort();
-    }
-    signal.addEventListener('abort', abort);
-    const result = await baseQuery(
+    const {data, error} = await baseQuery(
       request,
       {
-        signal: controller.signal,
-        abort,
+        signal,
+        abort: () => undefined,
         dispatch,
         getState,
         extra,
         endpoint: request.url,
         type: 'mutation',
       },
-      {},
+      options,
     );
-    signal.removeEventListener('abort', abort);
-    if (result.error) {
-      throw result.error;
+    if (error) {
+      throw error;
     }
-    return result.data as Response;
+    return data as Response;
   };
+}
+
+/** RTK Query aborts its own requests when the session ends; this one continues. */
+export function sendSessionEndRequest(
+  request: FetchArgs,
+): AppThunk<Promise<void>> {
+  return sendRequest(request, new AbortController().signal, {
+    isSessionEnding: true,
+  });
 }

@@ -3,11 +3,7 @@ import {useMemo} from 'react';
 import {api} from '../api/tags';
 import type {User} from '../api/types';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {
-  clearDeletedAccount,
-  signOut,
-  startSession,
-} from '../store/sessionActions';
+import {deleteAccount, signOut, startSession} from '../store/sessionActions';
 import {reconnectPromptDismissed} from '../store/sessionSlice';
 
 export function useIsSignedIn(): boolean {
@@ -43,11 +39,7 @@ export function useSessionActions() {
       },
       /** Unsent work stays on the phone until the same user signs in again. */
       signOut: () => dispatch(signOut()),
-      /** Deletes the account on the server, then everything stored for it here. */
-      async deleteAccount(): Promise<void> {
-        await dispatch(api.endpoints.deleteMe.initiate()).unwrap();
-        await dispatch(clearDeletedAccount());
-      },
+      deleteAccount: () => dispatch(deleteAccount()),
     }),
     [dispatch],
   );

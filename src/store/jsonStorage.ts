@@ -1,6 +1,6 @@
 import type {KeyValueStorage} from '../services/types';
 
-export async function listKeys(
+async function listKeys(
   storage: KeyValueStorage,
   keyPrefix: string,
 ): Promise<string[]> {

@@ -1,4 +1,4 @@
-import {sendRequest} from '../api/sendRequest';
+import {sendSessionEndRequest} from '../api/sendRequest';
 import {cardsReceived} from './cardsSlice';
 import {removeByPrefix} from './jsonStorage';
 import {readCachedCards} from './offlineCache/cardCache';
@@ -30,12 +30,11 @@ export function startSession(session: {
   };
 }
 
-/** Ends the session and erases the user's cached reads. The outbox is kept. */
-function endSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {deviceServices}) => {
-    // The outbox still names the user if a 401 has already ended the session.
+/** Erases the cached reads and the export of the last session. The outbox is kept. */
+export function eraseCachedData(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, {deviceServices}) => {
+    // Unlike the session, the outbox still names the user.
     const {userId} = getState().outbox;
-    dispatch(signedOut());
     if (userId !== null) {
       await removeByPrefix(deviceServices.storage, getCacheKeyPrefix(userId));
     }
@@ -48,18 +47,20 @@ export function signOut(): AppThunk<Promise<void>> {
     // Not awaited: signing out also works offline, and discards the only copy
     // of the token.
     const request = {url: '/auth/sign-out', method: 'POST'};
-    dispatch(sendRequest(request, new AbortController().signal)).catch(
-      () => undefined,
-    );
-    return dispatch(endSession());
+    dispatch(sendSessionEndRequest(request)).catch(() => undefined);
+    dispatch(signedOut());
+    return dispatch(eraseCachedData());
   };
 }
 
-/** Erases everything stored for the account that the server has just deleted. */
-export function clearDeletedAccount(): AppThunk<Promise<void>> {
+/** Deletes the account on the server, then everything stored for it here. */
+export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const {userId} = getState().outbox;
-    await dispatch(endSession());
+    // Another request's 401 can end the session before this response arrives.
+    await dispatch(sendSessionEndRequest({url: '/me', method: 'DELETE'}));
+    dispatch(signedOut());
+    await dispatch(eraseCachedData());
     if (userId !== null) {
       await dispatch(eraseOutbox(userId));
       await dispatch(deleteOrphanedPhotos());

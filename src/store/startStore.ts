@@ -1,20 +1,16 @@
 import {addListener} from '@reduxjs/toolkit';
-import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
 
-import {api, TAG_TYPES} from '../api/tags';
+import {api} from '../api/tags';
 import type {Unsubscribe} from '../services/types';
 import type {AppStore} from './createAppStore';
 import type {StoreOptions} from './dependencies';
 import {networkStatusChanged} from './networkSlice';
-import {startCardCache} from './offlineCache/cardCache';
-import {startQueryCache} from './offlineCache/queryCache';
+import {ignoreCacheFailure} from './offlineCache/cacheStorage';
 import {deleteOrphanedPhotos} from './outbox/persistence';
-import {startOutboxProcessor} from './outbox/processor';
-import {createRefresher} from './refresher';
-import {startSalesSync} from './salesSync';
-import {restoreUserData} from './sessionActions';
-import {reconnectRequired} from './sessionSlice';
+import {eraseCachedData, restoreUserData} from './sessionActions';
+import {sessionExpired} from './sessionSlice';
+import {startSessionTasks} from './sessionTasks';
 
 /** Loads the stored session, and that user's outbox and cached cards. */
 export async function restoreStore(store: AppStore): Promise<void> {
@@ -24,61 +20,6 @@ export async function restoreStore(store: AppStore): Promise<void> {
     await store.dispatch(restoreUserData(userId));
   }
   await store.dispatch(deleteOrphanedPhotos());
-}
-
-function startSessionTasks(
-  store: AppStore,
-  {apiBaseUrl, deviceServices}: StoreOptions,
-  {token, userId}: {token: string; userId: string},
-): Unsubscribe {
-  const {storage, photoFiles, liveUpdates} = deviceServices;
-  const controller = new AbortController();
-  const {signal} = controller;
-
-  startCardCache(store, storage, userId, signal);
-  startQueryCache(store, storage, userId, signal);
-  // Keeps the profile loaded until the session's end resets the API state.
-  store.dispatch(api.endpoints.getMe.initiate());
-  const refresher = createRefresher(store, signal);
-  const processor = startOutboxProcessor(store, {
-    dispatch: store.dispatch,
-    photoFiles,
-    refresher,
-    signal,
-  });
-  const syncSales = startSalesSync(store, refresher, signal);
-  function resumeWork() {
-    processor.retryNow();
-    syncSales();
-  }
-  const stopLiveUpdates = liveUpdates.subscribe({
-    url: apiBaseUrl,
-    token,
-    onChange: refresher.handleChangeEvent,
-    onConnect() {
-      // Events sent while disconnected are lost.
-      refresher.invalidateTags(TAG_TYPES);
-      resumeWork();
-    },
-  });
-  const appStateSubscription = AppState.addEventListener('change', state => {
-    if (state === 'active') {
-      resumeWork();
-    }
-  });
-  const stopReauthListener = store.dispatch(
-    addListener({
-      actionCreator: reconnectRequired,
-      effect: () => refresher.invalidateTags(['User']),
-    }),
-  );
-
-  return () => {
-    controller.abort();
-    stopLiveUpdates();
-    stopReauthListener();
-    appStateSubscription.remove();
-  };
 }
 
 /** Runs the outbox, the caches and live updates whenever a user is signed in. */
@@ -95,6 +36,13 @@ export function startBackgroundTasks(
         store.dispatch(isOnline ? onOnline() : onOffline());
       }
     },
+  );
+
+  const stopExpiryListener = store.dispatch(
+    addListener({
+      actionCreator: sessionExpired,
+      effect: () => store.dispatch(eraseCachedData()).catch(ignoreCacheFailure),
+    }),
   );
 
   let activeToken: string | null = null;
@@ -118,6 +66,7 @@ export function startBackgroundTasks(
   return () => {
     unsubscribe();
     stopNetworkListener();
+    stopExpiryListener();
     stopSessionTasks?.();
     store.dispatch(api.util.resetApiState());
   };

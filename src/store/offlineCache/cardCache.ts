@@ -8,7 +8,7 @@ import {ignoreCacheFailure, writeCacheValue} from './cacheStorage';
 
 const SHARD_COUNT = 32;
 const MAX_CARDS_PER_SHARD = 50;
-export const CARD_WRITE_DELAY_MS = 1_000;
+const CARD_WRITE_DELAY_MS = 1_000;
 
 function getShardKeyPrefix(userId: string): string {
   return `${getCacheKeyPrefix(userId)}cards/`;
