@@ -42,6 +42,16 @@ it('shows the median, low and high', async () => {
   expect(screen.getByRole('button', {name: 'Use $18.50'})).toBeOnTheScreen();
 });
 
+it('does not offer the price of a card’s previous identity', async () => {
+  const server = createServer();
+  server.updateCard(card.id, {parallel: 'Gold', compsStatus: 'pending'});
+
+  await renderComps(server);
+
+  await screen.findByRole('button', {name: /^(Find sold listings|Use \$)/});
+  expect(screen.queryByRole('button', {name: 'Use $18.50'})).toBeNull();
+});
+
 it('names the reason for a left-out sale', async () => {
   const excludedSales = [buildExcludedSale({reason: 'other_parallel'})];
 

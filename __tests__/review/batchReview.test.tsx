@@ -82,7 +82,7 @@ describe('publishing', () => {
 });
 
 describe('approving', () => {
-  it('saves the price on the row with one tap', async () => {
+  it('saves the identity and the price on the row with one tap', async () => {
     const card = buildCard();
     const {getEdits} = await renderBatchReview(card);
 
@@ -90,7 +90,17 @@ describe('approving', () => {
 
     await waitFor(() =>
       expect(getEdits()).toEqual([
-        [card.id, {priceCents: 1850, markReady: true}],
+        [
+          card.id,
+          expect.objectContaining({
+            player: 'Mateo Vargas',
+            parallel: 'Silver',
+            condition: 'near_mint',
+            format: 'fixed',
+            priceCents: 1850,
+            markReady: true,
+          }),
+        ],
       ]),
     );
   });

@@ -98,3 +98,20 @@ export function changesPricedIdentity(
     name => changes[name] !== undefined && changes[name] !== card[name],
   );
 }
+
+/**
+ * Marks the card as ready with the values that the seller saw. A new reading or
+ * newer comps can change the server's copy while the approval is queued.
+ */
+export function buildApproval(card: Card): CardChanges {
+  const reviewedFields = [
+    ...PRICED_IDENTITY_FIELDS,
+    'condition',
+    'format',
+    'priceCents',
+  ] as const;
+  return {
+    ...Object.fromEntries(reviewedFields.map(name => [name, card[name]])),
+    markReady: true,
+  };
+}

@@ -36,7 +36,7 @@ import {useSoldSearch} from './useSoldSearch';
 export function CompsScreen({navigation, route}: RootScreenProps<'Comps'>) {
   const {cardId} = route.params;
   const {card} = useCard(cardId);
-  const {comps, error, refetch} = useComps(cardId);
+  const {comps, isOutdated, error, refetch} = useComps(cardId);
   const {editCard} = useCardActions();
   const {isLargeText} = useLayoutSize();
   const showSnackbar = useSnackbar();
@@ -46,7 +46,10 @@ export function CompsScreen({navigation, route}: RootScreenProps<'Comps'>) {
   const grade = chosenGrade ?? comps?.pricingGrade ?? 'raw';
   const format = route.params.format ?? card?.format ?? 'fixed';
   const canUsePrice =
-    card !== undefined && isCardEditable(card) && grade === comps?.pricingGrade;
+    card !== undefined &&
+    isCardEditable(card) &&
+    !isOutdated &&
+    grade === comps?.pricingGrade;
   const priceCents = canUsePrice ? comps.suggestedPriceCents[format] : null;
   const openAddSales = () => navigation.navigate('AddSales', {cardId});
 

@@ -4,11 +4,16 @@ import {getLoadState, useCachedCard} from '../../hooks/useCards';
 import {useAppDispatch} from '../../store/hooks';
 
 export function useComps(cardId: string) {
+  const card = useCachedCard(cardId);
   // The server answers 404 until the card's upload has created it.
-  const isLocalOnly = useCachedCard(cardId)?.isLocalOnly ?? false;
-  const query = api.useGetCompsQuery({cardId}, {skip: isLocalOnly});
+  const query = api.useGetCompsQuery({cardId}, {skip: card?.isLocalOnly});
   const comps = query.currentData;
-  return {...getLoadState(query, comps !== undefined), comps};
+  return {
+    ...getLoadState(query, comps !== undefined),
+    comps,
+    /** True from a correction of the card until it is priced again. */
+    isOutdated: card?.compsStatus === 'pending',
+  };
 }
 
 /** Returns a function that counts a sale as `grade`, or drops it for null. */

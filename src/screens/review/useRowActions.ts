@@ -5,6 +5,7 @@ import {useCardActions} from '../../hooks/useCardActions';
 import type {CardView} from '../../hooks/useCards';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
 import {isCardEditable} from '../../store/cardView';
+import {buildApproval} from '../../utils/draftRules';
 import {useQueueWrite} from '../card/useQueueWrite';
 
 /** The callbacks keep their identity when `cards` changes, so rows stay memoised. */
@@ -33,11 +34,10 @@ export function useRowActions(cards: CardView[]) {
   );
 
   const approveCard = useCallback(
-    async ({id, player, priceCents}: CardView) => {
-      // The price is sent so that newer comps cannot replace the one approved.
-      if (await queueWrite(() => editCard(id, {priceCents, markReady: true}))) {
+    async (card: CardView) => {
+      if (await queueWrite(() => editCard(card.id, buildApproval(card)))) {
         haptics.trigger('success');
-        AccessibilityInfo.announceForAccessibility(`${player} is ready`);
+        AccessibilityInfo.announceForAccessibility(`${card.player} is ready`);
       }
     },
     [editCard, haptics, queueWrite],
