@@ -30,7 +30,7 @@ it('renders one row when one of 10,000 cards changes', async () => {
     return <Text>{useCachedCard(cardId)?.title}</Text>;
   });
   function List() {
-    const {cardIds} = useInventoryList({tab: 'draft'});
+    const {cardIds} = useInventoryList({tab: 'draft', sort: 'player'});
     return cardIds.slice(0, 30).map(id => <Row key={id} cardId={id} />);
   }
   const {server, deviceServices} = await renderWithProviders(<List />, {
@@ -75,24 +75,41 @@ it('moves a card approved offline to the Ready tab and its count', async () => {
   });
 });
 
-it('appends the next page of the inventory', async () => {
-  const [first, second] = [buildCard(), buildCard()];
-  const server = new StubServer().on('GET /cards', ({query}) =>
-    query.has('cursor')
-      ? {cards: [second], nextCursor: null}
-      : {cards: [first], nextCursor: 'next'},
-  );
-  const {result} = await renderHookWithProviders(
-    () => useInventoryList({tab: 'draft'}),
-    server,
-  );
-  await waitFor(() => expect(result.current.hasMore).toBe(true));
+describe('an inventory of two pages', () => {
+  async function renderFirstPage() {
+    const [first, second] = [buildCard(), buildCard()];
+    const server = new StubServer([first, second]).on('GET /cards', ({query}) =>
+      query.has('cursor')
+        ? {cards: [second], nextCursor: null}
+        : {cards: [first], nextCursor: 'next'},
+    );
+    const app = await renderHookWithProviders(
+      () => useInventoryList({tab: 'draft'}),
+      server,
+    );
+    await waitFor(() => expect(app.result.current.hasMore).toBe(true));
+    return {...app, first, second};
+  }
 
-  act(() => result.current.loadMore());
+  it('appends the next page', async () => {
+    const {result, first, second} = await renderFirstPage();
 
-  await waitFor(() =>
-    expect(result.current.cardIds).toEqual([first.id, second.id]),
-  );
+    act(() => result.current.loadMore());
+
+    await waitFor(() =>
+      expect(result.current.cardIds).toEqual([first.id, second.id]),
+    );
+  });
+
+  it('loads the next page when every loaded card is deleted', async () => {
+    const {result, server, deviceServices, first, second} =
+      await renderFirstPage();
+    server.cards = [second];
+
+    deviceServices.liveUpdates.emitChange({topic: 'cards', ids: [first.id]});
+
+    await waitFor(() => expect(result.current.cardIds).toEqual([second.id]));
+  });
 });
 
 it('reports an unknown card as neither loading nor failed', async () => {

@@ -1,3 +1,5 @@
+import {cardQueries, type InventoryFilter} from '../../src/api/cardQueries';
+import type {Card} from '../../src/api/types';
 import {cardsReceived} from '../../src/store/cardsSlice';
 import {buildCard} from '../support/factories';
 import {FakeCardServer} from '../support/fakeCardServer';
@@ -62,4 +64,42 @@ it('refetches after the socket reconnects', async () => {
   await advanceTime();
 
   expect(app.server.getRequests('GET /me')).toHaveLength(2);
+});
+
+describe('an open list', () => {
+  async function countRefetches(
+    filter: InventoryFilter,
+    changes: Partial<Card>,
+  ) {
+    const app = await launchWithCards();
+    const [{id}] = app.cards;
+    app.store.dispatch(cardQueries.endpoints.loadInventory.initiate(filter));
+    await advanceTime();
+
+    app.server.updateCard(id, changes);
+    app.emitCardChange(id);
+    await advanceTime();
+
+    return app.server.getRequests('GET /cards').length - 1;
+  }
+
+  it('is refetched when a card enters its tab', async () => {
+    expect(await countRefetches({tab: 'ready'}, {tab: 'ready'})).toBe(1);
+  });
+
+  it('is not refetched when a card leaves its tab', async () => {
+    expect(await countRefetches({tab: 'draft'}, {tab: 'ready'})).toBe(0);
+  });
+
+  it('is refetched when it is sorted by a price that changes', async () => {
+    const filter = {tab: 'draft', sort: 'price_high'} as const;
+
+    expect(await countRefetches(filter, {priceCents: 99})).toBe(1);
+  });
+
+  it('is not refetched when it is sorted by date and a price changes', async () => {
+    const filter = {tab: 'draft', sort: 'newest'} as const;
+
+    expect(await countRefetches(filter, {priceCents: 99})).toBe(0);
+  });
 });

@@ -4,8 +4,8 @@ import {
   type CardsState,
 } from '../store/cardsSlice';
 import {splitIntoChunks} from '../utils/arrays';
-import type {BatchPage, CardLookup} from './generated';
-import {api} from './tags';
+import type {BatchPage, CardLookup, ListCardsApiArg} from './generated';
+import {api, getListTag} from './tags';
 import {
   MAX_BATCH_CARD_COUNT,
   type Card,
@@ -38,9 +38,17 @@ export function buildLookupRequests(
   }));
 }
 
+export function buildCardPageRequest(params: ListCardsApiArg) {
+  return {url: '/cards', params};
+}
+
 export function findMissingIds(cardIds: string[], cards: Card[]): string[] {
   const foundIds = new Set(cards.map(card => card.id));
   return cardIds.filter(cardId => !foundIds.has(cardId));
+}
+
+function dependsOnContent({q, sort = 'newest'}: InventoryFilter): boolean {
+  return Boolean(q) || (sort !== 'newest' && sort !== 'oldest');
 }
 
 function getCachedCards(state: unknown): CardsState {
@@ -78,10 +86,13 @@ export const cardQueries = api.injectEndpoints({
         const cachedIds = Object.values(getCachedCards(getState())).flatMap(
           card => (card?.batchId === batchId ? [card.id] : []),
         );
-        const {data, error} = await baseQuery({
-          url: '/cards',
-          params: {batchId, sort: 'scan_order', limit: MAX_BATCH_CARD_COUNT},
-        });
+        const {data, error} = await baseQuery(
+          buildCardPageRequest({
+            batchId,
+            sort: 'scan_order',
+            limit: MAX_BATCH_CARD_COUNT,
+          }),
+        );
         if (error) {
           return {error};
         }
@@ -99,14 +110,13 @@ export const cardQueries = api.injectEndpoints({
         getNextPageParam: lastPage => lastPage.nextCursor,
       },
       async queryFn({queryArg, pageParam}, {dispatch}, _options, baseQuery) {
-        const {data, error} = await baseQuery({
-          url: '/cards',
-          params: {
+        const {data, error} = await baseQuery(
+          buildCardPageRequest({
             ...queryArg,
             cursor: pageParam || undefined,
             limit: INVENTORY_PAGE_SIZE,
-          },
-        });
+          }),
+        );
         if (error) {
           return {error};
         }
@@ -114,7 +124,13 @@ export const cardQueries = api.injectEndpoints({
         dispatch(cardsReceived(cards));
         return {data: {cardIds: cards.map(card => card.id), nextCursor}};
       },
-      providesTags: ['Card', 'CardList'],
+      providesTags: (_result, _error, filter) => [
+        'Card',
+        getListTag(filter.tab, 'status'),
+        ...(dependsOnContent(filter)
+          ? [getListTag(filter.tab, 'content')]
+          : []),
+      ],
     }),
 
     loadBatches: build.infiniteQuery<BatchPage, void, string>({

@@ -1,5 +1,5 @@
 import {cardsReceived} from '../store/cardsSlice';
-import type {InventoryFilter} from './cardQueries';
+import {buildCardPageRequest, type InventoryFilter} from './cardQueries';
 import type {
   CardVersion,
   MarkdownPreview,
@@ -7,7 +7,7 @@ import type {
   PreviewPublishApiResponse,
   PublishSelection,
 } from './generated';
-import {api} from './tags';
+import {api, getListTag} from './tags';
 import {MAX_BATCH_CARD_COUNT, type CardPage} from './types';
 
 export type PublishPreview = PreviewPublishApiResponse;
@@ -38,17 +38,19 @@ export const listingQueries = api.injectEndpoints({
         method: 'POST',
         body,
       }),
-      providesTags: ['CardList'],
+      providesTags: [
+        getListTag('listed', 'status'),
+        getListTag('listed', 'content'),
+      ],
       keepUnusedDataFor: 0,
     }),
 
     /** Caches the filter's first `MAX_SELECTION_COUNT` cards and returns their ids. */
     loadSelectableCards: build.mutation<string[], InventoryFilter>({
       async queryFn(filter, {dispatch}, _options, baseQuery) {
-        const {data, error} = await baseQuery({
-          url: '/cards',
-          params: {...filter, limit: MAX_SELECTION_COUNT},
-        });
+        const {data, error} = await baseQuery(
+          buildCardPageRequest({...filter, limit: MAX_SELECTION_COUNT}),
+        );
         if (error) {
           return {error};
         }

@@ -4,11 +4,11 @@ import {
   cachePublishProgress,
   cacheUser,
 } from './cacheResponses';
-import {generatedApi} from './generated';
+import {generatedApi, type InventoryTab} from './generated';
 
 /**
  * - `Card`: the queries that fill the card cache; for a change to unknown cards
- * - `CardList`: lists whose members or order depend on card fields
+ * - `CardList`: lists whose members or order depend on card fields; see `getListTag`
  * - `CardTotals`: anything else computed from cards, such as counts and batches
  * - `Comps`: with a card's id, or without one for every card
  * - `User`: the profile and the marketplace connection
@@ -25,6 +25,12 @@ export const TAG_TYPES = [
 
 export type TagType = (typeof TAG_TYPES)[number];
 
+/** Without `id`, a tag matches every query that provides its type. */
+export interface Tag {
+  type: TagType;
+  id?: string;
+}
+
 /** What each live-update topic invalidates. See `store/refresher.ts` for ids. */
 export const TAGS_BY_TOPIC: Partial<Record<string, TagType[]>> = {
   cards: ['Card', 'CardTotals'],
@@ -33,6 +39,18 @@ export const TAGS_BY_TOPIC: Partial<Record<string, TagType[]>> = {
   publishing: ['Publishing'],
   sales: ['Sales'],
 };
+
+/**
+ * Narrows `CardList` to one tab's lists. All of them depend on `status`: which
+ * cards entered the tab, and when. Only some depend on `content`: titles,
+ * players and prices.
+ */
+export function getListTag(
+  tab: InventoryTab,
+  dependency: 'status' | 'content',
+) {
+  return {type: 'CardList' as const, id: `${tab}/${dependency}`};
+}
 
 function provideCardComps(
   _result: unknown,

@@ -1,5 +1,5 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import {cardQueries, type InventoryFilter} from '../api/cardQueries';
@@ -37,7 +37,15 @@ export function useInventoryList(filter: InventoryFilter): InventoryList {
     state => selectInventoryCardIds(state, pagedIds, filter, photoFiles),
     shallowEqual,
   );
-  const hasData = pages !== undefined || cardIds.length > 0;
+  // Every loaded card can leave the tab while later pages still hold cards.
+  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  const needsNextPage = cardIds.length === 0 && hasNextPage;
+  useEffect(() => {
+    if (needsNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [needsNextPage, isFetching, isError, fetchNextPage]);
+  const hasData = cardIds.length > 0 || (pages !== undefined && !needsNextPage);
   return {
     ...getLoadState(query, hasData),
     cardIds,

@@ -1,13 +1,13 @@
 import {buildLookupRequests, findMissingIds} from '../api/cardQueries';
 import {sendRequest} from '../api/sendRequest';
-import {api, TAGS_BY_TOPIC, type TagType} from '../api/tags';
+import {api, TAGS_BY_TOPIC, type Tag, type TagType} from '../api/tags';
 import type {Card, CardList} from '../api/types';
 import type {ChangeEvent} from '../services/types';
 import {cardsDeleted, cardsReceived} from './cardsSlice';
 import type {AppStore} from './createAppStore';
+import {findStaleTags} from './staleTags';
 
 const COALESCING_WINDOW_MS = 250;
-const LIST_FIELDS = ['tab', 'title', 'priceCents'] as const;
 
 export interface Refresher {
   handleChangeEvent(event: ChangeEvent): void;
@@ -22,39 +22,31 @@ export function createRefresher(
   store: AppStore,
   signal: AbortSignal,
 ): Refresher {
-  const tagTypes = new Set<TagType>();
+  const tagsByKey = new Map<string, Tag>();
   const cardIds = new Set<string>();
-  const compsCardIds = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(timer));
 
-  function takeAll<Value>(values: Set<Value>): Value[] {
-    const takenValues = [...values];
-    values.clear();
-    return takenValues;
-  }
-
   function scheduleFlush() {
-    const hasWork = tagTypes.size + cardIds.size + compsCardIds.size > 0;
+    const hasWork = tagsByKey.size + cardIds.size > 0;
     if (hasWork && timer === undefined && !signal.aborted) {
       timer = setTimeout(flushChanges, COALESCING_WINDOW_MS);
     }
   }
 
-  function invalidateTags(addedTagTypes: readonly TagType[]) {
-    addedTagTypes.forEach(tagType => tagTypes.add(tagType));
+  function queueTags(tags: Tag[]) {
+    tags.forEach(tag => tagsByKey.set(`${tag.type}/${tag.id}`, tag));
     scheduleFlush();
+  }
+
+  function invalidateTags(tagTypes: readonly TagType[]) {
+    queueTags(tagTypes.map(type => ({type})));
   }
 
   function applyChangedCards(cards: Card[]) {
     const cachedCards = store.getState().cards;
-    const isListAffected = cards.some(card =>
-      LIST_FIELDS.some(field => cachedCards[card.id]?.[field] !== card[field]),
-    );
     store.dispatch(cardsReceived(cards));
-    invalidateTags(
-      isListAffected ? ['CardTotals', 'CardList'] : ['CardTotals'],
-    );
+    queueTags(cards.flatMap(card => findStaleTags(cachedCards[card.id], card)));
   }
 
   function applyDeletedCards(deletedIds: string[]) {
@@ -73,15 +65,14 @@ export function createRefresher(
   }
 
   async function flushChanges() {
-    await fetchChangedCards(takeAll(cardIds)).catch(() =>
+    const changedIds = [...cardIds];
+    cardIds.clear();
+    await fetchChangedCards(changedIds).catch(() =>
       invalidateTags(['Card', 'CardTotals']),
     );
-    store.dispatch(
-      api.util.invalidateTags([
-        ...takeAll(tagTypes),
-        ...takeAll(compsCardIds).map(id => ({type: 'Comps' as const, id})),
-      ]),
-    );
+    const tags = [...tagsByKey.values()];
+    tagsByKey.clear();
+    store.dispatch(api.util.invalidateTags(tags));
     timer = undefined;
     scheduleFlush();
   }
@@ -90,7 +81,7 @@ export function createRefresher(
     if (topic === 'cards' && ids.length > 0) {
       ids.forEach(id => cardIds.add(id));
     } else if (topic === 'comps' && ids.length > 0) {
-      ids.forEach(id => compsCardIds.add(id));
+      queueTags(ids.map(id => ({type: 'Comps', id})));
     } else {
       invalidateTags(TAGS_BY_TOPIC[topic] ?? []);
     }
