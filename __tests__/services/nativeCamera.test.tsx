@@ -27,6 +27,7 @@ function renderCamera({hasTorch = true, maxZoom = 8} = {}) {
   );
   library.useCameraDevice.mockReturnValue(device as visionCamera.CameraDevice);
   const ref = createRef<CameraHandle>();
+  const onError = jest.fn();
   render(
     <camera.View
       ref={ref}
@@ -34,13 +35,14 @@ function renderCamera({hasTorch = true, maxZoom = 8} = {}) {
       isTorchOn
       guideFrame={null}
       onReady={jest.fn()}
-      onError={jest.fn()}
+      onError={onError}
     />,
   );
   const getProps = () => library.Camera.mock.lastCall![0];
   return {
     ref,
     getProps,
+    onError,
     startSession: () => act(() => getProps().onStarted?.()),
   };
 }
@@ -104,4 +106,18 @@ it('never sets the torch of a device without one', () => {
   startSession();
 
   expect(getProps().torchMode).toBeUndefined();
+});
+
+it.each([
+  ['Camera device is in use', 1],
+  [
+    'androidx.camera.core.CameraControl$OperationCanceledException: replaced',
+    0,
+  ],
+])('reports the error "%s" %i times', (message, expectedCount) => {
+  const {getProps, onError} = renderCamera();
+
+  getProps().onError?.(new Error(message));
+
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
 });

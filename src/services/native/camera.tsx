@@ -22,6 +22,11 @@ const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {
 // At 1x, a card that fills the guide is nearer than most phones can focus.
 const ZOOM_FACTOR = 2;
 
+/** CameraX rejects a torch or zoom request that a newer one has replaced. */
+function isCancellation(error: Error): boolean {
+  return error.message.includes('OperationCanceledException');
+}
+
 function CameraView({
   ref,
   isActive,
@@ -82,7 +87,11 @@ function CameraView({
         onReady({hasTorch: device.hasTorch});
       }}
       onStopped={() => setIsRunning(false)}
-      onError={onError}
+      onError={error => {
+        if (!isCancellation(error)) {
+          onError(error);
+        }
+      }}
     />
   );
 }
