@@ -23,62 +23,40 @@ interface MutationLifecycle<Data> {
   queryFulfilled: Promise<{data: Data}>;
 }
 
-export async function cacheUser(
-  _arguments: unknown,
-  {dispatch, queryFulfilled}: MutationLifecycle<User>,
-): Promise<void> {
-  const response = await queryFulfilled.catch(() => undefined);
-  if (response) {
-    dispatch(
-      generatedApi.util.updateQueryData(
-        'getMe',
-        undefined,
-        () => response.data,
-      ),
-    );
-  }
+function createCacheHandler<Data>(
+  createAction: (
+    data: Data,
+  ) => Parameters<MutationLifecycle<Data>['dispatch']>[0],
+) {
+  return async (
+    _arguments: unknown,
+    {dispatch, queryFulfilled}: MutationLifecycle<Data>,
+  ): Promise<void> => {
+    const response = await queryFulfilled.catch(() => undefined);
+    if (response) {
+      dispatch(createAction(response.data));
+    }
+  };
 }
 
-export async function cacheConnection(
-  _arguments: unknown,
-  {dispatch, queryFulfilled}: MutationLifecycle<MarketplaceConnection>,
-): Promise<void> {
-  const response = await queryFulfilled.catch(() => undefined);
-  if (response) {
-    dispatch(
-      generatedApi.util.updateQueryData(
-        'getMarketplaceConnection',
-        undefined,
-        () => response.data,
-      ),
-    );
-  }
-}
+const {updateQueryData, upsertQueryEntries} = generatedApi.util;
 
-export async function cacheCard(
-  _arguments: unknown,
-  {dispatch, queryFulfilled}: MutationLifecycle<Card>,
-): Promise<void> {
-  const response = await queryFulfilled.catch(() => undefined);
-  if (response) {
-    dispatch(cardsReceived([response.data]));
-  }
-}
+export const cacheUser = createCacheHandler((user: User) =>
+  updateQueryData('getMe', undefined, () => user),
+);
 
-export async function cachePublishProgress(
-  _arguments: unknown,
-  {dispatch, queryFulfilled}: MutationLifecycle<PublishProgress>,
-): Promise<void> {
-  const response = await queryFulfilled.catch(() => undefined);
-  if (response) {
-    dispatch(
-      generatedApi.util.upsertQueryEntries([
-        {
-          endpointName: 'getPublishProgress',
-          arg: undefined,
-          value: response.data,
-        },
-      ]),
-    );
-  }
-}
+export const cacheConnection = createCacheHandler(
+  (connection: MarketplaceConnection) =>
+    updateQueryData('getMarketplaceConnection', undefined, () => connection),
+);
+
+export const cacheCard = createCacheHandler((card: Card) =>
+  cardsReceived([card]),
+);
+
+export const cachePublishProgress = createCacheHandler(
+  (value: PublishProgress) =>
+    upsertQueryEntries([
+      {endpointName: 'getPublishProgress', arg: undefined, value},
+    ]),
+);

@@ -2,7 +2,6 @@ import React, {
   createContext,
   useCallback,
   useContext,
-  useRef,
   useState,
   type ReactNode,
 } from 'react';
@@ -19,8 +18,6 @@ type SnackbarOptions = {
   message: string;
   /** Usually Undo. */
   action?: Action;
-  /** Called when the snackbar expires or is replaced, unless its action ran. */
-  onExpire?: () => void;
 };
 
 type ShowSnackbar = (options: SnackbarOptions) => void;
@@ -29,18 +26,13 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function SnackbarProvider({children}: {children: ReactNode}) {
   const [current, setCurrent] = useState<SnackbarOptions & {key: number}>();
-  const expireCallback = useRef<() => void>(undefined);
 
   const showSnackbar = useCallback<ShowSnackbar>(options => {
-    expireCallback.current?.();
-    expireCallback.current = options.onExpire;
     setCurrent(previous => ({...options, key: (previous?.key ?? 0) + 1}));
     AccessibilityInfo.announceForAccessibility(options.message);
   }, []);
 
   const dismissSnackbar = (key: number) => {
-    expireCallback.current?.();
-    expireCallback.current = undefined;
     setCurrent(latest => (latest?.key === key ? undefined : latest));
   };
 
@@ -53,15 +45,7 @@ export function SnackbarProvider({children}: {children: ReactNode}) {
           visible
           duration={current.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           onDismiss={() => dismissSnackbar(current.key)}
-          action={
-            current.action && {
-              label: current.action.label,
-              onPress: () => {
-                expireCallback.current = undefined;
-                current.action?.onPress();
-              },
-            }
-          }
+          action={current.action}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}>
           <Text color="onInverseSurface">{current.message}</Text>

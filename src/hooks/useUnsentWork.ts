@@ -12,15 +12,6 @@ export function useUnsentWork(): UnsentWork {
   return useAppSelector(selectUnsentWork);
 }
 
-/** True while any of `cardIds` has a write that has not reached the server. */
-export function useHasQueuedWrites(cardIds: string[]): boolean {
-  return useAppSelector(({outbox}) =>
-    cardIds.some(cardId =>
-      outbox.itemsByResourceId[cardId]?.some(item => !item.rejection),
-    ),
-  );
-}
-
 export function useRejectedItemActions() {
   const dispatch = useAppDispatch();
   return useMemo(

@@ -5,8 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {InventoryTab, ListingFormat} from '../api/generated';
-
-export type CardSide = 'front' | 'back';
+import type {CardSide} from '../api/types';
 
 /** The query of the link that ends eBay's consent page. */
 export type ConsentResult = {state: string; code?: string; error?: string};

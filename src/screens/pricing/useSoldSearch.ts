@@ -1,7 +1,6 @@
 import type {CompGrade} from '../../api/generated';
 import type {Card} from '../../api/types';
-import {useSnackbar} from '../../components';
-import {useDeviceServices} from '../../services/DeviceServicesContext';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {describeCondition} from '../../utils/cardLabels';
 import {joinParts} from '../../utils/text';
 import {GRADE_LABELS} from './labels';
@@ -10,7 +9,7 @@ const SEARCH_URL = 'https://www.ebay.com/sch/i.html';
 const SOLD_SPORTS_CARDS_QUERY = '_sacat=261328&LH_Sold=1&LH_Complete=1';
 
 /** Without `grade`, a graded card is searched in its own grade. */
-export function buildSoldSearchUrl(card?: Card, grade?: CompGrade): string {
+function buildSoldSearchUrl(card?: Card, grade?: CompGrade): string {
   const ownGrade = card?.gradingCompany && describeCondition(card);
   const chosenGrade = grade && grade !== 'raw' && GRADE_LABELS[grade];
   const keywords = joinParts(
@@ -30,10 +29,7 @@ export function buildSoldSearchUrl(card?: Card, grade?: CompGrade): string {
 
 /** Returns a function that opens eBay's sold search in the system browser. */
 export function useSoldSearch() {
-  const {links} = useDeviceServices();
-  const showSnackbar = useSnackbar();
+  const openUrl = useOpenUrl();
   return (card?: Card, grade?: CompGrade) =>
-    links
-      .openUrl(buildSoldSearchUrl(card, grade))
-      .catch(() => showSnackbar({message: 'Couldn’t open your browser.'}));
+    openUrl(buildSoldSearchUrl(card, grade));
 }
