@@ -20,7 +20,6 @@ from flipstack.identification.text import CardText, compact_text
 FIRST_PARALLEL_YEAR = 1992
 # In these years many parallels differed from the base card only by a foil stamp.
 FOIL_STAMP_YEARS = range(1994, 2010)
-FIRST_COLOR_PARALLEL_YEAR = 1999
 FIRST_NUMBERED_FLAGSHIP_YEAR = 2001
 MIN_RUN_WITHOUT_SERIAL = 10
 MIN_NAME_SIMILARITY = 88
@@ -82,8 +81,9 @@ def parse_parallel(
         usual_name = None if printed_name else _get_usual_name(family, year, print_run)
         return _name_numbered_parallel(family, usual_name, color_name, plain_name)
     if is_marked:
-        is_plain = appearance.color in NEUTRAL_COLORS
-        return _create_reading(0.7 if is_plain else UNCERTAIN_CONFIDENCE, color_name, plain_name)
+        # Prizm's unnumbered colours come in many patterns, but a refractor's colour is its name.
+        is_named = appearance.color in NEUTRAL_COLORS or bool(color and finish)
+        return _create_reading(0.6 if is_named else UNCERTAIN_CONFIDENCE, color_name, plain_name)
     if _looks_like_base(appearance, family, year):
         return Reading(None, 0.8)
     if color in family.first_year_by_parallel and (year or 0) >= FIRST_NUMBERED_FLAGSHIP_YEAR:
@@ -111,16 +111,15 @@ def _looks_like_base(appearance: Appearance, family: ParallelFamily, year: int |
     """Judge a card that has no serial number and no printed marker."""
     if year is not None and year < FIRST_PARALLEL_YEAR:
         return True
-    if appearance.is_iridescent:
+    if appearance.is_iridescent or appearance.color not in (None, *NEUTRAL_COLORS):
         return False
-    if appearance.color not in (None, *NEUTRAL_COLORS):
-        return not family.marker and year is not None and year < FIRST_COLOR_PARALLEL_YEAR
-    if family.is_always_marked:
+    if family.is_always_marked or appearance.color == "White":
         return True
-    if family.marker:
-        return appearance.color == "White"
-    # Without a plain border, a coloured parallel cannot be told from the design.
-    return appearance.color is not None or not (family.sets or year in FOIL_STAMP_YEARS)
+    if appearance.color is None:
+        # Without a plain border, a coloured parallel cannot be told from the design.
+        return not family.sets and year not in FOIL_STAMP_YEARS
+    # Silver is shaded paper, foil, or a holder that hides the real border.
+    return not family.marker and (year or 0) < FIRST_NUMBERED_FLAGSHIP_YEAR
 
 
 def _find_printed_name(text: CardText, set_name: str) -> str | None:

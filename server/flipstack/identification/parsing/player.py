@@ -30,7 +30,8 @@ FULL_SIZE_HEIGHT = 0.055
 MIN_OTHER_SIDE_SIMILARITY = 70
 MIN_WEIGHT = 0.5
 CLEAR_MARGIN = 1.0
-RELIABLE_SCORE = 0.95
+RELIABLE_SCORE = 0.97
+MIN_MISREAD_SIMILARITY = 78
 MAX_ALTERNATIVE_COUNT = 3
 
 _CAPITALISED_WORD = re.compile(r"\b([A-ZÀ-Ý](?:\w|-(?=[A-Z])|['’](?![sS]\b))+)")
@@ -40,8 +41,8 @@ _CAPITALISED_WORD = re.compile(r"\b([A-ZÀ-Ý](?:\w|-(?=[A-Z])|['’](?![sS]\b))
 class _Evidence:
     candidate: NameCandidate
     weight: float
-    confirmed_word_count: int
-    """How many of the first and last names the other side or the biography spells the same."""
+    confirmed_keys: set[str]
+    """Those of the first and last names that the other side or the biography spells the same."""
     is_personal: bool
     """Whether it has a given name or the biography mentions it, unlike an insert's title."""
 
@@ -103,10 +104,9 @@ def _weigh_candidate(
         weight -= FRAGMENT_PENALTY * _is_fragment(candidate, same_side_names + other_side_names)
     if (keys[0] in biography_words) != (keys[-1] in biography_words):
         weight -= MISREAD_PENALTY * _has_other_spelling(end_keys - biography_words, biography_words)
-    confirmed_keys = mentioned_keys | (end_keys & other_words)
+    confirmed_keys = end_keys if similarity == 100 else mentioned_keys | (end_keys & other_words)
     is_personal = keys[0] in lexicon.get_given_names() or bool(mentioned_keys)
-    confirmed_word_count = 2 if similarity == 100 else len(confirmed_keys)
-    return _Evidence(candidate, weight, confirmed_word_count, is_personal)
+    return _Evidence(candidate, weight, confirmed_keys, is_personal)
 
 
 def _measure_wording_penalty(keys: list[str]) -> float:
@@ -123,7 +123,7 @@ def _measure_wording_penalty(keys: list[str]) -> float:
 
 
 def _has_other_spelling(keys: set[str], biography_words: set[str]) -> bool:
-    return any(lexicon.find_similar(key, biography_words) for key in keys)
+    return any(lexicon.find_similar(key, biography_words, MIN_MISREAD_SIMILARITY) for key in keys)
 
 
 def _is_fragment(candidate: NameCandidate, names: list[NameCandidate]) -> bool:
@@ -163,10 +163,9 @@ def _rate_confidence(best: _Evidence, ranking: list[_Evidence]) -> float:
     has_given_name = candidate.keys[0] in lexicon.get_given_names()
     if len(candidate.keys) == 1 or not has_clear_margin:
         return 0.4
-    if best.confirmed_word_count == 2:
+    if len(best.confirmed_keys) == 2:
         return 0.97 if best.is_personal else 0.65
-    if candidate.score < RELIABLE_SCORE and not best.confirmed_word_count:
-        return 0.45
-    if has_given_name:
-        return 0.85 if best.confirmed_word_count else 0.65
-    return 0.65 if best.confirmed_word_count else 0.4
+    is_reliable = candidate.score >= RELIABLE_SCORE
+    if candidate.keys[-1] in best.confirmed_keys:
+        return 0.85 if has_given_name else 0.65 if is_reliable else 0.45
+    return 0.65 if is_reliable and (has_given_name or best.confirmed_keys) else 0.4
