@@ -32,7 +32,7 @@ it.each([
   ['Set', '', 'Enter the set.'],
   ['Year', '1899', /Enter a year from 1900/],
   ['Year', '2999', /Enter a year from 1900/],
-  ['Ad rate', '16', 'Enter a rate from 2% to 15%.'],
+  ['Promote rate', '16', 'Enter a rate from 2% to 15%.'],
   ['Lowest offer', '18.50', 'The lowest offer must be below your price.'],
 ])('refuses to save %s %p', async (label, text, expectedMessage) => {
   const {getEdits} = await renderCardDetail(

@@ -1,6 +1,7 @@
 import {
   darkTheme,
   lightTheme,
+  overlayColors,
   toneColors,
   type ColorName,
 } from '../../src/theme/tokens';
@@ -27,6 +28,8 @@ const TEXT_PAIRS: ColorName[][] = [
       [foreground, 'surface'],
       [foreground, 'background'],
       ['text', background],
+      ['textSecondary', background],
+      ['primary', background],
     ],
   ),
   ['textSecondary', 'surfaceMuted'],
@@ -46,3 +49,18 @@ it.each([
 
   expect(failingPairs).toEqual([]);
 });
+
+it.each([
+  ['text', 'background'],
+  ['textSecondary', 'background'],
+  ['money', 'background'],
+  ['text', 'primary'],
+  ['onSelected', 'selected'],
+] as const)(
+  'meets AA for %s on %s over the camera',
+  (foreground, background) => {
+    expect(
+      getContrastRatio(overlayColors[foreground], overlayColors[background]),
+    ).toBeGreaterThanOrEqual(4.5);
+  },
+);

@@ -82,6 +82,10 @@ it.each([
     {netChangeCents: -500, netChangePercent: null},
     'Down $5.00 vs this time last month',
   ],
+  [
+    {netChangeCents: 18_000, netChangePercent: 1800},
+    'Up $180.00 vs this time last month',
+  ],
   [{netChangeCents: 0, netChangePercent: 0}, 'Same as this time last month'],
   [{netChangePercent: 18, nextDate: '2026-04-01'}, 'Up 18% vs Feb'],
 ])('describes the change %j as "%s"', async (change, label) => {

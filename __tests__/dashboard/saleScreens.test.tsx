@@ -71,7 +71,9 @@ describe('sale detail', () => {
     fireEvent.changeText(screen.getByLabelText('Postage'), '0,73');
     fireEvent.press(screen.getByRole('button', {name: 'Save'}));
 
-    await waitFor(() => expect(screen.queryByLabelText('Postage')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Postage')).not.toBeOnTheScreen(),
+    );
     expect(server.getRequests(POSTAGE_ROUTE)[0].body).toEqual({
       postageCents: 73,
     });
@@ -84,7 +86,9 @@ describe('sale detail', () => {
     openPostageSheet();
     fireEvent.press(screen.getByRole('button', {name: 'Remove postage'}));
 
-    await waitFor(() => expect(screen.queryByLabelText('Postage')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Postage')).not.toBeOnTheScreen(),
+    );
     expect(server.getRequests(POSTAGE_ROUTE)[0].body).toEqual({
       postageCents: null,
     });

@@ -164,7 +164,7 @@ describe('sign out', () => {
 
     await renderSettings(createSellerServer().on('GET /me', failure));
 
-    await screen.findByText('Your settings didn’t load');
+    await screen.findByText('Couldn’t load your settings');
     expect(screen.getByRole('button', {name: 'Sign out'})).toBeEnabled();
   });
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {SignInCodeScreen} from '../../src/screens/signIn/SignInCodeScreen';
 import {SignInScreen} from '../../src/screens/signIn/SignInScreen';
 import {createErrorResponse, renderScreen, StubServer} from '../support';
@@ -44,6 +45,33 @@ it('rejects a malformed address without a request', async () => {
 
   expect(await screen.findByText(/Enter an email address/)).toBeVisible();
   expect(server.getRequests('POST /auth/code')).toEqual([]);
+});
+
+it('announces an error to the screen reader', async () => {
+  await renderEmailScreen();
+
+  submitEmail('seller');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter an email address like you@example.com.',
+    ),
+  );
+});
+
+it('sends the code on a second try after a failed request', async () => {
+  const server = new StubServer().on('POST /auth/code', null);
+  const {navigation} = await renderEmailScreen(server);
+  server.isReachable = false;
+  submitEmail(EMAIL);
+  await screen.findByText("You're offline");
+  server.isReachable = true;
+
+  submitEmail(EMAIL);
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.name).toBe('SignInCode'),
+  );
 });
 
 it('says "You\'re offline" when the server is unreachable', async () => {

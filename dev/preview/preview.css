@@ -35,11 +35,13 @@ textarea {
   zoom: var(--font-scale, 1);
 }
 
-/* Display text and header titles have a maxFontSizeMultiplier of 1.5. */
+/* Display text, header titles and segments have a maxFontSizeMultiplier of 1.5. */
 #root
-  [dir='auto']:is([style*='font-size: 28px'], [data-testid='header'] > *):not(
-    [style*='MaterialDesignIcons']
-  ) {
+  [dir='auto']:is(
+    [style*='font-size: 28px'],
+    [data-testid='header'] > *,
+    [data-testid='segmented-control'] *
+  ):not([style*='MaterialDesignIcons']) {
   zoom: min(var(--font-scale, 1), 1.5);
 }
 

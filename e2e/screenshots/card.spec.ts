@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import type {Card} from '../../src/api/generated';
 import {createBatch, expect, test} from '../support';
 import {EXTREME_CARD_CHANGES, getDemoDrafts, scrollToText} from './reviewData';
 
@@ -82,6 +83,20 @@ test('card detail of a card being identified', async ({app, api, page}) => {
   await page.goto(`/cards/${cardId}`);
   await expect(page.getByText('Identifying')).toBeVisible();
   await app.capture('card-detail-identifying');
+});
+
+test('card detail of a card that eBay refused', async ({app, api, page}) => {
+  await app.signIn();
+  const {cards} = await createBatch(api, [0.94]);
+  const card = await api.get<Card>(`/cards/${cards[0].id}`);
+  const errorMessage =
+    'eBay doesn’t allow the word “reprint” in this category. Change the title and publish again.';
+  await app.stubRequests('POST /cards/lookup', {
+    cards: [{...card, status: 'failed', errorMessage}],
+  });
+  await page.goto(`/cards/${card.id}`);
+  await expect(page.getByText(errorMessage)).toBeVisible();
+  await app.capture('card-detail-failed');
 });
 
 test('card detail without a card', async ({app, page}) => {

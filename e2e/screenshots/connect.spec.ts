@@ -104,6 +104,6 @@ test('connect loading and error', async ({app, page}) => {
 
   await app.failRequests(CONNECTION_ROUTE);
   await page.reload();
-  await expect(page.getByText('Your connection didn’t load')).toBeVisible();
+  await expect(page.getByText('Couldn’t load your connection')).toBeVisible();
   await app.capture('connect-error');
 });

@@ -1,15 +1,8 @@
-import type {Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
 
 import type {Dashboard} from '../../src/api/generated';
 import {expect, test} from '../support';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name}).last().click();
-}
-
-function expectText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text).last()).toBeVisible();
-}
+import {expectText, pressButton} from '../support/page';
 
 /** A year of five-figure amounts that ends in a loss. */
 function toExtremeDashboard(dashboard: Dashboard): Dashboard {
@@ -63,7 +56,7 @@ test('dashboard without sales', async ({app, page}) => {
   const stopFailing = await app.failRequests(routes);
   for (const [name, path] of Object.entries(screens)) {
     await page.goto(path);
-    await expectText(page, /didn’t load/);
+    await expectText(page, /^Couldn’t load/);
     await app.capture(`${name}-error`);
   }
   await stopFailing();
@@ -73,6 +66,18 @@ test('dashboard without sales', async ({app, page}) => {
     await expectText(page, /^(No sales|Nothing to ship)/);
     await app.capture(`${name}-empty`);
   }
+});
+
+test('sale loading and error', async ({app, page}) => {
+  await app.signIn('empty');
+  const release = await app.holdRequests('GET /sales/');
+  await page.goto(`/sales/${randomUUID()}`);
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await app.capture('sale-loading');
+
+  await release();
+  await expectText(page, 'Couldn’t load this sale');
+  await app.capture('sale-error');
 });
 
 test('dashboard with sales', async ({api, app, page}) => {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Batch} from '../../src/api/generated';
 import {expect, test} from '../support';
 import {EXTREME_CARD_CHANGES, getDemoDrafts, scrollToText} from './reviewData';
 
@@ -55,6 +56,29 @@ test('batch review with cards', async ({app, api, page}) => {
   await page.reload();
   await expect(page.getByText('Price the rest')).toBeVisible();
   await app.capture('batch-review-extremes');
+});
+
+test('batch review of a published batch', async ({app, api, page}) => {
+  await app.signIn('demo');
+  const {batches} = await api.get<{batches: Batch[]}>('/batches');
+  const batch = batches.find(
+    ({unreviewedCount, readyCount}) => unreviewedCount + readyCount === 0,
+  );
+  await page.goto(`/batches/${batch?.id}`);
+  await expect(page.getByText('All published')).toBeVisible();
+  await app.capture('batch-review-published');
+
+  await page.goto('/scan');
+  await expect(page.getByText('Earlier batches')).toBeVisible();
+  await app.capture('scan-seller');
+});
+
+test('batch review of 300 cards', async ({app, api, page}) => {
+  await app.signIn('volume');
+  const {batches} = await api.get<{batches: Batch[]}>('/batches');
+  await page.goto(`/batches/${batches[0].id}`);
+  await expect(page.getByText(/of 300 ready/)).toBeVisible();
+  await app.capture('batch-review-volume');
 });
 
 test('batch review without cards', async ({app, page}) => {

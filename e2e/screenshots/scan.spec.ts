@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {createBatch, expect, getSamplePhotoPath, test} from '../support';
+import {expectText} from '../support/page';
 import {
   choosePhotos,
   openCamera,
@@ -10,10 +11,6 @@ import {
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name});
-}
-
-function expectText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text).last()).toBeVisible({timeout: 30_000});
 }
 
 test.beforeEach(({app}) => app.signIn('empty'));
@@ -26,7 +23,7 @@ test('scan loading, error and first use', async ({app, page}) => {
 
   const stopFailing = await app.failRequests('GET /batches');
   await page.reload();
-  await expectText(page, 'Your batches didn’t load');
+  await expectText(page, 'Couldn’t load your batches');
   await app.capture('scan-error');
 
   await stopFailing();

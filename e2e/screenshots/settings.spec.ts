@@ -1,14 +1,5 @@
-import type {Page} from '@playwright/test';
-
-import {expect, test} from '../support';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name}).last().click();
-}
-
-function expectText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text).last()).toBeVisible();
-}
+import {test} from '../support';
+import {expectText, pressButton} from '../support/page';
 
 test('settings of a new account', async ({app, page}) => {
   await app.signIn('empty');
@@ -19,7 +10,7 @@ test('settings of a new account', async ({app, page}) => {
 
   const stopFailing = await app.failRequests(/GET \/(me|marketplace)/);
   await page.reload();
-  await expectText(page, 'Your settings didn’t load');
+  await expectText(page, 'Couldn’t load your settings');
   await app.capture('settings-error');
 
   await stopFailing();

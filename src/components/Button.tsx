@@ -5,7 +5,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {radii, sizes, spacing, useTheme, type ColorName} from '../theme';
+import {
+  radii,
+  sizes,
+  spacing,
+  useLayoutSize,
+  useTheme,
+  type ColorName,
+} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -26,6 +33,7 @@ export type ButtonProps = {
   variant?: ButtonVariant;
   /** `small` is 44 points high; text variants are always small. */
   size?: 'regular' | 'small';
+  /** Left out under large text, where the label needs the width. */
   icon?: IconName;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -50,6 +58,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const {colors} = useTheme();
+  const {isLargeText} = useLayoutSize();
   const {foreground, background} = VARIANT_COLORS[variant];
   const isFilled = background !== 'transparent';
   const isSmall = size === 'small' || !isFilled;
@@ -69,7 +78,7 @@ export function Button({
         style,
       ]}>
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon name={icon} size={isSmall ? 18 : 20} color={color} />
       )}
       <Text

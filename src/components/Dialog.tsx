@@ -126,6 +126,6 @@ export function useConfirm(): Confirm {
 const styles = StyleSheet.create({
   dialog: {maxHeight: '85%', borderRadius: radii.lg},
   scroll: {marginTop: 0},
-  content: {padding: 20, paddingBottom: spacing.md, gap: spacing.sm},
+  content: {padding: 20, gap: spacing.sm},
   message: {marginBottom: spacing.sm},
 });

@@ -1,16 +1,24 @@
 import React, {type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
-import {spacing, toneColors, useTheme, type Tone} from '../theme';
+import {
+  spacing,
+  toneColors,
+  useLayoutSize,
+  useTheme,
+  type Tone,
+} from '../theme';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
+const SHORT_SCREEN_SCALE = 0.7;
+
 export type Action = {label: string; onPress: () => void};
 
 type EmptyStateProps = {
-  /** Drawn on the front card of the illustration. */
-  icon: IconName;
+  /** Drawn on the front card of the illustration; omit for no illustration. */
+  icon?: IconName;
   title: string;
   message?: string;
   tone?: Tone;
@@ -26,9 +34,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const {isShort} = useLayoutSize();
   return (
-    <View style={styles.container}>
-      <CardFanIllustration icon={icon} tone={tone} />
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      {icon && <CardFanIllustration icon={icon} tone={tone} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -52,7 +61,7 @@ type ErrorStateProps = {
 };
 
 export function ErrorState({
-  title = 'That didn’t load',
+  title = 'Couldn’t load this',
   message,
   onRetry,
   isOffline,
@@ -70,13 +79,14 @@ export function ErrorState({
 
 function CardFanIllustration({icon, tone}: {icon: IconName; tone: Tone}) {
   const {colors} = useTheme();
+  const scale = useLayoutSize().isShort ? SHORT_SCREEN_SCALE : 1;
   const {foreground, background} = toneColors[tone];
   const accent = colors[foreground];
   const tint = colors[background];
   const cardProps = {x: 57, y: 22, width: 66, height: 92, rx: 8};
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={180} height={140} viewBox="0 0 180 140">
+      <Svg width={180 * scale} height={140 * scale} viewBox="0 0 180 140">
         <Circle cx={90} cy={70} r={68} fill={tint} />
         {[-17, 17].map(angle => (
           <G key={angle} transform={`rotate(${angle} 90 160)`}>
@@ -108,8 +118,8 @@ function CardFanIllustration({icon, tone}: {icon: IconName; tone: Tone}) {
         />
         <Circle cx={16} cy={108} r={3.5} fill={accent} opacity={0.35} />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} size={32} color={foreground} />
+      <View style={[styles.icon, {top: 41 * scale, left: 74 * scale}]}>
+        <Icon name={icon} size={32 * scale} color={foreground} />
       </View>
     </View>
   );
@@ -124,8 +134,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  shortContainer: {paddingVertical: 0},
   illustration: {marginBottom: spacing.sm},
-  icon: {position: 'absolute', top: 41, left: 74},
+  icon: {position: 'absolute'},
   message: {maxWidth: 300},
   action: {marginTop: spacing.md, minWidth: 180},
 });

@@ -1,6 +1,7 @@
 import React, {type ReactNode} from 'react';
 import {Pressable, View, type StyleProp, type ViewStyle} from 'react-native';
 import {createThemedStyles, radii, spacing, useLayoutSize} from '../theme';
+import {ErrorText} from './ErrorText';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -47,7 +48,6 @@ export function FieldFrame({
   const styles = useStyles();
   const noteColor = isHighlighted ? 'warning' : 'textSecondary';
   const messageColor = error ? 'error' : noteColor;
-  const message = error || helperText;
   const frameProps = {
     onPress,
     disabled,
@@ -84,14 +84,10 @@ export function FieldFrame({
       ) : (
         <Pressable {...frameProps} accessible={false} tabIndex={-1} />
       )}
-      {message ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          variant="caption"
-          color={messageColor}
-          style={styles.message}>
-          {message}
+      {error ? <ErrorText message={error} style={styles.message} /> : null}
+      {!error && helperText ? (
+        <Text variant="caption" color={noteColor} style={styles.message}>
+          {helperText}
         </Text>
       ) : null}
     </View>
@@ -122,14 +118,21 @@ export function PickerField({
   );
 }
 
+type FieldRowProps = {
+  /** Also stacks the fields on a narrow phone, for long labels or values. */
+  hasWideFields?: boolean;
+  children: ReactNode;
+};
+
 /** Places fields in equal columns, or stacks them under large text. */
-export function FieldRow({children}: {children: ReactNode}) {
+export function FieldRow({hasWideFields, children}: FieldRowProps) {
   const styles = useStyles();
-  const {isLargeText} = useLayoutSize();
+  const {isCompact, isLargeText} = useLayoutSize();
+  const isStacked = hasWideFields ? isCompact : isLargeText;
   return (
-    <View style={isLargeText ? styles.stack : styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {React.Children.map(children, field =>
-        field ? <View style={!isLargeText && styles.cell}>{field}</View> : null,
+        field ? <View style={!isStacked && styles.cell}>{field}</View> : null,
       )}
     </View>
   );

@@ -14,6 +14,8 @@ type IconRowProps = {
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
+  /** Pass false for a row that acts at once, without opening anything. */
+  hasChevron?: boolean;
   onPress?: () => void;
   disabled?: boolean;
   testID?: string;
@@ -26,6 +28,7 @@ export function IconRow({
   subtitle,
   value,
   trailing,
+  hasChevron = tone !== 'error',
   onPress,
   disabled,
   testID,
@@ -55,8 +58,10 @@ export function IconRow({
       </View>
       {!isLargeText && valueText}
       {trailing ??
-        (onPress && !isDestructive && (
-          <Icon name="chevron-right" size={20} color="outline" />
+        (onPress && hasChevron && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" size={20} color="outline" />
+          </View>
         ))}
     </>
   );
@@ -89,5 +94,7 @@ const styles = StyleSheet.create({
   },
   labels: {flex: 1},
   value: {maxWidth: '45%', textAlign: 'right'},
+  // Takes back the glyph's own margins.
+  chevron: {marginHorizontal: -6},
   disabled: {opacity: 0.5},
 });

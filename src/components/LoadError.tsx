@@ -1,6 +1,7 @@
 import React from 'react';
 import {getErrorCode, getErrorMessage} from '../api/errors';
 import {ErrorState} from './EmptyState';
+import {Notice} from './Notice';
 
 type LoadErrorProps = {title: string; error: unknown; onRetry: () => void};
 
@@ -17,6 +18,18 @@ export function LoadError({title, error, onRetry}: LoadErrorProps) {
           : getErrorMessage(error)
       }
       onRetry={onRetry}
+    />
+  );
+}
+
+/** The Notice for a query that failed while the rest of the screen still works. */
+export function LoadErrorNotice({title, error, onRetry}: LoadErrorProps) {
+  return (
+    <Notice
+      tone="error"
+      title={title}
+      message={getErrorMessage(error)}
+      action={{label: 'Retry', onPress: onRetry}}
     />
   );
 }

@@ -1,10 +1,12 @@
 import React from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {radii, spacing, toneColors, useTheme, type Tone} from '../theme';
+import {joinParts} from '../utils/text';
 import {Button} from './Button';
 import type {Action} from './EmptyState';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -37,10 +39,12 @@ export function Notice({
   const {colors} = useTheme();
   const {foreground, background} = toneColors[tone];
   const fill = tone === 'neutral' ? 'surfaceMuted' : background;
+  const isError = tone === 'error';
+  useAnnouncement(isError ? joinParts([title, message], '. ') : undefined);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, {backgroundColor: colors[fill]}, style]}>
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.content}>
@@ -50,8 +54,14 @@ export function Notice({
         </Text>
         {action && (
           <View style={styles.actions}>
-            <Button {...action} variant="text" />
-            {secondaryAction && <Button {...secondaryAction} variant="text" />}
+            <Button {...action} variant="text" style={styles.action} />
+            {secondaryAction && (
+              <Button
+                {...secondaryAction}
+                variant="text"
+                style={styles.action}
+              />
+            )}
           </View>
         )}
       </View>
@@ -69,6 +79,7 @@ const styles = StyleSheet.create({
   },
   content: {flex: 1},
   message: {marginVertical: 2},
+  action: {justifyContent: 'flex-start'},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

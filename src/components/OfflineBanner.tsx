@@ -1,20 +1,23 @@
 import React from 'react';
 import {View} from 'react-native';
+import {OFFLINE_MESSAGE} from '../api/errors';
 import {createThemedStyles, overlayColors, spacing} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 export function OfflineBanner() {
   const styles = useStyles();
+  useAnnouncement(OFFLINE_MESSAGE);
   return (
-    <View role="alert" aria-live="polite" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <Icon
         name="cloud-off-outline"
         size={16}
         overlayColor={overlayColors.text}
       />
       <Text variant="captionStrong" style={styles.label}>
-        You're offline
+        {OFFLINE_MESSAGE}
       </Text>
     </View>
   );

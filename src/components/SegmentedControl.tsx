@@ -26,7 +26,11 @@ export function SegmentedControl<T extends string | number>({
 }: SegmentedControlProps<T>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      testID="segmented-control"
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -41,6 +45,7 @@ export function SegmentedControl<T extends string | number>({
               <Text
                 variant="bodyStrong"
                 align="center"
+                maxFontSizeMultiplier={1.5}
                 color={isSelected ? 'text' : 'textSecondary'}
                 style={styles.label}>
                 {option.label}

@@ -1,10 +1,13 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  type Theme as NavigationTheme,
-} from '@react-navigation/native';
+import type {Theme as NavigationTheme} from '@react-navigation/native';
 import {MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
 import type {Theme} from './tokens';
+
+const NAVIGATION_FONTS: NavigationTheme['fonts'] = {
+  regular: {fontFamily: 'System', fontWeight: '400'},
+  medium: {fontFamily: 'System', fontWeight: '500'},
+  bold: {fontFamily: 'System', fontWeight: '700'},
+  heavy: {fontFamily: 'System', fontWeight: '700'},
+};
 
 export function createPaperTheme({isDark, colors}: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -58,7 +61,8 @@ export function createNavigationTheme({
   colors,
 }: Theme): NavigationTheme {
   return {
-    ...(isDark ? DarkTheme : DefaultTheme),
+    dark: isDark,
+    fonts: NAVIGATION_FONTS,
     colors: {
       primary: colors.primary,
       background: colors.background,

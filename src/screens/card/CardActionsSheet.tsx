@@ -64,6 +64,7 @@ export function CardActionsSheet({
           <IconRow
             icon="skip-next-outline"
             title="Skip for now"
+            hasChevron={false}
             onPress={dismissBefore(onSkip)}
           />
         )}
@@ -80,12 +81,14 @@ export function CardActionsSheet({
         <IconRow
           icon="swap-horizontal"
           title="Swap front and back"
+          hasChevron={false}
           onPress={dismissBefore(swapPhotos)}
         />
         {isAwaitingReview(card) && (
           <IconRow
             icon="auto-fix"
             title="Identify again"
+            hasChevron={false}
             subtitle={
               identifyRefusal || 'Replaces the details with a new reading'
             }

@@ -54,6 +54,7 @@ export function CardEditor({card, title, onNext}: CardEditorProps) {
   const [areActionsVisible, setAreActionsVisible] = useState(false);
   const [detailsChoice, setDetailsChoice] = useState<boolean>();
   const areDetailsVisible = detailsChoice ?? card.status === 'needs_review';
+  const isIdentified = card.status !== 'scanning';
   const leaveCard = onNext ?? goBackUnguarded;
 
   const saveCard = form.handleSubmit(
@@ -96,7 +97,7 @@ export function CardEditor({card, title, onNext}: CardEditorProps) {
         scrollRef={scrollRef}
         headerRight={
           <>
-            {!values.isGraded && (
+            {isIdentified && !values.isGraded && (
               <HeaderAction
                 label="Grade?"
                 accessibilityHint="Compares raw and graded prices"
@@ -137,9 +138,7 @@ export function CardEditor({card, title, onNext}: CardEditorProps) {
         {areDetailsVisible && (
           <DetailsPanel card={card} values={values} editing={editing} />
         )}
-        {card.status !== 'scanning' && (
-          <CompsPanel cardId={card.id} format={draft.format} />
-        )}
+        {isIdentified && <CompsPanel cardId={card.id} format={draft.format} />}
         <ListingPanel values={values} draft={draft} />
       </Screen>
       <CardActionsSheet

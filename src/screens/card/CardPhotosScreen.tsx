@@ -73,7 +73,7 @@ function SidePhoto({card, side}: SideProps) {
     <View style={styles.missingPhoto}>
       <Text color="textSecondary" align="center">
         {uri
-          ? 'This photo didn’t load. Check your connection.'
+          ? 'Couldn’t load this photo. Check your connection.'
           : `There’s no photo of the ${side} yet.`}
       </Text>
       {uri && (

@@ -9,10 +9,13 @@ import {
   describeCondition,
   getCardName,
 } from '../../utils/cardLabels';
+import {joinParts} from '../../utils/text';
 import {isAwaitingReview} from '../review/batchRules';
 import type {Draft} from './cardForm';
 import {DraftStatusChip} from './DraftStatusChip';
 import {FlippableCard} from './FlippableCard';
+
+const LONG_NAME_LENGTH = 24;
 
 type CardSummaryProps = {
   card: CardView;
@@ -29,7 +32,8 @@ export function CardSummary({
 }: CardSummaryProps) {
   const navigation = useNavigation();
   const {isCompact, isLargeText} = useLayoutSize();
-  const description = describeCard(draft);
+  const description = describeCard({...draft, cardNumber: ''});
+  const name = getCardName({...card, ...draft});
   const isEstimate =
     isAwaitingReview(card) &&
     !draft.gradingCompany &&
@@ -44,14 +48,19 @@ export function CardSummary({
         }
       />
       <View style={[styles.labels, !isLargeText && styles.flexible]}>
-        <Text role="heading" variant="title">
-          {getCardName({...card, ...draft})}
+        <Text
+          role="heading"
+          variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}>
+          {name}
         </Text>
         {description !== '' && (
           <>
             <Text color="textSecondary">{description}</Text>
             <Text color="textSecondary">
-              {describeCondition(draft)}
+              {joinParts([
+                draft.cardNumber && `#${draft.cardNumber}`,
+                describeCondition(draft),
+              ])}
               {isEstimate && ' (estimate)'}
             </Text>
           </>

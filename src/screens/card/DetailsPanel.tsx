@@ -41,7 +41,7 @@ export function DetailsPanel({card, values, editing}: DetailsPanelProps) {
     <Panel>
       <DetailTextField name="player" label="Player" editing={editing} />
       <DetailTextField name="set" label="Set" editing={editing} />
-      <FieldRow>
+      <FieldRow hasWideFields>
         <DetailTextField
           name="year"
           label="Year"

@@ -67,7 +67,7 @@ export function ListingPanel({values, draft}: ListingPanelProps) {
           render={({field, fieldState}) => (
             <TextField
               ref={field.ref}
-              label="Ad rate"
+              label="Promote rate"
               suffix="%"
               helperText="Charged only if the card sells through the ad."
               inputMode="decimal"

@@ -49,19 +49,33 @@ export function PriceFields({draft}: {draft: Draft}) {
     },
   ];
 
+  const suggestionChip = suggestedPriceCents !== null &&
+    suggestedPriceCents !== draft.priceCents && (
+      <ChipGroup>
+        <Chip
+          variant="tinted"
+          icon="restore"
+          label={`Use suggested ${formatMoney(suggestedPriceCents)}`}
+          onPress={() => price.onChange(null)}
+        />
+      </ChipGroup>
+    );
+
   return (
     <View>
       <View style={isCompact ? styles.stack : styles.row}>
-        <MoneyField
-          ref={price.ref}
-          label={draft.format === 'auction' ? 'Starting bid' : 'Price'}
-          labelNote={isSuggested ? 'suggested' : undefined}
-          value={price.value ?? formatMoneyInput(suggestedPriceCents)}
-          onChangeText={price.onChange}
-          onBlur={price.onBlur}
-          error={fieldState.error?.message}
-          style={!isCompact && styles.price}
-        />
+        <View style={!isCompact && styles.price}>
+          <MoneyField
+            ref={price.ref}
+            label={draft.format === 'auction' ? 'Starting bid' : 'Price'}
+            labelNote={isSuggested ? 'suggested' : undefined}
+            value={price.value ?? formatMoneyInput(suggestedPriceCents)}
+            onChangeText={price.onChange}
+            onBlur={price.onBlur}
+            error={fieldState.error?.message}
+          />
+          {isCompact && suggestionChip}
+        </View>
         <SelectField
           label="Shipping"
           labelNote={draft.shippingOverride ? 'your choice' : undefined}
@@ -76,17 +90,7 @@ export function PriceFields({draft}: {draft: Draft}) {
           style={!isCompact && styles.shipping}
         />
       </View>
-      {suggestedPriceCents !== null &&
-        suggestedPriceCents !== draft.priceCents && (
-          <ChipGroup>
-            <Chip
-              variant="tinted"
-              icon="restore"
-              label={`Use suggested ${formatMoney(suggestedPriceCents)}`}
-              onPress={() => price.onChange(null)}
-            />
-          </ChipGroup>
-        )}
+      {!isCompact && suggestionChip}
     </View>
   );
 }

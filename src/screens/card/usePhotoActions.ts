@@ -16,7 +16,7 @@ export function usePhotoActions(card: Card) {
       queueWrite(async () => {
         showSnackbar({
           message: (await swapSides(card))
-            ? 'Front and back swapped'
+            ? 'Front and back swapped.'
             : 'You can swap sides once both photos have uploaded.',
         });
       }),

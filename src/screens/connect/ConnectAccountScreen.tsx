@@ -102,7 +102,7 @@ export function ConnectAccountScreen(props: Props) {
       <Screen title={TITLE}>
         {query.error && !query.isFetching ? (
           <LoadError
-            title="Your connection didn’t load"
+            title="Couldn’t load your connection"
             error={query.error}
             onRetry={query.refetch}
           />

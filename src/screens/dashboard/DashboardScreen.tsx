@@ -1,7 +1,6 @@
 import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errors';
 import type {Dashboard, Period} from '../../api/generated';
 import {api} from '../../api/tags';
 import {
@@ -11,6 +10,7 @@ import {
   IconRow,
   IconRowSkeleton,
   LoadError,
+  LoadErrorNotice,
   Notice,
   Panel,
   RowGroup,
@@ -121,17 +121,16 @@ export function DashboardScreen({navigation}: TabScreenProps<'Dashboard'>) {
         onChange={period => setSelection({period})}
       />
       {dashboard && hasFailed && isOnline && (
-        <Notice
-          tone="error"
+        <LoadErrorNotice
           title="These totals may be out of date"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: refetch}}
+          error={error}
+          onRetry={refetch}
         />
       )}
       {dashboard && renderPeriod(dashboard)}
       {!dashboard && hasFailed && (
         <LoadError
-          title="Your sales didn’t load"
+          title="Couldn’t load your sales"
           error={error}
           onRetry={refetch}
         />

@@ -1,12 +1,12 @@
 import React, {useState} from 'react';
 import {View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errors';
 import type {ExportSummary} from '../../api/generated';
 import {api} from '../../api/tags';
 import {
   Button,
   IconRowSkeleton,
+  LoadErrorNotice,
   Notice,
   Panel,
   Screen,
@@ -42,6 +42,11 @@ export function ExportScreen({navigation, route}: RootScreenProps<'Export'>) {
       footer={
         <>
           {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {!isOnline && (
+            <Text variant="footnote" color="textSecondary" align="center">
+              Go online to export your sales.
+            </Text>
+          )}
           <Button
             label={pendingCount > 0 ? 'Export anyway' : 'Export CSV'}
             icon="export-variant"
@@ -66,11 +71,10 @@ export function ExportScreen({navigation, route}: RootScreenProps<'Export'>) {
         />
       )}
       {error && !isFetching && isOnline && (
-        <Notice
-          tone="error"
-          title="These dates didn’t load"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: refetch}}
+        <LoadErrorNotice
+          title="Couldn’t load these dates"
+          error={error}
+          onRetry={refetch}
         />
       )}
       {summary && <FileSummary summary={summary} />}

@@ -17,7 +17,7 @@ const PLOT_HEIGHT = 112;
 /** Keeps the dot and the line's stroke inside the plot. */
 const INSET = 7;
 const MIN_LABELLED_ZERO_HEIGHT = 24;
-const AXIS_LABEL_WIDTH = 64;
+const AXIS_LABEL_WIDTH = 80;
 const AXIS_LABEL_STEPS = {day: 6, week: 1, month: 7, year: 3};
 
 /** Net by bucket. Touching or adjusting it reads out one bucket. */
@@ -190,19 +190,21 @@ function AxisLabels({dashboard, bucketSpacing}: AxisLabelsProps) {
         const innerAlignment =
           centeredLeft > maxLeft || isLast ? 'right' : 'center';
         return (
-          <Text
+          <View
             key={index}
-            variant="footnote"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.5}
-            numberOfLines={1}
-            align={index === 0 ? 'left' : innerAlignment}
             style={[
               styles.axisLabel,
               {left: Math.max(0, Math.min(maxLeft, centeredLeft))},
             ]}>
-            {formatBucket(period, bucket, 'axis')}
-          </Text>
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+              align={index === 0 ? 'left' : innerAlignment}>
+              {formatBucket(period, bucket, 'axis')}
+            </Text>
+          </View>
         );
       })}
     </View>
@@ -213,7 +215,7 @@ function AxisLabels({dashboard, bucketSpacing}: AxisLabelsProps) {
 const CHART_HEIGHT = PLOT_HEIGHT + 10;
 
 const useStyles = createThemedStyles(({colors}) => ({
-  chart: {gap: spacing.xs},
+  chart: {gap: spacing.xs, marginTop: spacing.sm},
   // Touches must land on this view, because `locationX` is relative to its target.
   touchArea: {height: CHART_HEIGHT, pointerEvents: 'box-only'},
   plot: {height: CHART_HEIGHT, overflow: 'hidden'},

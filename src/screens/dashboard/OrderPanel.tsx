@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
-import {spacing} from '../../theme';
+import {spacing, useLayoutSize} from '../../theme';
 import {SHIPPING_LABELS} from '../../utils/cardLabels';
 import {joinParts, pluralize} from '../../utils/text';
 import {describeShipBy} from './shipBy';
@@ -65,6 +65,7 @@ export function OrderPanel({order}: {order: OrderToShip}) {
 
 function CardToShipRow({card}: {card: CardToShip}) {
   const navigation = useNavigation();
+  const {isLargeText} = useLayoutSize();
   const position = joinParts([
     card.storageLabel,
     card.scanIndex !== null && `Card ${card.scanIndex + 1} in the stack`,
@@ -73,9 +74,9 @@ function CardToShipRow({card}: {card: CardToShip}) {
     <Touchable
       aria-label={joinParts([card.title, position], ', ')}
       onPress={() => navigation.navigate('SaleDetail', {saleId: card.saleId})}
-      style={styles.card}>
+      style={[styles.card, !isLargeText && styles.row]}>
       <CardThumbnail uri={card.thumbnailUrl} />
-      <View style={styles.labels}>
+      <View style={!isLargeText && styles.labels}>
         {card.player ? <Text variant="heading">{card.player}</Text> : null}
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {card.title}
@@ -89,7 +90,7 @@ function CardToShipRow({card}: {card: CardToShip}) {
           </View>
         ) : null}
       </View>
-      <Icon name="chevron-right" size={20} color="outline" />
+      {!isLargeText && <Icon name="chevron-right" size={20} color="outline" />}
     </Touchable>
   );
 }
@@ -97,7 +98,8 @@ function CardToShipRow({card}: {card: CardToShip}) {
 const styles = StyleSheet.create({
   panel: {marginBottom: spacing.md},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  card: {gap: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center'},
   labels: {flex: 1},
   position: {
     flexDirection: 'row',

@@ -52,6 +52,10 @@ export function PostageSheet({sale, onDismiss}: PostageSheetProps) {
           )}
         </>
       }>
+      <Text color="textSecondary">
+        For stamps, or a label from another service. Labels bought on eBay are
+        added for you.
+      </Text>
       <MoneyField
         label="Postage"
         autoFocus
@@ -59,16 +63,12 @@ export function PostageSheet({sale, onDismiss}: PostageSheetProps) {
         error={error}
         helperText={
           itemCount > 1
-            ? `For the whole order. It’s split between its ${itemCount} items.`
+            ? `For the whole order of ${itemCount} items.`
             : undefined
         }
         onChangeText={setText}
         onSubmitEditing={submitText}
       />
-      <Text variant="caption" color="textSecondary">
-        For stamps, or a label from another service. A label bought on eBay is
-        counted by itself.
-      </Text>
     </BottomSheet>
   );
 }

@@ -1,9 +1,9 @@
 import {parseISO} from 'date-fns/parseISO';
-import React, {Fragment, useState} from 'react';
+import React, {useState} from 'react';
 
 import {Chip, ChipGroup, FieldRow, Panel, PickerField} from '../../components';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
-import {useLayoutSize, useTheme} from '../../theme';
+import {useTheme} from '../../theme';
 import {formatFullDate, formatIsoDate} from '../../utils/dates';
 import {listRangePresets, setRangeBound, type DateRange} from './exportRanges';
 
@@ -15,7 +15,6 @@ type RangeFieldsProps = {
 export function RangeFields({range, onChange}: RangeFieldsProps) {
   const {DatePicker} = useDeviceServices();
   const {isDark} = useTheme();
-  const DateFields = useLayoutSize().isCompact ? Fragment : FieldRow;
   const [bound, setBound] = useState<keyof DateRange>('startDate');
   const [isPicking, setIsPicking] = useState(false);
 
@@ -41,7 +40,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
           />
         ))}
       </ChipGroup>
-      <DateFields>
+      <FieldRow hasWideFields>
         <PickerField
           label="From"
           value={formatFullDate(range.startDate)}
@@ -52,7 +51,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
           value={formatFullDate(range.endDate)}
           onPress={() => openPicker('endDate')}
         />
-      </DateFields>
+      </FieldRow>
       <DatePicker
         isVisible={isPicking}
         isDark={isDark}

@@ -10,20 +10,22 @@ import {
   SectionLabel,
 } from '../../components';
 import {useCurrentUser} from '../../hooks/useSession';
+import {useLayoutSize} from '../../theme';
 import {pluralize} from '../../utils/text';
 import {SaleRow} from './SaleRow';
 
 export function RecentSales({dashboard}: {dashboard: Dashboard}) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const {isShort} = useLayoutSize();
   const {period, startDate, endDate, totals, recentSales} = dashboard;
 
   if (!dashboard.hasSales) {
     return (
       <EmptyState
-        icon="chart-line"
+        icon={isShort ? undefined : 'chart-line'}
         title="No sales yet"
-        message="When a card you published sells, its fees, shipping and profit appear here."
+        message="When a card sells, its fees, shipping and profit appear here."
         action={{
           label: user?.marketplaceConnected ? 'List a card' : 'Scan a card',
           onPress: () => navigation.navigate('Home', {screen: 'Scan'}),

@@ -55,7 +55,7 @@ export function SaleDetailScreen({route}: RootScreenProps<'SaleDetail'>) {
       <Screen title="Sale">
         {error ? (
           <LoadError
-            title="This sale didn’t load"
+            title="Couldn’t load this sale"
             error={error}
             onRetry={refetch}
           />
@@ -178,7 +178,7 @@ function Breakdown({sale}: {sale: SaleDetail}) {
         color={getNetColor(sale.netCents)}
       />
       <Text variant="footnote" color="textSecondary">
-        {itemCount > 1 && 'These are this card’s share of the order. '}
+        {itemCount > 1 && 'This is the card’s share of a larger order. '}
         Sales tax is left out, because eBay collects and pays it.
       </Text>
     </Panel>

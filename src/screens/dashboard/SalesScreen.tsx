@@ -2,14 +2,13 @@ import {FlashList} from '@shopify/flash-list';
 import React from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errors';
 import type {SaleSummary} from '../../api/generated';
 import {salesQueries} from '../../api/salesQueries';
 import {
   CardListSkeleton,
   EmptyState,
   LoadError,
-  Notice,
+  LoadErrorNotice,
   RowGroup,
   Screen,
   Text,
@@ -28,7 +27,7 @@ function renderSale({item}: {item: SaleSummary}) {
   );
 }
 
-export function SalesScreen({route}: RootScreenProps<'Sales'>) {
+export function SalesScreen({navigation, route}: RootScreenProps<'Sales'>) {
   const {colors} = useTheme();
   const {isSyncing, syncNow} = useSalesSync();
   const {startDate, endDate, isPending} = route.params ?? {};
@@ -53,7 +52,7 @@ export function SalesScreen({route}: RootScreenProps<'Sales'>) {
       <Screen title={title}>
         {error ? (
           <LoadError
-            title="Your sales didn’t load"
+            title="Couldn’t load your sales"
             error={error}
             onRetry={query.refetch}
           />
@@ -70,6 +69,7 @@ export function SalesScreen({route}: RootScreenProps<'Sales'>) {
           icon={isPending ? 'check' : 'chart-line'}
           title={isPending ? 'Every cost is in' : 'No sales'}
           message={range || 'Sales appear here as your cards sell.'}
+          action={{label: 'Go back', onPress: navigation.goBack}}
         />
       </Screen>
     );
@@ -101,14 +101,10 @@ export function SalesScreen({route}: RootScreenProps<'Sales'>) {
               <ActivityIndicator color={colors.primary} />
             )}
             {error && (
-              <Notice
-                tone="error"
-                title="More sales didn’t load"
-                message={getErrorMessage(error)}
-                action={{
-                  label: 'Retry',
-                  onPress: query.hasNextPage ? loadMore : query.refetch,
-                }}
+              <LoadErrorNotice
+                title="Couldn’t load more sales"
+                error={error}
+                onRetry={query.hasNextPage ? loadMore : query.refetch}
               />
             )}
           </>

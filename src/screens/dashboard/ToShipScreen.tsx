@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import type {RootScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {formatCount, pluralize} from '../../utils/text';
 import {OrderPanel} from './OrderPanel';
@@ -22,7 +23,7 @@ function renderOrder({item}: {item: OrderToShip}) {
   return <OrderPanel order={item} />;
 }
 
-export function ToShipScreen() {
+export function ToShipScreen({navigation}: RootScreenProps<'ToShip'>) {
   const isOnline = useIsOnline();
   const {isSyncing, syncNow} = useSalesSync();
   const {data, error, refetch} = api.useListOrdersToShipQuery();
@@ -44,7 +45,7 @@ export function ToShipScreen() {
       <Screen {...screenProps}>
         {error ? (
           <LoadError
-            title="Your orders didn’t load"
+            title="Couldn’t load your orders"
             error={error}
             onRetry={refetch}
           />
@@ -63,6 +64,14 @@ export function ToShipScreen() {
           tone="success"
           title="Nothing to ship"
           message="When a card sells, you’ll see where it’s stored and when it has to go."
+          action={{
+            label: 'See my listings',
+            onPress: () =>
+              navigation.popTo('Home', {
+                screen: 'Inventory',
+                params: {tab: 'listed'},
+              }),
+          }}
         />
       </Screen>
     );

@@ -7,8 +7,9 @@ import {spacing, useLayoutSize} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {getNetColor} from './saleLabels';
 
-/** A tile fits "$99,999.99". */
+/** A tile fits "$99,999.99", or "$999.99" on a narrow phone. */
 const MAX_TILE_CENTS = 9_999_999;
+const MAX_COMPACT_TILE_CENTS = 99_999;
 
 /** Revenue, fees and shipping as lines that add up to the net. */
 export function TotalsBreakdown({totals}: {totals: SalesTotals}) {
@@ -30,13 +31,14 @@ export function TotalsBreakdown({totals}: {totals: SalesTotals}) {
 
 /** Three tiles, or the breakdown where they do not fit. */
 export function Totals({totals}: {totals: SalesTotals}) {
-  const {isCompact} = useLayoutSize();
+  const {isCompact, isLargeText} = useLayoutSize();
   const tiles = [
     {label: 'Revenue', cents: totals.revenueCents},
     {label: 'Fees', cents: totals.feeCents},
     {label: 'Shipping', cents: totals.shippingCents},
   ];
-  if (isCompact || totals.revenueCents > MAX_TILE_CENTS) {
+  const maxCents = isCompact ? MAX_COMPACT_TILE_CENTS : MAX_TILE_CENTS;
+  if (isLargeText || tiles.some(({cents}) => Math.abs(cents) > maxCents)) {
     return (
       <Panel>
         <TotalsBreakdown totals={totals} />
@@ -57,9 +59,11 @@ export function Totals({totals}: {totals: SalesTotals}) {
           </Panel>
         ))}
       </View>
-      <Text variant="footnote" color="textSecondary" style={styles.formula}>
-        Revenue − fees − shipping = net. Fees include promotion.
-      </Text>
+      {totals.saleCount > 0 && (
+        <Text variant="footnote" color="textSecondary" style={styles.formula}>
+          Revenue − fees − shipping = net. Fees include promotion.
+        </Text>
+      )}
     </>
   );
 }

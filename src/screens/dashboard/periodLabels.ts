@@ -5,7 +5,7 @@ import {setHours} from 'date-fns/setHours';
 import type {Dashboard, DashboardBucket, Period} from '../../api/generated';
 import {formatDate, formatFullDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
-import {formatCount, joinParts, pluralize} from '../../utils/text';
+import {joinParts, pluralize} from '../../utils/text';
 
 export const PERIOD_LABELS: Record<Period, string> = {
   day: 'Day',
@@ -21,6 +21,8 @@ const BUCKET_PATTERNS: Record<Period, {axis: string; full: string}> = {
   month: {axis: 'MMM d', full: 'EEE, MMM d'},
   year: {axis: 'MMM', full: 'MMMM'},
 };
+
+const MAX_CHANGE_PERCENT = 999;
 
 // A day without daylight-saving changes, on which every hour exists.
 const HOUR_REFERENCE_DATE = new Date(2001, 0, 1);
@@ -63,16 +65,18 @@ function formatPreviousPeriod({
     : format(parseISO(previousDate), patterns[period]);
 }
 
-/** "18% vs 2025", or an amount when the previous net has no percentage. */
+/** "18% vs 2025", or an amount where a percentage is undefined or too large to read. */
 export function describeChange(dashboard: Dashboard): string {
   const {netChangeCents, netChangePercent} = dashboard;
   const previous = formatPreviousPeriod(dashboard);
   if (netChangeCents === 0) {
     return `Same as ${previous}`;
   }
-  const size = netChangePercent
-    ? `${formatCount(Math.abs(netChangePercent))}%`
-    : formatMoney(Math.abs(netChangeCents));
+  const percent = Math.abs(netChangePercent ?? 0);
+  const size =
+    percent > 0 && percent <= MAX_CHANGE_PERCENT
+      ? `${percent}%`
+      : formatMoney(Math.abs(netChangeCents));
   return `${size} vs ${previous}`;
 }
 

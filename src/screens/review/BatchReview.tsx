@@ -1,8 +1,18 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import React, {useState} from 'react';
+import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {HeaderAction, Notice, Screen} from '../../components';
+import {
+  Button,
+  HeaderAction,
+  Notice,
+  Screen,
+  usePullToRefresh,
+} from '../../components';
 import type {CardView} from '../../hooks/useCards';
 import {spacing} from '../../theme';
 import {pluralize} from '../../utils/text';
@@ -36,7 +46,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
   const {sortedCards, sort, setSort} = useSortedCards(cards);
   const selection = useSelection(sortedCards);
   const {openCard, approveCard} = useRowActions(sortedCards);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const {isRefreshing, onRefresh} = usePullToRefresh(refetch);
   const {isEditing, selectedCards} = selection;
   const nextCard = sortedCards.find(needsSaving);
   const unpricedIds = sortedCards.filter(needsPrice).map(card => card.id);
@@ -45,18 +55,25 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
   // Android's back button leaves editing before it leaves the screen.
   usePreventRemove(isEditing, selection.stopEditing);
 
-  const refreshCards = async () => {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  };
-
-  const footer = isEditing ? (
+  const draftsFooter = isEditing ? (
     <BulkActionBar cards={selectedCards} />
   ) : (
     <PublishBar
       cards={selectedCards}
       onReviewNext={nextCard && (() => openCard(nextCard))}
+    />
+  );
+  const publishedFooter = (
+    <Button
+      label="View in Inventory"
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.popTo('Home', {
+            screen: 'Inventory',
+            params: {tab: 'listed'},
+          }),
+        )
+      }
     />
   );
 
@@ -79,14 +96,18 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
           />
         )
       }
-      footer={totals.publishedCount < totals.cardCount && footer}>
+      footer={
+        totals.publishedCount < totals.cardCount
+          ? draftsFooter
+          : publishedFooter
+      }>
       <FlashList
         data={sortedCards}
         keyExtractor={card => card.id}
         // Sorting must not scroll to follow the first visible row.
         maintainVisibleContentPosition={{disabled: true}}
         refreshing={isRefreshing}
-        onRefresh={refreshCards}
+        onRefresh={onRefresh}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -116,10 +137,9 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
               batchId={batchId}
               sort={sort}
               onSortChange={setSort}
+              isEditing={isEditing}
               onStartEditing={
-                !isEditing && cards.some(isBulkEditable)
-                  ? selection.startEditing
-                  : undefined
+                cards.some(isBulkEditable) ? selection.startEditing : undefined
               }
             />
           </View>

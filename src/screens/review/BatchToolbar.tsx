@@ -17,7 +17,9 @@ type BatchToolbarProps = {
   batchId: string;
   sort: ReviewSort;
   onSortChange: (sort: ReviewSort) => void;
-  /** Omitted while editing, and when no card can be edited. */
+  /** While editing, only the sort order can be changed. */
+  isEditing: boolean;
+  /** Omitted when no card can be edited. */
   onStartEditing?: () => void;
 };
 
@@ -25,6 +27,7 @@ export function BatchToolbar({
   batchId,
   sort,
   onSortChange,
+  isEditing,
   onStartEditing,
 }: BatchToolbarProps) {
   const navigation = useNavigation();
@@ -44,25 +47,31 @@ export function BatchToolbar({
           accessibilityLabel={`Sort: ${SORT_LABELS[sort]}`}
           onPress={() => setOpenSheet('sort')}
         />
-        {onStartEditing && (
-          <Chip
-            icon="pencil-outline"
-            label="Edit many"
-            onPress={() => onStartEditing()}
-          />
+        {!isEditing && (
+          <>
+            {onStartEditing && (
+              <Chip
+                icon="pencil-outline"
+                label="Edit many"
+                onPress={() => onStartEditing()}
+              />
+            )}
+            <Chip
+              icon="archive-outline"
+              disabled={!batch}
+              label={batch?.storageLabel || 'Label'}
+              accessibilityLabel={`Storage label: ${
+                batch?.storageLabel || 'none'
+              }`}
+              onPress={() => setOpenSheet('label')}
+            />
+            <Chip
+              icon="camera-plus-outline"
+              label="Scan more"
+              onPress={() => navigation.navigate('Camera', {batchId})}
+            />
+          </>
         )}
-        <Chip
-          icon="archive-outline"
-          disabled={!batch}
-          label={batch?.storageLabel || 'Label'}
-          accessibilityLabel={`Storage label: ${batch?.storageLabel || 'none'}`}
-          onPress={() => setOpenSheet('label')}
-        />
-        <Chip
-          icon="camera-plus-outline"
-          label="Scan more"
-          onPress={() => navigation.navigate('Camera', {batchId})}
-        />
       </ScrollView>
       <OptionSheet
         isVisible={openSheet === 'sort'}

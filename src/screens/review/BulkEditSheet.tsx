@@ -5,9 +5,9 @@ import {
   Button,
   Chip,
   ChipGroup,
-  Divider,
+  ErrorText,
   Notice,
-  Text,
+  SectionLabel,
   useSnackbar,
 } from '../../components';
 import {useCardActions} from '../../hooks/useCardActions';
@@ -78,6 +78,7 @@ export function BulkEditSheet({cards, onDismiss}: BulkEditSheetProps) {
           onPress={applyChanges}
         />
       }>
+      <SectionLabel>Change</SectionLabel>
       <ChipGroup>
         {toOptions(BULK_FIELD_LABELS).map(({value, label}) => (
           <Chip
@@ -94,17 +95,13 @@ export function BulkEditSheet({cards, onDismiss}: BulkEditSheetProps) {
           />
         ))}
       </ChipGroup>
-      <Divider />
+      <SectionLabel>To</SectionLabel>
       <BulkFieldInput
         field={field}
         values={values}
         onChange={changes => setValues({...values, ...changes})}
       />
-      {isSubmitted && error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      {isSubmitted && error && <ErrorText message={error} />}
       {skippedCount > 0 && (
         <Notice
           message={`${pluralize(

@@ -23,7 +23,7 @@ export function PublishBar({cards, onReviewNext}: PublishBarProps) {
     <>
       {hasSelection && !isOnline && (
         <Text variant="footnote" color="textSecondary" align="center">
-          Reconnect to publish. You can keep reviewing.
+          Go online to publish. You can keep reviewing.
         </Text>
       )}
       <ActionRow

@@ -96,7 +96,9 @@ export function BatchRow({
           </View>
         </Touchable>
         <IconButton
-          icon={batch.storageLabel ? 'tag-edit-outline' : 'tag-plus-outline'}
+          icon={
+            batch.storageLabel ? 'archive-edit-outline' : 'archive-plus-outline'
+          }
           color="textSecondary"
           label={`Storage label for ${title}`}
           onPress={onEditLabel}

@@ -1,11 +1,9 @@
 import React from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {IconRow, RowGroup, Text} from '../../components';
-import {spacing} from '../../theme';
+import {spacing, useLayoutSize} from '../../theme';
 import {FlipIllustration} from './FlipIllustration';
-
-const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 const STEPS = [
   {icon: 'camera-outline', title: 'Front', subtitle: 'Snap the top card.'},
@@ -28,12 +26,10 @@ const STEPS = [
 
 /** `isCompact` leaves room for a notice above, keeping all four steps in view. */
 export function HowItWorks({isCompact}: {isCompact: boolean}) {
-  const {height} = useWindowDimensions();
+  const {isShort} = useLayoutSize();
   return (
     <View style={styles.container}>
-      {!isCompact && height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
-        <FlipIllustration height={190} />
-      )}
+      {!isCompact && !isShort && <FlipIllustration height={190} />}
       <Text role="heading" variant="title" align="center">
         Scan a whole stack in one go
       </Text>

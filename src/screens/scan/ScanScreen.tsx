@@ -1,14 +1,15 @@
 import {useFocusEffect} from '@react-navigation/native';
 import React, {useState} from 'react';
 
-import {getErrorMessage} from '../../api/errors';
 import type {Batch} from '../../api/types';
 import {
   Button,
   CardListSkeleton,
+  LoadErrorNotice,
   Notice,
   Screen,
   SectionLabel,
+  usePullToRefresh,
 } from '../../components';
 import {useBatches} from '../../hooks/useBatches';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -26,17 +27,11 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
   const isOnline = useIsOnline();
   const {batches, isLoading, error, hasMore, loadMore, refetch} = useBatches();
   const {permission, refreshPermission} = useCameraPermission();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const {isRefreshing, onRefresh} = usePullToRefresh(refetch);
   const [batchToLabel, setBatchToLabel] = useState<Batch>();
   const isCameraDenied = permission === 'denied';
   const hasLoadFailed = error !== undefined && isOnline;
   useFocusEffect(refreshPermission);
-
-  async function refreshBatches() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
 
   const renderSection = (label: string, sectionBatches: Batch[]) =>
     sectionBatches.length > 0 && (
@@ -59,7 +54,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
   return (
     <Screen
       title="Scan"
-      onRefresh={refreshBatches}
+      onRefresh={onRefresh}
       isRefreshing={isRefreshing}
       footer={
         <Button
@@ -78,11 +73,10 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
         />
       )}
       {hasLoadFailed && (
-        <Notice
-          tone="error"
-          title="Your batches didn’t load"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: refetch}}
+        <LoadErrorNotice
+          title="Couldn’t load your batches"
+          error={error}
+          onRetry={refetch}
         />
       )}
       <UnsentWork />

@@ -1,7 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import React, {useEffect, useRef, useState, type ReactNode} from 'react';
+import React, {useRef, useState, type ReactNode} from 'react';
 import {
-  AccessibilityInfo,
   Pressable,
   StatusBar,
   StyleSheet,
@@ -12,7 +11,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {CardSide} from '../../api/types';
-import {IconButton, Notice} from '../../components';
+import {IconButton, Notice, useAnnouncement} from '../../components';
 import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
 import type {CameraHandle, TemporaryPhoto} from '../../services/types';
@@ -70,9 +69,7 @@ export function Viewfinder({
 
   const previewStyle = layout && toPositionStyle(layout.preview);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(problem?.title ?? hint);
-  }, [hint, problem]);
+  useAnnouncement(hint);
 
   function takePhoto() {
     if (cameraRef.current) {

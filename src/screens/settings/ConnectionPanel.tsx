@@ -60,7 +60,7 @@ export function ConnectionPanel({
 }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {isCompact, isLargeText} = useLayoutSize();
+  const {isLargeText} = useLayoutSize();
   const {confirmDisconnect, isDisconnecting} = useDisconnect();
   const {state, username, message, detail} = connection;
   const {chipLabel, icon, tone} = CONNECTION_STATES[state];
@@ -76,7 +76,7 @@ export function ConnectionPanel({
       onPress={confirmDisconnect}
     />
   );
-  const isDisconnectInline = state === 'ready' && !isCompact;
+  const isDisconnectInline = state === 'ready' && !isLargeText;
   return (
     <Panel>
       <View style={styles.account}>
@@ -85,9 +85,13 @@ export function ConnectionPanel({
           <Text variant="heading" numberOfLines={isLargeText ? 2 : 1}>
             {joinParts(['eBay', username])}
           </Text>
-          <StatusChip label={chipLabel} icon={icon} tone={tone} />
+          <View style={styles.status}>
+            <StatusChip label={chipLabel} icon={icon} tone={tone} />
+            {isDisconnectInline && (
+              <View style={styles.inlineAction}>{disconnectButton}</View>
+            )}
+          </View>
         </View>
-        {isDisconnectInline && disconnectButton}
       </View>
       {state !== 'ready' && (
         <Text variant="caption" color="textSecondary">
@@ -111,5 +115,7 @@ export function ConnectionPanel({
 const styles = StyleSheet.create({
   account: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   labels: {flex: 1, gap: spacing.xs},
+  status: {flexDirection: 'row', justifyContent: 'space-between'},
+  inlineAction: {marginVertical: -11},
   lastAction: {marginVertical: -spacing.sm},
 });

@@ -31,7 +31,7 @@ export function PoliciesScreen({navigation}: RootScreenProps<'Policies'>) {
     if (!data) {
       return error ? (
         <LoadError
-          title="Your policies didn’t load"
+          title="Couldn’t load your policies"
           error={error}
           onRetry={refetch}
         />

@@ -1,10 +1,10 @@
 import React from 'react';
 
-import {getErrorMessage} from '../../api/errors';
 import type {PolicyInUse, PolicySlot} from '../../api/generated';
 import {api} from '../../api/tags';
 import {
   BottomSheet,
+  LoadErrorNotice,
   Notice,
   OptionList,
   Skeleton,
@@ -66,11 +66,10 @@ export function PolicySheet({
       />
       {!data && isFetching && <Skeleton height={52} />}
       {error && !isFetching && (
-        <Notice
-          tone="error"
-          title="Your eBay policies didn’t load"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: refetch}}
+        <LoadErrorNotice
+          title="Couldn’t load your eBay policies"
+          error={error}
+          onRetry={refetch}
         />
       )}
       {ownOptions?.length === 0 && (

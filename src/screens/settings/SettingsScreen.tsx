@@ -1,8 +1,7 @@
 import React from 'react';
 
-import {getErrorMessage} from '../../api/errors';
 import {api} from '../../api/tags';
-import {IconRowSkeleton, Notice, Screen} from '../../components';
+import {IconRowSkeleton, LoadErrorNotice, Screen} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {AccountSettings} from './AccountSettings';
 import {ConnectionPanel} from './ConnectionPanel';
@@ -25,11 +24,10 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings">
       {error && (isOnline || !user) && (
-        <Notice
-          tone="error"
-          title="Your settings didn’t load"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: refetchSettings}}
+        <LoadErrorNotice
+          title="Couldn’t load your settings"
+          error={error}
+          onRetry={refetchSettings}
         />
       )}
       {connection && <ConnectionPanel connection={connection} />}

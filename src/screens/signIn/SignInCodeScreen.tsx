@@ -2,7 +2,7 @@ import React, {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useRequestCodeMutation} from '../../api/generated';
 import {getErrorCode, getErrorMessage} from '../../api/errors';
-import {Button, Screen, Text, useSnackbar} from '../../components';
+import {Button, ErrorText, Screen, Text, useSnackbar} from '../../components';
 import {useSessionActions} from '../../hooks/useSession';
 import type {RootScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
@@ -92,18 +92,14 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
       </Text>
       <Text color="textSecondary" style={styles.instructions}>
         Enter the six-digit code we sent to{' '}
-        <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
+        <Text variant="bodyStrong">{email}</Text>. It works for 10&nbsp;minutes.
       </Text>
       <CodeField
         code={code}
         hasError={Boolean(errorMessage)}
         onChange={changeCode}
       />
-      {errorMessage && (
-        <Text role="alert" aria-live="polite" color="error">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage && <ErrorText variant="body" message={errorMessage} />}
       <Button
         variant="text"
         label={

@@ -5,7 +5,14 @@ import {getErrorMessage, getFieldErrors} from '../../api/errors';
 import {useRequestCodeMutation} from '../../api/generated';
 import logoMark from '../../assets/logoMark.png';
 import signInCards from '../../assets/signInCards.png';
-import {Button, Notice, Screen, Text, TextField} from '../../components';
+import {
+  Button,
+  ErrorText,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+} from '../../components';
 import {useHasSessionExpired} from '../../hooks/useSession';
 import type {RootScreenProps} from '../../navigation/types';
 import {spacing, useLayoutSize} from '../../theme';
@@ -25,13 +32,15 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
   const {control, handleSubmit, setError, formState} = useForm({
     defaultValues: {email: ''},
   });
+  const requestError = formState.errors.root?.message;
 
   const sendCode = handleSubmit(async values => {
     const email = values.email.trim();
     const {error} = await requestCode({codeRequest: {email}});
     if (error) {
-      setError('email', {
-        message: getFieldErrors(error).email ?? getErrorMessage(error),
+      const emailError = getFieldErrors(error).email;
+      setError(emailError ? 'email' : 'root', {
+        message: emailError ?? getErrorMessage(error),
       });
     } else {
       navigation.navigate('SignInCode', {email});
@@ -97,6 +106,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
           />
         )}
       />
+      {requestError && <ErrorText message={requestError} />}
       <Button
         label="Email me a code"
         onPress={() => sendCode()}
