@@ -21,3 +21,11 @@ it.each(['CardPhotos', 'CardDetail', 'unknown/path'])(
     expect(getLinkedRoutes(path)).toBeUndefined();
   },
 );
+
+it.each([
+  ['cards/card-1?chosenPriceCents=99', {cardId: 'card-1'}],
+  ['export?startDate=invalid', undefined],
+  ['add-sales?source=mail&cardId=card-1', {cardId: 'card-1'}],
+])('passes only the linked parameters of %p', (path, expectedParams) => {
+  expect(getLinkedRoutes(path)?.[1].params).toEqual(expectedParams);
+});

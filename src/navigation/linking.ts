@@ -1,5 +1,6 @@
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import type {LinkService} from '../services/types';
+import {joinParts} from '../utils/text';
 import type {RootStackParamList} from './types';
 
 const parseIdList = (text: string) => text.split(',');
@@ -32,6 +33,18 @@ const LINKED_SCREENS = {
   Export: 'export',
 };
 
+// Any page can send a link. Other parameters, such as a price or a date, would
+// reach a screen unchecked.
+const LINKED_QUERY_NAMES = ['tab', 'cardId', 'reviewCardIds'];
+
+function removeUnlinkedParameters(path: string): string {
+  const [pathname, query = ''] = path.split('?');
+  const linkedPairs = query
+    .split('&')
+    .filter(pair => LINKED_QUERY_NAMES.includes(pair.split('=')[0]));
+  return joinParts([pathname, linkedPairs.join('&')], '?');
+}
+
 export function createLinking(
   links: LinkService,
 ): LinkingOptions<RootStackParamList> {
@@ -43,7 +56,7 @@ export function createLinking(
     // By default an unmatched path is read as a route name, which would open
     // any screen without its parameters.
     getStateFromPath(path, config) {
-      const state = getStateFromPath(path, config);
+      const state = getStateFromPath(removeUnlinkedParameters(path), config);
       return state?.routes.every(route => route.name in LINKED_SCREENS)
         ? state
         : undefined;
