@@ -2,18 +2,22 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import React from 'react';
 
 import type {CardComps} from '../../src/api/generated';
+import {useCard} from '../../src/hooks/useCards';
 import {CompsPanel} from '../../src/screens/pricing/CompsPanel';
-import {renderScreen, StubServer} from '../support';
+import {buildCard, renderScreen, StubServer} from '../support';
 import {buildComps, buildEmptyComps} from '../support/pricingFactories';
 
 const CARD_ID = 'card-1';
 
 function PanelScreen() {
+  useCard(CARD_ID);
   return <CompsPanel cardId={CARD_ID} format="auction" />;
 }
 
 function renderPanel(comps?: CardComps) {
-  const server = new StubServer();
+  const server = new StubServer([
+    buildCard({id: CARD_ID, compsStatus: 'available'}),
+  ]);
   if (comps) {
     server.on('GET /comps', comps);
   }
@@ -70,4 +74,16 @@ it('refreshes when the server reports new comps', async () => {
   );
 
   expect(await screen.findByText('$18.50')).toBeOnTheScreen();
+});
+
+it('hides the sales of the previous identity after a correction', async () => {
+  const {server, deviceServices} = await renderPanel(buildComps(CARD_ID));
+  await screen.findByText('$18.50');
+  server.updateCard(CARD_ID, {parallel: 'Gold', compsStatus: 'pending'});
+
+  act(() =>
+    deviceServices.liveUpdates.emitChange({topic: 'cards', ids: [CARD_ID]}),
+  );
+
+  expect(await screen.findByLabelText('Loading comps')).toBeOnTheScreen();
 });

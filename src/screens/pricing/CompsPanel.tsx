@@ -38,7 +38,14 @@ type CompsPanelProps = {
 export function CompsPanel({cardId, format}: CompsPanelProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {comps, isLoading, error, refetch} = useComps(cardId);
+  const {
+    comps: loadedComps,
+    isOutdated,
+    isLoading,
+    error,
+    refetch,
+  } = useComps(cardId);
+  const comps = isOutdated ? undefined : loadedComps;
   const grade = comps?.pricingGrade;
   const summary = grade && comps.summaries[grade];
   const linkLabel = summary
