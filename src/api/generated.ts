@@ -947,6 +947,7 @@ export type Card = {
   listingEndsAt: string | null;
   listingNotice: string | null;
   errorMessage: string | null;
+  soldPriceCents: number | null;
 };
 export type CardRead = {
   id: string;
@@ -998,6 +999,7 @@ export type CardRead = {
   listingEndsAt: string | null;
   listingNotice: string | null;
   errorMessage: string | null;
+  soldPriceCents: number | null;
   suggestedFixedPriceCents: number | null;
   suggestedAuctionPriceCents: number | null;
   /** Set when a live fixed price is far from the current comps. */
@@ -1087,6 +1089,7 @@ export type Card2 = {
   listingEndsAt: string | null;
   listingNotice: string | null;
   errorMessage: string | null;
+  soldPriceCents: number | null;
 };
 export type CardRead2 = {
   id: string;
@@ -1138,6 +1141,7 @@ export type CardRead2 = {
   listingEndsAt: string | null;
   listingNotice: string | null;
   errorMessage: string | null;
+  soldPriceCents: number | null;
   suggestedFixedPriceCents: number | null;
   suggestedAuctionPriceCents: number | null;
   /** Set when a live fixed price is far from the current comps. */

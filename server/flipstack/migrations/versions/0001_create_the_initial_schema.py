@@ -513,6 +513,7 @@ def upgrade() -> None:
         sa.Column("listing_ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("listing_notice", sa.Text(), nullable=True),
         sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("sold_price_cents", sa.Integer(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column(
             "tab",
@@ -535,7 +536,7 @@ def upgrade() -> None:
         sa.Column(
             "price_sort_key",
             sa.Integer(),
-            sa.Computed("COALESCE(price_cents, 0)", persisted=True),
+            sa.Computed("COALESCE(sold_price_cents, price_cents, 0)", persisted=True),
             nullable=False,
         ),
         sa.Column(
