@@ -7,8 +7,7 @@ from random import Random
 from dev.demo.cards import load_sample_cards
 from flipstack.database import get_utc_now
 from flipstack.pricing.identities import get_identity_key
-from flipstack.pricing.importing import SaleFormat
-from flipstack.pricing.interfaces import SoldListing
+from flipstack.pricing.interfaces import SaleFormat, SoldListing
 from flipstack.pricing.matching import CardIdentity
 
 

@@ -17,9 +17,8 @@ from flipstack.ebay.wire import (
 )
 from flipstack.hobby.text import split_words
 from flipstack.marketplace import RateLimitedError, UnavailableError
-from flipstack.pricing.importing import SaleFormat
-from flipstack.pricing.interfaces import CompsSourceUnavailableError, SoldListing
-from flipstack.pricing.matching import CardIdentity, get_required_tokens
+from flipstack.pricing.interfaces import CompsSourceUnavailableError, SaleFormat, SoldListing
+from flipstack.pricing.matching import CardIdentity, get_search_keywords
 
 SCOPE = f"{BASE_SCOPE}/buy.marketplace.insights"
 SEARCH_PATH = "/buy/marketplace_insights/v1_beta/item_sales/search"
@@ -92,7 +91,7 @@ class InsightsSource:
         return CompsSourceUnavailableError(message, retry_after_seconds=delay_seconds)
 
     def _fetch_item_sales(self, identity: CardIdentity) -> list[_ItemSale]:
-        keywords = get_required_tokens(identity)
+        keywords = get_search_keywords(identity)
         if not keywords:
             return []
         if identity.year:

@@ -37,6 +37,7 @@ class Brand:
     first_year: int
     lines: tuple[ProductLine, ...]
     subsets: tuple[str, ...]
+    chrome_number_prefixes: tuple[str, ...]
 
 
 @dataclass(frozen=True)
@@ -124,8 +125,14 @@ def _build_brand(entry: dict[str, Any]) -> Brand:
         for key in ("lines", "common_lines")
         for line in map(parse_term, entry.get(key, []))
     )
-    subsets = tuple(entry.get("subsets", []))
-    return Brand(brand, tuple(entry["makers"]), entry["first_year"], lines, subsets)
+    return Brand(
+        term=brand,
+        manufacturers=tuple(entry["makers"]),
+        first_year=entry["first_year"],
+        lines=lines,
+        subsets=tuple(entry.get("subsets", [])),
+        chrome_number_prefixes=tuple(entry.get("chrome_number_prefixes", [])),
+    )
 
 
 @cache
@@ -158,6 +165,10 @@ def get_sport_markers() -> dict[str, tuple[str, ...]]:
     return {
         name: tuple(sport["markers"]) for name, sport in load_data_file("teams")["sports"].items()
     }
+
+
+def get_soccer_competitions() -> tuple[Term, ...]:
+    return _load_terms("teams", "soccer_competitions")
 
 
 @cache

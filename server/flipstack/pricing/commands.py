@@ -11,12 +11,7 @@ from flipstack.database import acquire_transaction_lock, db
 from flipstack.pricing.importing import DateOrder, SaleImportError, parse_csv
 from flipstack.pricing.models import SaleImport, StoredSale, StoredSource
 from flipstack.pricing.repricing import schedule_repricing_of_all_cards
-from flipstack.pricing.stored_sales import (
-    convert_imported_sale,
-    find_stored_indexes,
-    insert_sales,
-    omit_indexes,
-)
+from flipstack.pricing.stored_sales import find_stored_indexes, insert_sales, omit_indexes
 
 MAX_FEED_BYTES = 100_000_000
 
@@ -46,10 +41,9 @@ def import_feed(csv_path: Path, date_order: str | None, dry_run: bool) -> None:
     for row in result.skipped_rows:
         click.echo(f"{csv_path}:{row.line_number}: {row.reason}", err=True)
 
-    listings = [convert_imported_sale(sale) for sale in result.sales]
     acquire_transaction_lock("sale-import:feed")
-    stored_indexes = find_stored_indexes(None, listings)
-    new_listings = omit_indexes(listings, stored_indexes)
+    stored_indexes = find_stored_indexes(None, StoredSource.FEED, result.sales)
+    new_listings = omit_indexes(result.sales, stored_indexes)
     if new_listings and not dry_run:
         import_id = insert_sales(None, StoredSource.FEED, new_listings).id
         schedule_repricing_of_all_cards()

@@ -9,7 +9,11 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 
 from flipstack.database import db
-from flipstack.pricing.duplicates import get_fingerprint, pair_duplicates
+from flipstack.pricing.duplicates import (
+    SOURCE_DATE_TOLERANCE_DAYS,
+    get_fingerprint,
+    pair_duplicates,
+)
 from flipstack.pricing.identities import get_identity_key
 from flipstack.pricing.interfaces import SoldListing
 from flipstack.pricing.matching import (
@@ -23,9 +27,6 @@ from flipstack.pricing.models import CompChoice, StoredSale, StoredSource
 from flipstack.pricing.source_cache import SourceResult
 from flipstack.pricing.statistics import PricePoint, PriceSummary, summarize_prices
 from flipstack.pricing.stored_sales import SOURCE_LABELS, find_candidate_sales
-
-# One source dates a sale in UTC and another in local time.
-SOURCE_DATE_TOLERANCE_DAYS = 1
 
 
 @dataclass(slots=True)

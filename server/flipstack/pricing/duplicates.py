@@ -7,12 +7,16 @@ from datetime import date
 from itertools import product
 from uuid import UUID
 
+from flipstack.hobby.text import split_words
 from flipstack.pricing.interfaces import SoldListing
+
+# One source dates a sale in UTC and another in local time.
+SOURCE_DATE_TOLERANCE_DAYS = 1
 
 
 def get_fingerprint(sale: SoldListing) -> UUID:
     """Return a hash of the title and price, which every report of one sale has in common."""
-    title = "".join(filter(str.isalnum, sale.title.casefold()))
+    title = "".join(split_words(sale.title))
     digest = hashlib.blake2b(f"{sale.price_cents}:{title}".encode(), digest_size=16)
     return UUID(bytes=digest.digest())
 

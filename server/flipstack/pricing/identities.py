@@ -28,12 +28,13 @@ def get_identity(card: Card) -> CardIdentity | None:
     """Return None until the card has a player and a set, without which any match is a guess."""
     if not normalize_text(card.player) or not normalize_text(card.set_name):
         return None
+    is_base = normalize_text(card.parallel) in ("", "base")
     return CardIdentity(
         player=card.player,
         year=card.year,
         set_name=card.set_name,
         card_number=card.card_number or None,
-        parallel=card.parallel or None,
+        parallel=None if is_base else card.parallel,
         sport=card.sport,
         print_run=card.print_run,
     )

@@ -2,10 +2,16 @@
 
 from dataclasses import dataclass
 from datetime import date
+from enum import StrEnum
 from typing import Protocol
 
-from flipstack.pricing.importing import SaleFormat
 from flipstack.pricing.matching import CardIdentity
+
+
+class SaleFormat(StrEnum):
+    AUCTION = "auction"
+    FIXED_PRICE = "fixed_price"
+    BEST_OFFER = "best_offer"
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)

@@ -8,8 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from flipstack.database import Base, get_utc_now
-from flipstack.pricing.importing import SaleFormat
-from flipstack.pricing.interfaces import SoldListing
+from flipstack.pricing.interfaces import SaleFormat, SoldListing
 from flipstack.pricing.matching import CompGrade
 
 

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Callable, Collection, Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -30,9 +30,9 @@ from flipstack.pricing.identities import (
 from flipstack.pricing.matching import (
     CardIdentity,
     CompGrade,
-    get_required_tokens,
-    get_surname,
+    get_name_tokens,
     get_title_tokens,
+    get_token_sets,
 )
 from flipstack.pricing.source_cache import SourceResult, SourceStatus, search_source
 from flipstack.pricing.statistics import PriceSummary
@@ -79,6 +79,9 @@ def price_card(user: User, card_id: UUID) -> CardPricing:
         summaries=summarize_grades(comps, today),
     )
     _write_median(card, user, pricing)
+    if source_result.status is SourceStatus.UNAVAILABLE and card.pricing_due_at:
+        retry_at = get_utc_now() + timedelta(seconds=source_result.retry_after_seconds)
+        card.pricing_due_at = min(card.pricing_due_at, retry_at)
     return pricing
 
 
@@ -103,17 +106,21 @@ def _write_median(card: Card, user: User, pricing: CardPricing) -> None:
 
 
 def find_candidate_cards(user_id: UUID, titles: Collection[str]) -> dict[Card, set[str]]:
-    """Map each unsold card of the seller to the `titles` that have its required tokens."""
+    """Map each unsold card of the seller to the `titles` that have one of its token sets."""
     titles_by_token: defaultdict[str, set[str]] = defaultdict(set)
     for title in titles:
         for token in get_title_tokens(title):
             titles_by_token[token].add(title)
-    titles_by_card = {}
-    for card in _load_unsold_cards(user_id, lambda player: get_surname(player) in titles_by_token):
+
+    def is_player_named(player: str) -> bool:
+        return any(token in titles_by_token for token in get_name_tokens(player))
+
+    titles_by_card: defaultdict[Card, set[str]] = defaultdict(set)
+    for card in _load_unsold_cards(user_id, is_player_named):
         identity = get_identity(card)
-        tokens = get_required_tokens(identity) if identity else []
-        if tokens and (found := set.intersection(*(titles_by_token[token] for token in tokens))):
-            titles_by_card[card] = found
+        for tokens in get_token_sets(identity) if identity else []:
+            if found_titles := set.intersection(*(titles_by_token[token] for token in tokens)):
+                titles_by_card[card] |= found_titles
     return titles_by_card
 
 

@@ -19,8 +19,7 @@ from flipstack.pricing.importing import (
     ImportErrorCode,
     SaleImportError,
     SkippedRow,
-    parse_csv,
-    parse_pasted_text,
+    parse_text,
 )
 from flipstack.pricing.interfaces import SoldListing
 from flipstack.pricing.matching import CompGrade, ExclusionReason, classify_title, parse_title
@@ -29,7 +28,6 @@ from flipstack.pricing.repricing import find_candidate_cards, get_local_date, sc
 from flipstack.pricing.statistics import get_window_start
 from flipstack.pricing.stored_sales import (
     SOURCE_LABELS,
-    convert_imported_sale,
     find_stored_indexes,
     insert_sales,
     omit_indexes,
@@ -53,7 +51,7 @@ class ParsedImport:
 def preview_import(user: User, request: schemas.SaleImportRequest) -> schemas.SaleImportPreview:
     identity = get_identity(get_card(user, request.card_id)) if request.card_id else None
     parsed = _parse_content(user, request.content)
-    stored_indexes = find_stored_indexes(user.id, parsed.listings)
+    stored_indexes = find_stored_indexes(user.id, parsed.source, parsed.listings)
     new_listings = omit_indexes(parsed.listings, stored_indexes)
     window_start = get_window_start(get_local_date(user))
     sales = []
@@ -87,7 +85,8 @@ def save_import(user: User, request: schemas.SaleImportRequest) -> schemas.SaleI
     parsed = _parse_content(user, request.content)
     # Two simultaneous requests would each find the other's sales missing.
     acquire_transaction_lock(f"sale-import:{user.id}")
-    listings = omit_indexes(parsed.listings, find_stored_indexes(user.id, parsed.listings))
+    stored_indexes = find_stored_indexes(user.id, parsed.source, parsed.listings)
+    listings = omit_indexes(parsed.listings, stored_indexes)
     if not listings:
         return schemas.SaleImportResult(import_id=None, added_count=0, matching_card_count=0)
     stored_count = db.session.scalar(select(func.count()).where(StoredSale.user_id == user.id))
@@ -162,19 +161,14 @@ def _parse_content(user: User, content: schemas.ImportDocument | schemas.TypedSa
     # Parsing can take seconds, so it runs with no transaction open.
     db.session.commit()
     try:
-        if content.kind == "csv":
-            result = parse_csv(content.text.encode(), date_order=content.date_order)
-        else:
-            result = parse_pasted_text(content.text, date_order=content.date_order)
+        result = parse_text(content.text, date_order=content.date_order)
     except SaleImportError as error:
         status = 413 if error.code is ImportErrorCode.TOO_LARGE else 422
         raise ApiError(status, error.code, error.message) from error
     if len(result.sales) > MAX_IMPORT_SALE_COUNT:
         message = f"You can add up to {MAX_IMPORT_SALE_COUNT:,} sales at a time. Split them up."
         raise ApiError(413, ImportErrorCode.TOO_LARGE, message)
-    source = StoredSource(result.sales[0].source) if result.sales else StoredSource.TABLE
-    listings = [convert_imported_sale(sale) for sale in result.sales]
-    return ParsedImport(source, listings, result.skipped_rows)
+    return ParsedImport(StoredSource(result.source), result.sales, result.skipped_rows)
 
 
 def _count_matching_cards(user: User, listings: Sequence[SoldListing]) -> int:

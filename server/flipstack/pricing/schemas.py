@@ -17,8 +17,9 @@ from flipstack.listing_options import (
 )
 from flipstack.pricing.bulk_prices import PriceBasis
 from flipstack.pricing.grading import GradingVerdict
-from flipstack.pricing.importing import DateOrder, SaleFormat
+from flipstack.pricing.importing import DateOrder
 from flipstack.pricing.importing.types import MAX_TITLE_LENGTH
+from flipstack.pricing.interfaces import SaleFormat
 from flipstack.pricing.matching import CompGrade, ExclusionReason
 from flipstack.pricing.source_cache import SourceStatus
 

@@ -9,14 +9,17 @@ from sqlalchemy import Uuid, any_, insert, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from flipstack.database import db
-from flipstack.pricing.duplicates import get_fingerprint, pair_duplicates
-from flipstack.pricing.importing import ImportedSale
+from flipstack.pricing.duplicates import (
+    SOURCE_DATE_TOLERANCE_DAYS,
+    get_fingerprint,
+    pair_duplicates,
+)
 from flipstack.pricing.interfaces import SoldListing
 from flipstack.pricing.matching import (
     CardIdentity,
-    get_required_tokens,
     get_title_tokens,
-    parse_title,
+    get_token_sets,
+    get_year_tokens,
 )
 from flipstack.pricing.models import SaleImport, StoredSale, StoredSource
 from flipstack.pricing.statistics import get_window_start
@@ -25,7 +28,6 @@ from flipstack.pricing.statistics import get_window_start
 MAX_RECENT_CANDIDATE_COUNT = 5000
 MAX_OLDER_CANDIDATE_COUNT = 200
 INSERT_BATCH_SIZE = 5000
-NO_YEAR_TOKEN = "year:none"
 
 SOURCE_LABELS = {
     StoredSource.EBAY_PAGE: "Pasted from eBay",
@@ -40,24 +42,21 @@ SOURCE_LABELS = {
 
 def find_candidate_sales(user_id: UUID, identity: CardIdentity, today: date) -> list[StoredSale]:
     """Return the seller's and the feed's sales whose titles have the tokens of `identity`."""
-    required_tokens = get_required_tokens(identity)
-    if not required_tokens:
+    token_sets = get_token_sets(identity)
+    if not token_sets:
         return []
-    has_tokens = StoredSale.title_tokens.contains
     # A feed holds a player's whole career. A title with other years only can never match, so the
     # index skips it; the seller's own such sales are few, and are shown as left out.
-    feed_token_sets = [required_tokens]
+    feed_token_sets = token_sets
     if identity.year:
-        # Sellers also name a season by its second year.
-        years = (identity.year, identity.year + 1)
-        year_tokens = [*map(_format_year_token, years), NO_YEAR_TOKEN]
-        feed_token_sets = [[*required_tokens, token] for token in year_tokens]
-    is_feed_candidate = or_(*(has_tokens(tokens) for tokens in feed_token_sets))
+        year_tokens = get_year_tokens(identity.year)
+        feed_token_sets = [[*tokens, year] for tokens in token_sets for year in year_tokens]
+    has_tokens = StoredSale.title_tokens.contains
     statement = (
         select(StoredSale)
         .where(
-            (StoredSale.user_id.is_(None) & is_feed_candidate)
-            | ((StoredSale.user_id == user_id) & has_tokens(required_tokens))
+            (StoredSale.user_id.is_(None) & or_(*map(has_tokens, feed_token_sets)))
+            | ((StoredSale.user_id == user_id) & or_(*map(has_tokens, token_sets)))
         )
         .order_by(StoredSale.sold_on.desc(), StoredSale.id)
     )
@@ -68,7 +67,9 @@ def find_candidate_sales(user_id: UUID, identity: CardIdentity, today: date) -> 
     ]
 
 
-def find_stored_indexes(user_id: UUID | None, listings: Sequence[SoldListing]) -> set[int]:
+def find_stored_indexes(
+    user_id: UUID | None, source: StoredSource, listings: Sequence[SoldListing]
+) -> set[int]:
     """Return the indexes of `listings` that `user_id`, or the feed if None, already imported."""
     fingerprints = list({get_fingerprint(listing) for listing in listings})
     stored_sales = db.session.scalars(
@@ -77,22 +78,21 @@ def find_stored_indexes(user_id: UUID | None, listings: Sequence[SoldListing]) -
             StoredSale.user_id.is_not_distinct_from(user_id),
             StoredSale.source != StoredSource.OWN_SALE,
         )
+    ).all()
+    same_source_pairs = pair_duplicates(
+        [sale.listing for sale in stored_sales if sale.source is source], listings
     )
-    return set(pair_duplicates([sale.listing for sale in stored_sales], listings))
+    unpaired_indexes = [index for index in range(len(listings)) if index not in same_source_pairs]
+    other_source_pairs = pair_duplicates(
+        [sale.listing for sale in stored_sales if sale.source is not source],
+        [listings[index] for index in unpaired_indexes],
+        tolerance_days=SOURCE_DATE_TOLERANCE_DAYS,
+    )
+    return {*same_source_pairs, *(unpaired_indexes[index] for index in other_source_pairs)}
 
 
 def omit_indexes(listings: Sequence[SoldListing], indexes: set[int]) -> list[SoldListing]:
     return [listing for index, listing in enumerate(listings) if index not in indexes]
-
-
-def convert_imported_sale(sale: ImportedSale) -> SoldListing:
-    return SoldListing(
-        title=sale.title,
-        price_cents=sale.price_cents,
-        sold_on=sale.sold_on,
-        item_id=sale.external_item_id,
-        sale_format=sale.sale_format,
-    )
 
 
 def insert_sales(
@@ -114,17 +114,12 @@ def insert_sales(
 
 def build_listing_values(listing: SoldListing) -> dict[str, Any]:
     """Return the `StoredSale` column values that describe `listing`."""
-    year_tokens = [_format_year_token(year) for year in parse_title(listing.title).years]
     return {
         "title": listing.title,
-        "title_tokens": get_title_tokens(listing.title) + (year_tokens or [NO_YEAR_TOKEN]),
+        "title_tokens": get_title_tokens(listing.title),
         "fingerprint": get_fingerprint(listing),
         "price_cents": listing.price_cents,
         "sold_on": listing.sold_on,
         "item_id": listing.item_id,
         "sale_format": listing.sale_format,
     }
-
-
-def _format_year_token(year: int) -> str:
-    return f"year:{year}"

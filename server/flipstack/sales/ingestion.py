@@ -18,12 +18,12 @@ from flipstack.events import publish_event
 from flipstack.listings.models import Listing
 from flipstack.listings.orders import record_cancelled_order, record_paid_order
 from flipstack.listings.queries import load_cards, load_listings_by_sku
-from flipstack.pricing.importing import SaleFormat
-from flipstack.pricing.interfaces import SoldListing
+from flipstack.pricing.interfaces import SaleFormat, SoldListing
 from flipstack.pricing.own_sales import update_own_sales
 from flipstack.pricing.repricing import find_candidate_cards
 from flipstack.sales.ledger import lock_orders, recalculate_order
 from flipstack.sales.models import Order, Sale
+from flipstack.sales.sold_prices import update_sold_prices
 from flipstack.sales.statuses import REVERSED_STATUSES, PendingCost
 
 UNPAID_STATUSES = (marketplace.PaymentStatus.PENDING, marketplace.PaymentStatus.FAILED)
@@ -70,6 +70,7 @@ def store_orders(
         recalculate_order(order)
         db.session.add(order)
         changed_orders.append(order)
+    update_sold_prices({listing.card_id for listing in listings_by_sku.values() if listing.card_id})
     _propagate_changes(user_id, changed_orders)
     return OrderChanges(new_sale_count, bool(changed_orders))
 

@@ -7,8 +7,7 @@ from dev.ebay import create_marketplace
 from dev.fake_ebay.faults import Fault
 from flipstack.database import get_utc_now
 from flipstack.ebay import insights
-from flipstack.pricing.importing import SaleFormat
-from flipstack.pricing.interfaces import CompsSourceUnavailableError
+from flipstack.pricing.interfaces import CompsSourceUnavailableError, SaleFormat
 from flipstack.pricing.matching import CardIdentity
 
 IDENTITY = CardIdentity("Mateo Vargas", 2023, "Apex Chrome", card_number="77")

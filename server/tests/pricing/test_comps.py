@@ -1,8 +1,9 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from flipstack.database import db
+from flipstack.database import db, get_utc_now
 from flipstack.pricing.jobs import price_next_card
 from flipstack.pricing.own_sales import update_own_sales
 from tests.factories import create_card, create_user
@@ -87,6 +88,23 @@ def test_sellers_share_one_search_for_an_identity(client, card, comps_source):
     get_comps(create_signed_in_client(other_user), other_card)
 
     assert comps_source.search_count == 1
+
+
+def test_parallel_named_base_shares_the_base_cards_search(client, user, card, comps_source):
+    get_comps(client, card)
+
+    get_comps(client, create_card(user, parallel="Base"))
+
+    assert comps_source.search_count == 1
+
+
+def test_outage_found_on_read_is_retried_by_the_job(client, user, comps_source):
+    card = create_card(user, pricing_due_at=get_utc_now() + timedelta(days=1))
+    comps_source.is_available = False
+
+    get_comps(client, card)
+
+    assert card.pricing_due_at <= get_utc_now() + timedelta(seconds=60)
 
 
 def test_outage_is_reported_beside_stored_sales(client, card, comps_source):

@@ -17,9 +17,15 @@ listing_lists = st.lists(
 
 
 def test_case_and_punctuation_do_not_distinguish_sales():
-    shouted = build_listing(1000, title=f"{TITLE.upper()}!!")
+    uppercase_listing = build_listing(1000, title=f"{TITLE.upper()}!!")
 
-    assert pair_duplicates([build_listing(1000)], [shouted]) == {0: 0}
+    assert pair_duplicates([build_listing(1000)], [uppercase_listing]) == {0: 0}
+
+
+def test_accents_do_not_distinguish_sales():
+    accented_listing = build_listing(1000, title=TITLE.replace("Mateo", "Matéo"))
+
+    assert pair_duplicates([build_listing(1000)], [accented_listing]) == {0: 0}
 
 
 def test_different_item_ids_are_different_sales():

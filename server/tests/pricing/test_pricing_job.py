@@ -108,6 +108,20 @@ def test_card_corrected_during_search_gets_new_identitys_price(client, user, com
     assert card.price_cents == 700
 
 
+def test_price_typed_during_search_is_kept(client, user, comps_source):
+    card = create_card(user, pricing_due_at=get_utc_now())
+    card_url, search_sales = f"/cards/{card.id}", comps_source.search_sales
+
+    def type_price_and_search(identity):
+        client.patch(card_url, json={"priceCents": 555})
+        return search_sales(identity)
+
+    comps_source.search_sales = type_price_and_search
+    run_until_idle(price_next_card)
+
+    assert (card.price_cents, card.median_cents) == (555, 2000)
+
+
 def test_outage_is_not_recorded_as_no_sales(user, comps_source):
     comps_source.is_available = False
 

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from flipstack.database import db, get_utc_now
+from flipstack.listing_options import MAX_PRICE_CENTS
 from flipstack.pricing.importing import MAX_IMPORT_BYTES
 from flipstack.pricing.jobs import price_next_card
 from flipstack.pricing.models import StoredSale
@@ -100,6 +101,38 @@ def test_importing_twice_adds_nothing(client):
     result = import_csv(client, *build_listings(1000, 1200))
 
     assert (result["addedCount"], count_stored_sales()) == (0, 2)
+
+
+def test_sale_dated_a_day_apart_by_two_added_sources_counts_once(client, card):
+    import_csv(client, build_listing(1250, age_days=2))
+
+    add_typed_sale(client, soldPriceCents=1250, soldAt=str(get_past_date(1)))
+
+    assert get_counted_prices(client, card) == [1250]
+
+
+def test_equal_sales_on_adjacent_days_from_one_source_count_twice(client, card):
+    import_csv(client, build_listing(1250, age_days=2))
+
+    import_csv(client, build_listing(1250, age_days=1))
+
+    assert get_counted_prices(client, card) == [1250, 1250]
+
+
+def test_sale_above_the_highest_listing_price_is_skipped(client):
+    text = build_csv(build_listing(MAX_PRICE_CENTS + 1))
+
+    preview = preview_content(client, kind="csv", text=text).json
+
+    assert (preview["newCount"], preview["skippedCount"]) == (0, 1)
+
+
+def test_sale_with_misspelt_surname_reprices_draft(client, card):
+    import_csv(client, build_listing(1250, title=TITLE.replace("Vargas", "Vargaz")))
+
+    run_until_idle(price_next_card)
+
+    assert card.price_cents == 1250
 
 
 def test_equal_rows_in_one_file_are_two_sales(client, card):

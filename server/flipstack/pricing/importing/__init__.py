@@ -3,15 +3,13 @@
 Both parsers raise `SaleImportError` when the input as a whole cannot be read.
 """
 
-from flipstack.pricing.importing.parsing import parse_csv, parse_pasted_text
+from flipstack.pricing.importing.parsing import parse_csv, parse_text
 from flipstack.pricing.importing.types import (
     MAX_IMPORT_BYTES,
     DateOrder,
-    ImportedSale,
     ImportErrorCode,
     ImportResult,
     ImportSource,
-    SaleFormat,
     SaleImportError,
     SkippedRow,
 )
@@ -22,10 +20,8 @@ __all__ = [
     "ImportErrorCode",
     "ImportResult",
     "ImportSource",
-    "ImportedSale",
-    "SaleFormat",
     "SaleImportError",
     "SkippedRow",
     "parse_csv",
-    "parse_pasted_text",
+    "parse_text",
 ]

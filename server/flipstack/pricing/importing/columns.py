@@ -42,6 +42,11 @@ class Header:
         return "record_number" in self.indexes
 
     @property
+    def has_sold_price(self) -> bool:
+        """False for a column named only "Price", which can hold a listing's asking price."""
+        return _normalize_name(self.cells[self.indexes["price"]]) != "price"
+
+    @property
     def currency(self) -> str:
         """The other currency that the price column's name states, as in "Price (EUR)"."""
         return find_other_currency(self.cells[self.indexes["price"]].replace("_", " ")) or ""

@@ -14,7 +14,8 @@ import re
 
 from flipstack.pricing.importing.prices import OTHER_CURRENCY
 from flipstack.pricing.importing.records import ASKING_PRICE_REASON, SaleRecord, split_blocks
-from flipstack.pricing.importing.types import ImportSource, SaleFormat
+from flipstack.pricing.importing.types import ImportSource
+from flipstack.pricing.interfaces import SaleFormat
 
 # Searches that include completed listings also show those that "Ended" unsold.
 _DATE_LINE = re.compile(
@@ -63,7 +64,7 @@ def _read_result(line_number: int, block: list[str]) -> SaleRecord:
         price_text=price_text,
         date_text=date_text,
         source=ImportSource.EBAY_PAGE,
-        external_item_id=next((m[1] for m in map(_ITEM_ID.search, details) if m), None),
+        item_id=next((m[1] for m in map(_ITEM_ID.search, details) if m), None),
         sale_format=sale_format,
         skip_reason=skip_reason,
     )

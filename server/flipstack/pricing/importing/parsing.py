@@ -16,12 +16,12 @@ from flipstack.pricing.importing.types import (
     MAX_IMPORT_BYTES,
     MAX_TITLE_LENGTH,
     DateOrder,
-    ImportedSale,
     ImportErrorCode,
     ImportResult,
     SaleImportError,
     SkippedRow,
 )
+from flipstack.pricing.interfaces import SoldListing
 
 # What Excel, Numbers and Google Sheets save in the United States.
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -29,8 +29,8 @@ _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _MIN_BYTES_PER_LINE = 50
 
 
-def parse_pasted_text(text: str, *, date_order: DateOrder | None = None) -> ImportResult:
-    """Read an eBay or 130point results page, or cells copied from a spreadsheet."""
+def parse_text(text: str, *, date_order: DateOrder | None = None) -> ImportResult:
+    """Read an eBay or 130point results page, or a table."""
     _require_size_within(len(text.encode(errors="replace")), MAX_IMPORT_BYTES)
     return _parse_lines(_split_lines(text, MAX_IMPORT_BYTES), date_order)
 
@@ -38,7 +38,7 @@ def parse_pasted_text(text: str, *, date_order: DateOrder | None = None) -> Impo
 def parse_csv(
     content: bytes, *, date_order: DateOrder | None = None, max_bytes: int = MAX_IMPORT_BYTES
 ) -> ImportResult:
-    """Read a file that holds a table of sales, or the saved text of a results page."""
+    """Decode a file, and read it as `parse_text` does."""
     _require_size_within(len(content), max_bytes)
     decoded = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
     if decoded is None:
@@ -75,7 +75,7 @@ def _parse_lines(lines: list[str], date_order: DateOrder | None) -> ImportResult
     records = _read_records(lines)
     date_order = date_order or infer_date_order(records)
     today = datetime.now(UTC).date()
-    result = ImportResult(sales=[], skipped_rows=[])
+    result = ImportResult(source=records[0].source, sales=[], skipped_rows=[])
     for record in records:
         title = clean_text(record.title)
         try:
@@ -112,7 +112,7 @@ def _read_records(lines: list[str]) -> list[SaleRecord]:
 
 def _build_sale(
     record: SaleRecord, title: str, date_order: DateOrder | None, today: date
-) -> ImportedSale:
+) -> SoldListing:
     if record.skip_reason:
         raise RowError(record.skip_reason)
     if not title:
@@ -120,12 +120,10 @@ def _build_sale(
     if len(title) > MAX_TITLE_LENGTH:
         raise RowError(f"The title is longer than {MAX_TITLE_LENGTH} characters.")
     require_us_dollars(record.currency)
-    return ImportedSale(
-        line_number=record.line_number,
+    return SoldListing(
         title=title,
         price_cents=parse_price_cents(record.price_text),
         sold_on=parse_sale_date(record.date_text, date_order, today),
-        source=record.source,
-        external_item_id=record.external_item_id,
+        item_id=record.item_id,
         sale_format=record.sale_format,
     )

@@ -3,7 +3,8 @@
 import re
 
 from flipstack.pricing.importing.records import ASKING_PRICE_REASON, SaleRecord, split_blocks
-from flipstack.pricing.importing.types import ImportSource, SaleFormat
+from flipstack.pricing.importing.types import ImportSource
+from flipstack.pricing.interfaces import SaleFormat
 
 _TITLE_LABEL = re.compile(r"item title\s*:", re.IGNORECASE)
 _OFFER_PRICE_LABELS = ("actual sold price", "best offer price")

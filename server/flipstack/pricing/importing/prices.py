@@ -3,8 +3,8 @@
 import re
 from decimal import ROUND_HALF_UP, Decimal
 
+from flipstack.listing_options import MAX_PRICE_CENTS
 from flipstack.pricing.importing.records import RowError, quote_value
-from flipstack.pricing.importing.types import MAX_PRICE_CENTS
 
 _PRICE = re.compile(r"(?P<before>[^\d.,]*)(?P<amount>[.,]?\d(?:[\d.,'’\s]*\d)?)(?P<after>\D*)")
 _GROUPED_AMOUNT = re.compile(

@@ -3,7 +3,8 @@
 import re
 from dataclasses import dataclass
 
-from flipstack.pricing.importing.types import ImportSource, SaleFormat
+from flipstack.pricing.importing.types import ImportSource
+from flipstack.pricing.interfaces import SaleFormat
 
 ASKING_PRICE_REASON = "It sold by best offer, and only the asking price is shown."
 
@@ -18,7 +19,7 @@ class SaleRecord:
     date_text: str
     source: ImportSource
     currency: str = ""
-    external_item_id: str | None = None
+    item_id: str | None = None
     sale_format: SaleFormat | None = None
     # Set when the layout itself shows that the record cannot be counted.
     skip_reason: str | None = None

@@ -8,12 +8,8 @@ from itertools import islice
 
 from flipstack.pricing.importing.columns import Header, parse_header
 from flipstack.pricing.importing.records import ASKING_PRICE_REASON, SaleRecord
-from flipstack.pricing.importing.types import (
-    ImportErrorCode,
-    ImportSource,
-    SaleFormat,
-    SaleImportError,
-)
+from flipstack.pricing.importing.types import ImportErrorCode, ImportSource, SaleImportError
+from flipstack.pricing.interfaces import SaleFormat
 
 _DELIMITERS = ",\t;|"
 _MAX_LINES_BEFORE_HEADER = 50
@@ -95,7 +91,11 @@ def _read_record(line_number: int, cells: list[str], header: Header) -> SaleReco
 
     format_text = header.get_cell(cells, "sale_format").lower()
     item_id = _ITEM_ID.search(header.get_cell(cells, "item_id") or header.get_cell(cells, "link"))
-    has_only_asking_price = "asking" in format_text or "loading" in format_text
+    has_only_asking_price = (
+        "asking" in format_text
+        or "loading" in format_text
+        or ("offer accepted" in format_text and not header.has_sold_price)
+    )
     return SaleRecord(
         line_number=line_number,
         title=header.get_cell(cells, "title"),
@@ -103,7 +103,7 @@ def _read_record(line_number: int, cells: list[str], header: Header) -> SaleReco
         date_text=header.get_cell(cells, "date"),
         source=source,
         currency=header.get_cell(cells, "currency") or header.currency,
-        external_item_id=item_id[1] if item_id else None,
+        item_id=item_id[1] if item_id else None,
         sale_format=_get_sale_format(format_text),
         skip_reason=ASKING_PRICE_REASON if has_only_asking_price else None,
     )

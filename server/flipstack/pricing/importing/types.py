@@ -1,12 +1,12 @@
 """What an import produces. No type here has a field for buyer data."""
 
 from dataclasses import dataclass
-from datetime import date
 from enum import StrEnum
+
+from flipstack.pricing.interfaces import SoldListing
 
 MAX_IMPORT_BYTES = 5_000_000
 MAX_TITLE_LENGTH = 200
-MAX_PRICE_CENTS = 2_000_000_000
 
 
 class DateOrder(StrEnum):
@@ -25,25 +25,6 @@ class ImportSource(StrEnum):
     TABLE = "table"
 
 
-class SaleFormat(StrEnum):
-    AUCTION = "auction"
-    FIXED_PRICE = "fixed_price"
-    BEST_OFFER = "best_offer"
-
-
-@dataclass(frozen=True, slots=True)
-class ImportedSale:
-    """One sale. `price_cents` is the unit price in US cents, without shipping."""
-
-    line_number: int
-    title: str
-    price_cents: int
-    sold_on: date
-    source: ImportSource
-    external_item_id: str | None = None
-    sale_format: SaleFormat | None = None
-
-
 @dataclass(frozen=True, slots=True)
 class SkippedRow:
     """A row that is not imported. `reason` is shown to the seller; `title` may be empty."""
@@ -55,7 +36,8 @@ class SkippedRow:
 
 @dataclass(frozen=True)
 class ImportResult:
-    sales: list[ImportedSale]
+    source: ImportSource
+    sales: list[SoldListing]
     skipped_rows: list[SkippedRow]
 
 

@@ -48,6 +48,12 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
     return "different" if any(map(_LETTERED_NUMBER.fullmatch, unmarked)) else "absent"
 
 
+def has_first_name_and_number(title: ParsedTitle, card: CardProfile) -> bool:
+    """Tell whether the title identifies the card well enough to excuse one other mistake."""
+    marked_numbers = map(normalize_card_number, title.card_numbers)
+    return card.player.first_name in title.terms and card.card_number in marked_numbers
+
+
 def _find_number_before_name(title: ParsedTitle, card: CardProfile) -> str | None:
     """Return the number of a title in a checklist's order, such as "Prizm 11 Ja Morant"."""
     for index in title.wording.unknown_indexes:

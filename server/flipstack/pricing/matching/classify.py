@@ -1,9 +1,15 @@
 """Compare a parsed title with a card."""
 
-from flipstack.pricing.matching.card_numbers import NumberMatch, compare_card_numbers
+from flipstack.hobby.vocabulary import get_sport_markers
+from flipstack.pricing.matching.card_numbers import (
+    NumberMatch,
+    compare_card_numbers,
+    has_first_name_and_number,
+)
 from flipstack.pricing.matching.evidence import Evidence, collect_evidence
 from flipstack.pricing.matching.lexicon import Kind
-from flipstack.pricing.matching.parallels import is_same_parallel
+from flipstack.pricing.matching.parallels import has_chromium_parallel, is_same_parallel
+from flipstack.pricing.matching.players import is_similar_name
 from flipstack.pricing.matching.profile import CardProfile, build_card_profile
 from flipstack.pricing.matching.title import ParsedTitle
 from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
@@ -20,6 +26,9 @@ _LISTING_REASONS = (
 _GRADE_BY_PSA_VALUE: dict[float | None, CompGrade] = {9: CompGrade.G9, 10: CompGrade.G10}
 _SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
 _SEASON_SPORTS = ("basketball", "hockey", "soccer")
+# Sellers put "Panini" before any of its brands, whereas "Topps" alone names a set.
+_MANUFACTURER_ONLY_BRANDS = frozenset({"Panini"})
+_OMITTED_LINE_WORDS = frozenset({"chrome", "mosaic", "optic", "prizm", "select"})
 _HIGH_GRADES = ("7", "8", "9", "10")
 # Insert sets are short, so a higher number cannot be shared with one.
 _MAX_INSERT_NUMBER = 50
@@ -66,11 +75,18 @@ def _check_player(
 ) -> ExclusionReason | None:
     player = card.player
     if player.surname not in title.terms:
-        return ExclusionReason.OTHER_PLAYER
+        is_misspelt = (
+            number_match in _NUMBER_MATCHES
+            and has_first_name_and_number(title, card)
+            and any(is_similar_name(word, player.surname) for word in title.words)
+        )
+        return None if is_misspelt else ExclusionReason.OTHER_PLAYER
     if number_match in _NUMBER_MATCHES:
         return None
     has_other_given_name = player.given_names.isdisjoint(title.terms) and any(
-        title.words[index + 1 : index + 2] == (player.surname,) and title.words[index].isalpha()
+        title.words[index + 1 : index + 2] == (player.surname,)
+        and title.words[index].isalpha()
+        and not player.is_name(title.words[index])
         for index in evidence.unknown_indexes
     )
     generations = player.suffixes | title.terms
@@ -98,22 +114,48 @@ def _check_set(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
     card_set = card.card_set
-    extra_words = evidence.line_words - card.parallel_keys - {"prizm"}
-    differences = extra_words | (card_set.line_words - title.terms)
-    if number_match == "lettered":
-        differences -= card_set.implied_words
-    if differences or not evidence.brands <= card_set.allowed_brands:
+    if not evidence.brands <= card_set.allowed_brands:
         return ExclusionReason.OTHER_SET
+    if not _has_same_line(title, evidence, card, number_match):
+        return ExclusionReason.OTHER_SET
+    has_brand = (
+        card_set.has_exclusive_line or card_set.brands <= evidence.brands | evidence.subset_brands
+    )
     if number_match in _NUMBER_MATCHES:
-        return None
-    has_brand = card_set.brands <= evidence.brands | evidence.subset_brands
-    if not has_brand and not card_set.has_exclusive_line:
-        return ExclusionReason.OTHER_SET
+        # A manufacturer's name alone is its own set: O-Pee-Chee and Topps share their numbers.
+        is_manufacturers_set = not has_brand and not evidence.brands <= _MANUFACTURER_ONLY_BRANDS
+        is_other_set = is_manufacturers_set and number_match == "same"
+    else:
+        is_other_set = not has_brand or not _has_same_sport(evidence, card)
+    return ExclusionReason.OTHER_SET if is_other_set else None
+
+
+def _has_same_line(
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
+) -> bool:
+    card_set = card.card_set
+    if not evidence.line_words and card_set.line_words <= title.terms:
+        return True
+    implied_words = card_set.implied_words if number_match == "lettered" else frozenset()
+    if evidence.line_words - card.parallel_keys - {"prizm"} - implied_words:
+        return False
+    missing_words = card_set.line_words - title.terms - implied_words
+    # "Donruss #244 Purple Shock" can only be Optic.
+    return not missing_words or (
+        missing_words == card_set.line_words
+        and missing_words <= _OMITTED_LINE_WORDS
+        and has_chromium_parallel(evidence, card)
+        and has_first_name_and_number(title, card)
+    )
+
+
+def _has_same_sport(evidence: Evidence, card: CardProfile) -> bool:
+    competitions = evidence.sports.difference(get_sport_markers())
+    if competitions and card.competitions and competitions.isdisjoint(card.competitions):
+        return False
     # Soccer is also sold as football.
     sports = evidence.sports - {"football"} if card.sport == "soccer" else evidence.sports
-    if card.sport and sports and card.sport not in sports:
-        return ExclusionReason.OTHER_SET
-    return None
+    return not card.sport or not sports or card.sport in sports
 
 
 def _check_card(
@@ -175,7 +217,8 @@ def _check_detail(
     if card.card_set.insert_words or evidence.subset_brands or "base" in title.terms:
         return None
     for index in evidence.unknown_indexes:
-        if len(title.words[index]) >= _MIN_NAME_LENGTH and title.words[index].isalpha():
+        word = title.words[index]
+        if len(word) >= _MIN_NAME_LENGTH and word.isalpha() and not card.player.is_name(word):
             return ExclusionReason.UNCLEAR
     return None
 

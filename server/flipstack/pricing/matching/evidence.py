@@ -3,7 +3,8 @@
 from dataclasses import dataclass, field
 
 from flipstack.pricing.matching.lexicon import Kind
-from flipstack.pricing.matching.profile import CardProfile, PlayerProfile
+from flipstack.pricing.matching.players import PlayerProfile
+from flipstack.pricing.matching.profile import CardProfile
 from flipstack.pricing.matching.title import ParsedTitle
 from flipstack.pricing.matching.types import ExclusionReason
 from flipstack.pricing.matching.wording import SEPARATOR, scan_words
@@ -21,6 +22,7 @@ class Evidence:
     line_words: set[str] = field(default_factory=set)
     parallel_keys: set[str] = field(default_factory=set)
     short_print_keys: set[str] = field(default_factory=set)
+    # The sports and the competitions that the title names.
     sports: set[str] = field(default_factory=set)
     kinds: list[Kind] = field(default_factory=list)
     reasons: list[ExclusionReason] = field(default_factory=list)

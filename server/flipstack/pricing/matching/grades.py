@@ -24,7 +24,7 @@ _LABEL = r"(?:graded?|gem|mint|mt|mnt|nm|nr|near|ex|vg|good|pr|fr|pristine|card|
 _VALUE = r"(?:10|[1-9](?:\.[05])?)(?![\d%]|\.\d|(?:st|nd|rd|th|x)\b)"
 _AFTER_GRADER = (
     rf"(?:(?:[-\s:+/(]*{_LABEL})*[-\s:.+(]*(?P<value>{_VALUE})"
-    # "PSA 9/10" and "PSA 9 or 10" are guesses. "BGS 9.5/10" has an autograph grade.
+    # "PSA 9/10" and "PSA 9 or 10" are guesses, unless the 10 is an autograph's grade.
     r"(?P<range>\s?(?:/|-|or)\s?(?:9|10)\b)?"
     rf"(?:[-\s]*{_LABEL}\b)*"
     # PSA's qualifiers: off-centre, marks, miscut, stain, print defect.
@@ -72,7 +72,7 @@ def extract_grades(text: str) -> tuple[list[Grade], str]:
             value = float(preceding_text[-2:])
         is_guess = (
             match["guess"]
-            or (match["range"] and grader == "PSA")
+            or (match["range"] and grader == "PSA" and "auto" not in text)
             or preceding_text.endswith(_GUESS_PREFIXES)
         )
         if not is_guess:
@@ -81,7 +81,8 @@ def extract_grades(text: str) -> tuple[list[Grade], str]:
 
     words = text.encode().translate(_KEEP_LETTERS).decode().split()
     remainder = text
-    for word in _GRADER_WORDS.intersection(words):
+    # In the title's order, or BGS could take the 10 of "PSA 10 BGS".
+    for word in sorted(_GRADER_WORDS.intersection(words), key=words.index):
         remainder = _PATTERN_BY_FIRST_WORD[word].sub(collect_grade, remainder)
     may_have_grade = remainder == text and (".5" in text or not _GRADE_WORDS.isdisjoint(words))
     if may_have_grade and _ANONYMOUS_GRADE.search(text):

@@ -162,6 +162,10 @@ def _build_team_phrases() -> Iterator[Phrase]:
     for sport, markers in vocabulary.get_sport_markers().items():
         for marker in markers:
             yield Phrase(split_phrase(marker), "sport", frozenset([sport]))
+    for competition in vocabulary.get_soccer_competitions():
+        keys = frozenset(["soccer", normalize_text(competition.name)])
+        for spelling in competition.spellings:
+            yield Phrase(split_phrase(spelling), "sport", keys)
 
 
 def _build_product_phrases() -> Iterator[Phrase]:

@@ -29,13 +29,15 @@ _SHORT_YEAR = re.compile(
 _CENTURY_PIVOT = 40
 
 _PRINT_RUN = re.compile(
-    r"(?:#d?\s?)?(?:(?<![\w.-])\d{1,4}/|(?<![\d.])/\s?|(?<=\d)/)(\d{1,4})(?![\w/.])|\b1\s?of\s?(1)\b"
+    r"(?:#d?\s?)?(?:(?<![\w.-])\d{1,4}/|(?<![\d.])/\s?|(?<=\d)/)(\d{1,4})(?![\w/.?])"
+    r"|\b1\s?of\s?(1)\b"
 )
 # Home runs and stolen bases in a season.
 _BASEBALL_FEATS = ("30/30", "40/40", "50/50", "40/70")
 _NUMBER_ABBREVIATION = re.compile(r"no(?<!\wno)\.?\s?(?=\d)")
 _MARKED_NUMBER = re.compile(
     r"#\s?(?!d\b|ed\b)"
+    r"(?!(?<=pick #)[1-5]\b|1 prospect)"
     r"(?!\d+ (?:overall|draft pick|pick|prospect in|ranked|seed)\b)"
     r"([a-z]{1,4} \d{1,3}(?![\w.])|[a-z0-9]+(?:-[a-z0-9]+)*)"
 )

@@ -16,10 +16,15 @@ _COLOR_WORDS = collect_words(get_parallels().colors)
 _MIN_PLAIN_PRINT_RUN = 250
 # Many base cards of these years are foil, and sellers say so.
 _FOIL_BASE_YEARS = range(1990, 2005)
+# Before this year, a border's colour is the base card's design.
+_FIRST_COLOR_PARALLEL_YEAR = 1992
+# From this year, the ordinary version of a Topps or Bowman chromium insert is a refractor.
+_FIRST_REFRACTOR_INSERT_YEAR = 2010
+_PAPER_PARALLEL_WORDS = _COLOR_WORDS | {"foil", "parallel", "variation"}
 
 
 def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
-    if not card.parallel_words <= title.terms or _has_unknown_pattern(title, evidence):
+    if not card.parallel_words <= title.terms or _has_unknown_pattern(title, evidence, card):
         return False
     if not (
         card.parallel_keys or card.parallel_words or evidence.parallel_keys or evidence.line_words
@@ -29,11 +34,7 @@ def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) 
     keys = evidence.parallel_keys | (evidence.line_words & (card.parallel_keys | {"prizm"}))
     if "variation" in card.parallel_keys and evidence.short_print_keys:
         keys.add("variation")
-    if keys == {"foil"} and not card.parallel_keys and card.year in _FOIL_BASE_YEARS:
-        keys.clear()
-    # Every copy of a short-printed insert has the finish, so it has no plain refractor parallel.
-    is_short_printed_insert = card.card_set.insert_words and evidence.short_print_keys
-    if keys == {"refractor"} and not card.parallel_keys and is_short_printed_insert:
+    if not card.parallel_keys and _describes_base_card(keys, title, evidence, card):
         keys.clear()
     expected = _reduce_keys(card.parallel_keys, card)
     actual = _reduce_keys(keys, card)
@@ -48,6 +49,35 @@ def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) 
     return _has_print_run(title, card)
 
 
+def has_chromium_parallel(evidence: Evidence, card: CardProfile) -> bool:
+    """Tell whether the card and the title have a parallel that a paper set is unlikely to have."""
+    is_plain_color = evidence.parallel_keys <= _PAPER_PARALLEL_WORDS
+    return bool(card.parallel_keys) and not is_plain_color
+
+
+def _describes_base_card(
+    keys: Set[str], title: ParsedTitle, evidence: Evidence, card: CardProfile
+) -> bool:
+    """Tell whether the parallel words in `keys` are true of every copy of this card."""
+    year = card.year or 0
+    if keys == {"foil"}:
+        return year in _FOIL_BASE_YEARS
+    if keys <= _COLOR_WORDS:
+        is_border = "border" in title.terms or "borders" in title.terms
+        return is_border and 0 < year < _FIRST_COLOR_PARALLEL_YEAR
+    if not card.card_set.insert_words or not keys <= {"refractor", "prizm"}:
+        return False
+    is_refractor_insert = (
+        keys == {"refractor"}
+        and "Topps" in card.card_set.allowed_brands
+        and year >= _FIRST_REFRACTOR_INSERT_YEAR
+        and not card.card_number.isdigit()
+        and not card.kinds
+    )
+    # A short-printed insert has no plain refractor parallel either.
+    return is_refractor_insert or bool(evidence.short_print_keys)
+
+
 def _reduce_keys(keys: Set[str], card: CardProfile) -> Set[str]:
     """Drop the keys that sellers add or omit freely: "Gold Prizm" and "Gold" are one parallel."""
     if not keys:
@@ -58,16 +88,26 @@ def _reduce_keys(keys: Set[str], card: CardProfile) -> Set[str]:
         specific -= {"prizm"}
     if card.card_set.is_chromium or not specific <= _COLOR_WORDS:
         specific -= {"silver"}
+    # Football's unnumbered Lazer and Disco are orange, whether or not the seller says so.
+    if (
+        card.sport == "football"
+        and "prizm" in card.card_set.words
+        and specific & {"lazer", "disco"}
+    ):
+        specific -= {"orange"}
     return specific or _PLAIN_SHINE
 
 
-def _has_unknown_pattern(title: ParsedTitle, evidence: Evidence) -> bool:
+def _has_unknown_pattern(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
     """Tell whether an unknown word precedes the finish, as in "Tundra Refractor"."""
     words = title.words
     for index in evidence.unknown_indexes:
         if words[index].isalpha() and len(words[index]) > 3 and index + 1 < len(words):
             following = words[index + 1]
-            if following == "refractor" or (following == "prizm" and "prizm" in words[:index]):
+            is_finish = following == "refractor" or (
+                following == "prizm" and "prizm" in words[:index]
+            )
+            if is_finish and not card.player.is_name(words[index]):
                 return True
     return False
 

@@ -6,38 +6,19 @@ from functools import cache, lru_cache
 
 from flipstack.hobby import vocabulary
 from flipstack.hobby.text import fold_text, normalize_card_number
-from flipstack.pricing.matching.lexicon import (
-    Kind,
-    Phrase,
-    collect_words,
-    get_significant_words,
-    split_phrase,
-)
+from flipstack.pricing.matching.lexicon import Kind, Phrase, collect_words, split_phrase
+from flipstack.pricing.matching.players import PlayerProfile, build_player_profile
 from flipstack.pricing.matching.title import ParsedTitle, parse_title
 from flipstack.pricing.matching.types import CardIdentity
 from flipstack.pricing.matching.wording import SEPARATOR
 
 # Autograph sets are numbered with a prefix ending in A and the player's initials: CPA-RA.
 _AUTOGRAPH_NUMBER = re.compile(r"#?[a-z]+a-[a-z]+")
-_PLAYER_SEPARATOR = re.compile(r"/|&| and ")
-_SUFFIXES = collect_words(vocabulary.get_name_suffixes())
 _OPTIONAL_WORDS = collect_words(vocabulary.get_optional_set_words())
 _LETTERED_SET_WORDS = collect_words(vocabulary.get_lettered_set_words())
 _CHROMIUM_WORDS = collect_words(vocabulary.get_chromium_words())
 _NON_PRODUCT_KINDS = ("insert", "subset", "sport", "autograph", "relic")
 _BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
-
-
-@dataclass(frozen=True)
-class PlayerProfile:
-    """`surname` is empty when the card has no player. `words` covers all players on the card."""
-
-    surname: str
-    given_names: frozenset[str]
-    suffixes: frozenset[str]
-    words: frozenset[str]
-    # True for names such as Jaylen Brown, whose words also name parallels or products.
-    is_vocabulary: bool
 
 
 @dataclass(frozen=True)
@@ -66,6 +47,7 @@ class CardProfile:
     parallel_words: frozenset[str]
     print_run: int | None
     sport: str | None
+    competitions: frozenset[str]
     # "autograph" and "relic", where the card is one.
     kinds: frozenset[Kind]
     has_autograph_number: bool
@@ -77,10 +59,13 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
     set_text = parse_title(card.set_name)
     parallel_text = parse_title(card.parallel or "")
     card_number = normalize_card_number(card.card_number or "")
-    player = _build_player_profile(card.player)
+    player = build_player_profile(card.player)
     card_set = _build_set_profile(set_text, parallel_text, card_number)
     phrases = set_text.wording.phrases + parallel_text.wording.phrases
     sport = (card.sport or "").lower()
+    known_words = player.words | player.given_names | card_set.words | parallel_text.terms
+    if card_set.insert_words:
+        known_words |= {"insert"}
     return CardProfile(
         player=player,
         card_set=card_set,
@@ -90,37 +75,10 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
         parallel_words=_get_unknown_words(parallel_text),
         print_run=card.print_run or parallel_text.print_run,
         sport=sport if sport in vocabulary.get_sport_markers() else None,
+        competitions=_collect_keys(phrases, "sport").difference(vocabulary.get_sport_markers()),
         kinds=frozenset({phrase.kind for phrase in phrases} & {"autograph", "relic"}),
         has_autograph_number=bool(_AUTOGRAPH_NUMBER.fullmatch(fold_text(card.card_number or ""))),
-        known_words=player.words | player.given_names | card_set.words | parallel_text.terms,
-    )
-
-
-def get_surname(player: str) -> str:
-    """Return the first player's surname as a title token, or "" if `player` has no name in it."""
-    names = [word for word in _split_first_player(player) if word not in _SUFFIXES]
-    return names[-1] if names else ""
-
-
-def _split_first_player(player: str) -> tuple[str, ...]:
-    return split_phrase(_PLAYER_SEPARATOR.split(player)[0])
-
-
-def _build_player_profile(player: str) -> PlayerProfile:
-    first_player = _split_first_player(player)
-    names = [word for word in first_player if word not in _SUFFIXES]
-    given_names = set(names[:-1])
-    for group in vocabulary.get_given_names():
-        spellings = collect_words([group])
-        if spellings.intersection(names[:-1]):
-            given_names |= spellings
-    words = frozenset(split_phrase(player)) - _SUFFIXES
-    return PlayerProfile(
-        surname=get_surname(player),
-        given_names=frozenset(given_names),
-        suffixes=_SUFFIXES.intersection(first_player),
-        words=words,
-        is_vocabulary=not words.isdisjoint(get_significant_words()),
+        known_words=known_words,
     )
 
 
@@ -158,8 +116,12 @@ def _build_set_profile(
     makers = {maker for name in brands for maker in _BRANDS[name].manufacturers}
     # In "Panini Donruss", Panini is only the manufacturer.
     parents = {m for name in named_brands for m in _BRANDS[name].manufacturers if m != name}
-    # Bowman's BCP and BDC numbers, unlike its BP and BD numbers, are Chrome cards.
-    has_chrome_number = "Bowman" in named_brands and card_number.startswith(("bc", "bdc"))
+    has_chrome_number = any(
+        card_number.startswith(_BRANDS[name].chrome_number_prefixes) for name in named_brands
+    )
+    if has_chrome_number:
+        words |= {"chrome"}
+        line_words |= {"chrome"}
     # Sellers add or omit "Chrome" beside another chromium name, such as Sapphire or Finest.
     if words & (_CHROMIUM_WORDS - {"chrome"}):
         words |= {"chrome"}

@@ -1,23 +1,59 @@
 """Tokens for finding a card's candidate sales through a containment index."""
 
+from flipstack.hobby.text import normalize_card_number
+from flipstack.pricing.matching.players import split_names
 from flipstack.pricing.matching.profile import build_card_profile
 from flipstack.pricing.matching.title import parse_title
 from flipstack.pricing.matching.types import CardIdentity
 from flipstack.pricing.matching.wording import SEPARATOR
 
+_NO_YEAR_TOKEN = "year:none"
+
 
 def get_title_tokens(title: str) -> list[str]:
     """Return the distinct tokens to store with a sale, including expanded abbreviations."""
-    return sorted(parse_title(title).terms - {SEPARATOR})
+    parsed = parse_title(title)
+    number_tokens = map(_format_number_token, parsed.card_numbers)
+    year_tokens = [_format_year_token(year) for year in parsed.years] or [_NO_YEAR_TOKEN]
+    return sorted(parsed.terms.union(number_tokens, year_tokens) - {SEPARATOR})
 
 
-def get_required_tokens(card: CardIdentity) -> list[str]:
-    """Return tokens that every matching title has: the surname and the product line's words.
-
-    The list is empty when `card.player` has no name in it; no title matches such a card.
-    """
+def get_search_keywords(card: CardIdentity) -> list[str]:
+    """Return the surname and the product line's words, or nothing for a card without a player."""
     profile = build_card_profile(card)
     if not profile.player.surname:
         return []
     card_set = profile.card_set
     return sorted({profile.player.surname} | (card_set.line_words - card_set.implied_words))
+
+
+def get_token_sets(card: CardIdentity) -> list[list[str]]:
+    """Return lists of tokens. Every title that matches `card` has all tokens of one of them."""
+    profile = build_card_profile(card)
+    if not profile.player.surname:
+        return []
+    token_sets = [get_search_keywords(card)]
+    # With these two, a title may misspell the surname or omit the product line.
+    if profile.player.first_name and profile.card_number:
+        token_sets.append([profile.player.first_name, _format_number_token(profile.card_number)])
+    return token_sets
+
+
+def get_name_tokens(player: str) -> list[str]:
+    """Return the first name and the surname. Each of a card's token sets has one of them."""
+    names = split_names(player)
+    return names[:1] + names[-1:]
+
+
+def get_year_tokens(year: int) -> list[str]:
+    """Return tokens of which every title that matches a card of `year` has one."""
+    # Sellers also name a season by its second year.
+    return [_format_year_token(year), _format_year_token(year + 1), _NO_YEAR_TOKEN]
+
+
+def _format_number_token(card_number: str) -> str:
+    return f"#{normalize_card_number(card_number)}"
+
+
+def _format_year_token(year: int) -> str:
+    return f"year:{year}"

@@ -41,6 +41,9 @@ def parse_title(title: str) -> ParsedTitle:
     terms = set(words)
     for phrase in wording.phrases:
         terms |= phrase.keys
+    # Only chromium cards have refractors, so sellers leave "Chrome" out.
+    if "refractor" in terms:
+        terms.add("chrome")
     return ParsedTitle(
         years=years,
         has_season=has_season,

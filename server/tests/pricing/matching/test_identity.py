@@ -4,13 +4,8 @@ from dataclasses import replace
 
 import pytest
 
-from flipstack.pricing.matching import (
-    CardIdentity,
-    CompGrade,
-    ExclusionReason,
-    classify_title,
-    parse_title,
-)
+from flipstack.pricing.matching import CardIdentity, CompGrade, ExclusionReason
+from tests.pricing.matching.support import get_verdict
 
 MORANT = CardIdentity("Ja Morant", 2019, "Panini Prizm", "249", sport="basketball")
 TROUT = CardIdentity("Mike Trout", 2011, "Topps Update", "US175", sport="baseball")
@@ -22,10 +17,6 @@ WITT = CardIdentity("Bobby Witt Jr.", 2020, "Bowman Chrome Prospects", "BCP-25")
 DOWNTOWN = CardIdentity("Josh Allen", 2021, "Panini Donruss Downtown", "DT-7")
 
 
-def classify(title, card):
-    return classify_title(parse_title(title), card)
-
-
 @pytest.mark.parametrize(
     ("player", "spelling"),
     [
@@ -34,6 +25,9 @@ def classify(title, card):
         ("Ja'Marr Chase", "JaMarr Chase"),
         ("C.J. Stroud", "CJ Stroud"),
         ("CJ Stroud", "C.J. Stroud"),
+        ("C.J. Stroud", "C. J. Stroud"),
+        ("C. J. Stroud", "CJ Stroud"),
+        ("Jayson Tatum", "Jason Tatum"),
         ("Fernando Tatis Jr.", "Fernando Tatís"),
         ("Stephen Curry", "Steph Curry"),
         ("Shai Gilgeous-Alexander", "Shai Gilgeous Alexander"),
@@ -52,7 +46,7 @@ def classify(title, card):
 def test_matches_spellings_of_player_name(player, spelling):
     card = replace(MORANT, player=player)
 
-    assert classify(f"2019 Panini Prizm {spelling} RC", card) is CompGrade.RAW
+    assert get_verdict(f"2019 Panini Prizm {spelling} RC", card) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -64,35 +58,84 @@ def test_matches_spellings_of_player_name(player, spelling):
     ],
 )
 def test_excludes_other_player(title):
-    assert classify(title, GRIFFEY) is ExclusionReason.OTHER_PLAYER
+    assert get_verdict(title, GRIFFEY) is ExclusionReason.OTHER_PLAYER
 
 
 @pytest.mark.parametrize(
     "season", ["2019", "2019-20", "2019/20", "2019-2020", "2019 20", "19-20", "19/20"]
 )
 def test_reads_season_as_its_first_year(season):
-    assert classify(f"Ja Morant {season} Panini Prizm RC", MORANT) is CompGrade.RAW
+    assert get_verdict(f"Ja Morant {season} Panini Prizm RC", MORANT) is CompGrade.RAW
 
 
 @pytest.mark.parametrize("season", ["2021", "2018", "2018-19", "20-21", "2020/2021"])
 def test_excludes_other_year(season):
-    assert classify(f"{season} Prizm Ja Morant #249", MORANT) is ExclusionReason.OTHER_YEAR
+    assert get_verdict(f"{season} Prizm Ja Morant #249", MORANT) is ExclusionReason.OTHER_YEAR
+
+
+def test_matches_misspelt_surname_beside_first_name_and_number():
+    assert get_verdict("2015-16 Upper Deck Connor McDavd #201", MCDAVID) is CompGrade.RAW
+
+
+@pytest.mark.parametrize("title", ["2015 Upper Deck Connor McDavd", "2015 Upper Deck McDavd #201"])
+def test_excludes_misspelt_surname_without_first_name_and_number(title):
+    assert get_verdict(title, MCDAVID) is ExclusionReason.OTHER_PLAYER
+
+
+def test_short_given_names_one_letter_apart_are_two_players():
+    card = replace(MORANT, player="Jalen McDaniels")
+
+    assert get_verdict("2019 Prizm Jaden McDaniels", card) is ExclusionReason.OTHER_PLAYER
+
+
+def test_matches_title_without_product_line_when_number_and_parallel_agree():
+    card = replace(HERBERT, parallel="Purple Shock")
+
+    assert get_verdict("2020 Donruss Justin Herbert #153 Purple Shock", card) is CompGrade.RAW
+
+
+def test_plain_color_does_not_imply_product_line():
+    card = replace(HERBERT, parallel="Red")
+
+    assert get_verdict("2020 Donruss Justin Herbert #153 Red", card) is ExclusionReason.OTHER_SET
+
+
+def test_refractor_implies_chrome():
+    card = replace(WITT, parallel="Refractor")
+
+    assert get_verdict("2020 Bowman Bobby Witt Jr 1st Refractor", card) is CompGrade.RAW
+
+
+def test_excludes_manufacturers_own_set_with_same_number():
+    card = CardIdentity("Wayne Gretzky", 1979, "O-Pee-Chee", "18")
+
+    assert get_verdict("1979 Topps Wayne Gretzky #18", card) is ExclusionReason.OTHER_SET
+
+
+@pytest.mark.parametrize(
+    ("competition", "expected_verdict"),
+    [("Champions League", CompGrade.RAW), ("Bundesliga", ExclusionReason.OTHER_SET)],
+)
+def test_title_without_number_needs_cards_competition(competition, expected_verdict):
+    card = CardIdentity("Erling Haaland", 2019, "Topps Chrome UEFA", "74", sport="soccer")
+
+    assert get_verdict(f"2019 Topps Chrome {competition} Erling Haaland", card) is expected_verdict
 
 
 def test_accepts_seasons_second_year_beside_card_number():
-    assert classify("2020 Prizm Ja Morant #249", MORANT) is CompGrade.RAW
+    assert get_verdict("2020 Prizm Ja Morant #249", MORANT) is CompGrade.RAW
 
 
 def test_seasons_second_year_alone_is_other_year():
-    assert classify("2020 Prizm Ja Morant", MORANT) is ExclusionReason.OTHER_YEAR
+    assert get_verdict("2020 Prizm Ja Morant", MORANT) is ExclusionReason.OTHER_YEAR
 
 
 def test_reads_two_digit_year_before_brand():
-    assert classify("'89 Upper Deck Ken Griffey Jr Star Rookie", GRIFFEY) is CompGrade.RAW
+    assert get_verdict("'89 Upper Deck Ken Griffey Jr Star Rookie", GRIFFEY) is CompGrade.RAW
 
 
 def test_ignores_year_of_award():
-    assert classify("Mike Trout 2014 MVP 2011 Topps Update RC", TROUT) is CompGrade.RAW
+    assert get_verdict("Mike Trout 2014 MVP 2011 Topps Update RC", TROUT) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -117,7 +160,7 @@ def test_ignores_year_of_award():
     ],
 )
 def test_matches_spellings_of_set(title, card):
-    assert classify(title, card) is CompGrade.RAW
+    assert get_verdict(title, card) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -138,27 +181,27 @@ def test_matches_spellings_of_set(title, card):
     ],
 )
 def test_excludes_other_set(title, card):
-    assert classify(title, card) is ExclusionReason.OTHER_SET
+    assert get_verdict(title, card) is ExclusionReason.OTHER_SET
 
 
 def test_matches_brand_in_no_vocabulary():
     card = CardIdentity("Dario Venn", 2024, "Apex Chrome", "12")
 
-    assert classify("2024 Apex Chrome Dario Venn #12 RC", card) is CompGrade.RAW
+    assert get_verdict("2024 Apex Chrome Dario Venn #12 RC", card) is CompGrade.RAW
 
 
 @pytest.mark.parametrize("set_name", ["Topps Chrome", "Summitry Chrome", "Apex"])
 def test_excludes_other_set_for_brand_in_no_vocabulary(set_name):
     card = CardIdentity("Dario Venn", 2024, "Apex Chrome", "AC-12")
 
-    assert classify(f"2024 {set_name} Dario Venn #AC-12", card) is ExclusionReason.OTHER_SET
+    assert get_verdict(f"2024 {set_name} Dario Venn #AC-12", card) is ExclusionReason.OTHER_SET
 
 
 @pytest.mark.parametrize(
     "number", ["#US175", "# US175", "#US-175", "US 175", "#US 175", "us175", "#175", "No. 175"]
 )
 def test_matches_spellings_of_card_number(number):
-    assert classify(f"Topps Update Mike Trout {number} Millville", TROUT) is CompGrade.RAW
+    assert get_verdict(f"Topps Update Mike Trout {number} Millville", TROUT) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -173,31 +216,33 @@ def test_matches_spellings_of_card_number(number):
     ],
 )
 def test_excludes_other_card_of_same_set(title, card):
-    assert classify(title, card) is ExclusionReason.OTHER_CARD
+    assert get_verdict(title, card) is ExclusionReason.OTHER_CARD
 
 
 def test_matches_unmarked_number_before_name():
-    assert classify("Upper Deck 1 Ken Griffey Jr", GRIFFEY) is CompGrade.RAW
+    assert get_verdict("Upper Deck 1 Ken Griffey Jr", GRIFFEY) is CompGrade.RAW
 
 
 def test_title_that_names_subset_may_hold_unknown_words():
     assert (
-        classify("2015-16 Upper Deck Young Guns Connor McDavid McJesus", MCDAVID) is CompGrade.RAW
+        get_verdict("2015-16 Upper Deck Young Guns Connor McDavid McJesus", MCDAVID)
+        is CompGrade.RAW
     )
 
 
-def test_draft_rank_is_not_card_number():
-    assert classify("2019 Prizm Ja Morant RC #2 Overall Pick", MORANT) is CompGrade.RAW
+@pytest.mark.parametrize("rank", ["#2 Overall Pick", "Pick #2", "#1 Prospect"])
+def test_rank_is_not_card_number(rank):
+    assert get_verdict(f"2019 Prizm Ja Morant RC {rank}", MORANT) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
     "title", ["Ja Morant Panini Prizm Rookie", "2019 Panini Prizm Ja Morant Skywalkers"]
 )
 def test_title_without_number_needs_year_and_no_unknown_name(title):
-    assert classify(title, MORANT) is ExclusionReason.UNCLEAR
+    assert get_verdict(title, MORANT) is ExclusionReason.UNCLEAR
 
 
 def test_card_without_number_ignores_number_in_title():
     card = replace(MORANT, card_number=None)
 
-    assert classify("2019 Prizm Ja Morant #249", card) is CompGrade.RAW
+    assert get_verdict("2019 Prizm Ja Morant #249", card) is CompGrade.RAW

@@ -2,20 +2,15 @@
 
 import pytest
 
-from flipstack.pricing.matching import (
-    CardIdentity,
-    CompGrade,
-    ExclusionReason,
-    classify_title,
-    parse_title,
-)
+from flipstack.pricing.matching import CardIdentity, CompGrade, ExclusionReason
+from tests.pricing.matching.support import get_verdict
 
 CARD = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307")
 TITLE = "2020 Panini Prizm Joe Burrow #307 RC"
 
 
-def classify(title, card=CARD):
-    return classify_title(parse_title(title), card)
+def classify_listing(title, card=CARD):
+    return get_verdict(title, card)
 
 
 @pytest.mark.parametrize(
@@ -54,7 +49,7 @@ def classify(title, card=CARD):
     ],
 )
 def test_reads_grade(text, expected):
-    assert classify(f"{TITLE} {text}") is expected
+    assert classify_listing(f"{TITLE} {text}") is expected
 
 
 @pytest.mark.parametrize(
@@ -76,7 +71,7 @@ def test_reads_grade(text, expected):
     ],
 )
 def test_guess_at_grade_is_raw(text):
-    assert classify(f"{TITLE} {text}") is CompGrade.RAW
+    assert classify_listing(f"{TITLE} {text}") is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -108,7 +103,7 @@ def test_guess_at_grade_is_raw(text):
     ],
 )
 def test_names_reason_for_exclusion(title, expected):
-    assert classify(title) is expected
+    assert classify_listing(title) is expected
 
 
 @pytest.mark.parametrize(
@@ -127,22 +122,22 @@ def test_names_reason_for_exclusion(title, expected):
     ],
 )
 def test_sellers_remark_excludes_nothing(text):
-    assert classify(f"{TITLE} {text}") is CompGrade.RAW
+    assert classify_listing(f"{TITLE} {text}") is CompGrade.RAW
 
 
 def test_autographed_card_matches_autographed_title():
     card = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307", "Rookie Autographs")
 
-    assert classify(f"{TITLE} Auto", card) is CompGrade.RAW
+    assert classify_listing(f"{TITLE} Auto", card) is CompGrade.RAW
 
 
 def test_autographed_card_excludes_unsigned_title():
     card = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307", "Rookie Autographs")
 
-    assert classify(TITLE, card) is ExclusionReason.OTHER_CARD
+    assert classify_listing(TITLE, card) is ExclusionReason.OTHER_CARD
 
 
 def test_autograph_set_is_recognised_by_card_number():
     card = CardIdentity("Sam Ortega", 2023, "Bowman Chrome", "CPA-SO")
 
-    assert classify("2023 Bowman Chrome Sam Ortega 1st Auto #CPA-SO", card) is CompGrade.RAW
+    assert classify_listing("2023 Bowman Chrome Sam Ortega 1st Auto #CPA-SO", card) is CompGrade.RAW

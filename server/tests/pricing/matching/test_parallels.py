@@ -1,17 +1,12 @@
 import pytest
 
-from flipstack.pricing.matching import (
-    CardIdentity,
-    CompGrade,
-    ExclusionReason,
-    classify_title,
-    parse_title,
-)
+from flipstack.pricing.matching import CardIdentity, CompGrade, ExclusionReason
+from tests.pricing.matching.support import get_verdict
 
 
-def classify(set_name, parallel, description, print_run=None, player="Sam Ortega"):
+def classify_description(set_name, parallel, description, print_run=None, player="Sam Ortega"):
     card = CardIdentity(player, 2022, set_name, "88", parallel, print_run=print_run)
-    return classify_title(parse_title(f"2022 {set_name} #88 {player} {description}"), card)
+    return get_verdict(f"2022 {set_name} #88 {player} {description}", card)
 
 
 @pytest.mark.parametrize(
@@ -29,11 +24,13 @@ def classify(set_name, parallel, description, print_run=None, player="Sam Ortega
         "Gold Glove Silver Slugger",
         "50/50 Club",
         "not silver",
+        "Power Forward",
+        "Grade 9/10?",
         "SP",
     ],
 )
 def test_base_card_matches_words_that_name_no_parallel(description):
-    assert classify("Panini Prizm", None, description) is CompGrade.RAW
+    assert classify_description("Panini Prizm", None, description) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -56,7 +53,7 @@ def test_base_card_matches_words_that_name_no_parallel(description):
     ],
 )
 def test_base_card_excludes_parallel(description):
-    assert classify("Panini Prizm", None, description) is ExclusionReason.OTHER_PARALLEL
+    assert classify_description("Panini Prizm", None, description) is ExclusionReason.OTHER_PARALLEL
 
 
 @pytest.mark.parametrize(
@@ -93,7 +90,7 @@ def test_base_card_excludes_parallel(description):
     ],
 )
 def test_matches_spellings_of_parallel(set_name, parallel, description):
-    assert classify(set_name, parallel, description) is CompGrade.RAW
+    assert classify_description(set_name, parallel, description) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
@@ -115,37 +112,71 @@ def test_matches_spellings_of_parallel(set_name, parallel, description):
     ],
 )
 def test_excludes_other_parallel(set_name, parallel, description):
-    assert classify(set_name, parallel, description) is ExclusionReason.OTHER_PARALLEL
+    assert classify_description(set_name, parallel, description) is ExclusionReason.OTHER_PARALLEL
 
 
 def test_excludes_other_print_run():
-    verdict = classify("Panini Prizm", "Blue", "Blue /25", print_run=199)
+    verdict = classify_description("Panini Prizm", "Blue", "Blue /25", print_run=199)
 
     assert verdict is ExclusionReason.OTHER_PARALLEL
 
 
 def test_numbered_base_card_matches_its_print_run():
-    assert classify("Panini Spectra", None, "07/75", print_run=75) is CompGrade.RAW
+    assert classify_description("Panini Spectra", None, "07/75", print_run=75) is CompGrade.RAW
 
 
 @pytest.mark.parametrize(
     ("player", "description"), [("Jalen Green", "Green Prizm"), ("Derrick Rose", "Gold")]
 )
 def test_player_named_after_color_does_not_hide_parallel(player, description):
-    verdict = classify("Panini Prizm", None, description, player=player)
+    verdict = classify_description("Panini Prizm", None, description, player=player)
 
     assert verdict is ExclusionReason.OTHER_PARALLEL
 
 
 def test_player_named_after_color_is_not_that_parallel():
-    verdict = classify("Panini Prizm", "Green", "RC", player="Jalen Green")
+    verdict = classify_description("Panini Prizm", "Green", "RC", player="Jalen Green")
 
     assert verdict is ExclusionReason.OTHER_PARALLEL
 
 
 def test_short_printed_insert_matches_a_title_that_calls_it_a_refractor():
-    assert classify("Topps Chrome Helix", None, "Refractor SSP") is CompGrade.RAW
+    assert classify_description("Topps Chrome Helix", None, "Refractor SSP") is CompGrade.RAW
 
 
 def test_refractor_of_an_ordinary_insert_is_another_parallel():
-    assert classify("Topps Chrome Helix", None, "Refractor") is ExclusionReason.OTHER_PARALLEL
+    assert (
+        classify_description("Topps Chrome Helix", None, "Refractor")
+        is ExclusionReason.OTHER_PARALLEL
+    )
+
+
+@pytest.mark.parametrize(
+    ("year", "expected_verdict"), [(2024, CompGrade.RAW), (1997, ExclusionReason.OTHER_PARALLEL)]
+)
+def test_only_modern_chrome_insert_is_itself_a_refractor(year, expected_verdict):
+    card = CardIdentity("Sam Ortega", year, "Topps Chrome Skywalkers", "SW-3")
+    title = f"{year} Topps Chrome Sam Ortega Skywalkers Refractor #SW-3"
+
+    assert get_verdict(title, card) is expected_verdict
+
+
+@pytest.mark.parametrize(
+    ("year", "expected_verdict"), [(1971, CompGrade.RAW), (2021, ExclusionReason.OTHER_PARALLEL)]
+)
+def test_border_color_is_a_parallel_only_on_modern_card(year, expected_verdict):
+    card = CardIdentity("Sam Ortega", year, "Topps", "88")
+    title = f"{year} Topps Sam Ortega #88 Black Border"
+
+    assert get_verdict(title, card) is expected_verdict
+
+
+def test_prizm_football_lazer_is_orange():
+    card = CardIdentity("Sam Ortega", 2022, "Panini Prizm", "88", "Lazer", sport="football")
+    title = "2022 Prizm Sam Ortega #88 Orange Lazer"
+
+    assert get_verdict(title, card) is CompGrade.RAW
+
+
+def test_second_psa_number_on_autograph_is_the_signatures_grade():
+    assert classify_description("Topps Chrome Autographs", None, "Auto PSA 9/10") is CompGrade.G9
