@@ -32,6 +32,8 @@ worker_class = "gthread"
 # Each open WebSocket holds a thread, so this must far exceed the phones connected to a process.
 threads = 1000
 worker_connections = 2000
+# A proxy must close an idle connection first, or it can send a request on one that is closing.
+keepalive = 75
 graceful_timeout = 30
 
 
