@@ -9,7 +9,6 @@ from flipstack.pricing.matching.card_numbers import (
 from flipstack.pricing.matching.evidence import Evidence, collect_evidence
 from flipstack.pricing.matching.lexicon import Kind
 from flipstack.pricing.matching.parallels import has_chromium_parallel, is_same_parallel
-from flipstack.pricing.matching.players import is_similar_name
 from flipstack.pricing.matching.profile import CardProfile, build_card_profile
 from flipstack.pricing.matching.title import ParsedTitle
 from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
@@ -78,7 +77,7 @@ def _check_player(
         is_misspelt = (
             number_match in _NUMBER_MATCHES
             and has_first_name_and_number(title, card)
-            and any(is_similar_name(word, player.surname) for word in title.words)
+            and player.has_misspelt_surname(title.words)
         )
         return None if is_misspelt else ExclusionReason.OTHER_PLAYER
     if number_match in _NUMBER_MATCHES:

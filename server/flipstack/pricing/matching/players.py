@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from operator import add
 
 from rapidfuzz.distance import OSA
 
@@ -29,10 +30,17 @@ class PlayerProfile:
 
     def is_name(self, word: str) -> bool:
         """Tell whether `word` is one of the player's names, an initial or a misspelt name."""
-        return len(word) == 1 or any(is_similar_name(word, name) for name in self.words)
+        return len(word) == 1 or any(_is_similar_name(word, name) for name in self.words)
+
+    def has_misspelt_surname(self, words: tuple[str, ...]) -> bool:
+        """Allow for a wrong letter, and for a space more or fewer: "O Neal", "DeVries"."""
+        return any(
+            _is_similar_name(word, self.surname) or word.endswith(self.surname)
+            for word in (*words, *map(add, words, words[1:]))
+        )
 
 
-def is_similar_name(word: str, name: str) -> bool:
+def _is_similar_name(word: str, name: str) -> bool:
     """Tell whether `word` is `name`, allowing a long name one changed or transposed letter."""
     max_distance = 1 if max(len(word), len(name)) >= _MIN_MISSPELT_LENGTH else 0
     return OSA.distance(word, name) <= max_distance

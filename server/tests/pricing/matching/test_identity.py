@@ -73,8 +73,18 @@ def test_excludes_other_year(season):
     assert get_verdict(f"{season} Prizm Ja Morant #249", MORANT) is ExclusionReason.OTHER_YEAR
 
 
-def test_matches_misspelt_surname_beside_first_name_and_number():
-    assert get_verdict("2015-16 Upper Deck Connor McDavd #201", MCDAVID) is CompGrade.RAW
+@pytest.mark.parametrize(
+    ("player", "spelling"),
+    [
+        ("Wayne Gretzky", "Wayne Gretsky"),
+        ("Shaquille O'Neal", "Shaquille O Neal"),
+        ("Leo De Vries", "Leo DeVries"),
+    ],
+)
+def test_matches_misspelt_surname_beside_first_name_and_number(player, spelling):
+    card = replace(MORANT, player=player)
+
+    assert get_verdict(f"2019 Prizm {spelling} #249", card) is CompGrade.RAW
 
 
 @pytest.mark.parametrize("title", ["2015 Upper Deck Connor McDavd", "2015 Upper Deck McDavd #201"])
