@@ -36,6 +36,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'screenshots',
+      // One test captures up to a dozen states, four times each.
+      timeout: 300_000,
       use: {
         deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
         contextOptions: {reducedMotion: 'reduce'},

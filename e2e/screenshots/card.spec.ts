@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import type {Card} from '../../src/api/generated';
 import {createBatch, expect, test} from '../support';
 import {EXTREME_CARD_CHANGES, getDemoDrafts, scrollToText} from './reviewData';
 
@@ -86,9 +85,8 @@ test('card detail of a card being identified', async ({app, api, page}) => {
 });
 
 test('card detail of a card that eBay refused', async ({app, api, page}) => {
-  await app.signIn();
-  const {cards} = await createBatch(api, [0.94]);
-  const card = await api.get<Card>(`/cards/${cards[0].id}`);
+  await app.signIn('demo');
+  const [card] = (await getDemoDrafts(api)).cards;
   const errorMessage =
     'eBay doesn’t allow the word “reprint” in this category. Change the title and publish again.';
   await app.stubRequests('POST /cards/lookup', {
@@ -96,6 +94,7 @@ test('card detail of a card that eBay refused', async ({app, api, page}) => {
   });
   await page.goto(`/cards/${card.id}`);
   await expect(page.getByText(errorMessage)).toBeVisible();
+  await expect(page.getByText('Median', {exact: true})).toBeVisible();
   await app.capture('card-detail-failed');
 });
 

@@ -38,35 +38,28 @@ function toExtremeDashboard(dashboard: Dashboard): Dashboard {
   };
 }
 
-test('dashboard without sales', async ({app, page}) => {
-  await app.signIn('empty');
-  const routes = /GET \/(dashboard|sales)/;
-  const screens = {
-    dashboard: '/dashboard',
-    sales: '/sales',
-    'to-ship': '/to-ship',
-    export: '/export',
-  };
-  const release = await app.holdRequests(routes);
-  for (const [name, path] of Object.entries(screens)) {
-    await page.goto(path);
+const SALES_ROUTES = /GET \/(dashboard|sales)/;
+
+for (const name of ['dashboard', 'sales', 'to-ship', 'export']) {
+  test(`${name} without sales`, async ({app, page}) => {
+    await app.signIn('empty');
+    const release = await app.holdRequests(SALES_ROUTES);
+    await page.goto(`/${name}`);
     await expect(page.getByLabel('Loading').last()).toBeVisible();
     await app.capture(`${name}-loading`);
-  }
-  const stopFailing = await app.failRequests(routes);
-  for (const [name, path] of Object.entries(screens)) {
-    await page.goto(path);
+
+    const stopFailing = await app.failRequests(SALES_ROUTES);
+    await page.reload();
     await expectText(page, /^Couldn’t load/);
     await app.capture(`${name}-error`);
-  }
-  await stopFailing();
-  await release();
-  for (const [name, path] of Object.entries(screens)) {
-    await page.goto(path);
+
+    await stopFailing();
+    await release();
+    await page.reload();
     await expectText(page, /^(No sales|Nothing to ship)/);
     await app.capture(`${name}-empty`);
-  }
-});
+  });
+}
 
 test('sale loading and error', async ({app, page}) => {
   await app.signIn('empty');

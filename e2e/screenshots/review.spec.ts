@@ -1,18 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import type {Batch} from '../../src/api/generated';
 import {expect, test} from '../support';
+import {expectText, pressButton} from '../support/page';
 import {EXTREME_CARD_CHANGES, getDemoDrafts, scrollToText} from './reviewData';
 
 test('batch review with cards', async ({app, api, page}) => {
-  const pressButton = (name: string | RegExp) =>
-    page.getByRole('button', {name}).first().click();
   await app.signIn('demo');
   const {batchId, cards} = await getDemoDrafts(api);
   await page.goto(`/batches/${batchId}`);
   await expect(page.getByText('Asking value')).toBeVisible();
   await app.capture('batch-review-default');
 
-  await pressButton(/^Sort/);
+  await pressButton(page, /^Sort/);
   await page.getByRole('radio', {name: 'Needs attention'}).click();
   await app.setOffline(true);
   await app.capture('batch-review-offline');
@@ -25,27 +24,30 @@ test('batch review with cards', async ({app, api, page}) => {
   );
   await app.setFontScale(1);
 
-  await pressButton('Edit many');
-  await pressButton('Select all');
+  await pressButton(page, 'Edit many');
+  await pressButton(page, 'Select all');
   await app.capture('batch-review-editing', scrollToText(page, 'Asking value'));
 
-  await pressButton('Details');
+  await pressButton(page, 'Details');
   await page.getByRole('tab', {name: 'Change sport'}).click();
   await page.getByRole('radio', {name: 'Baseball'}).click();
   await app.capture('batch-review-bulk-edit');
-  await pressButton(/^Apply to/);
+  await pressButton(page, /^Apply to/);
   await app.capture('batch-review-undo');
 
-  await pressButton('Done');
+  await pressButton(page, 'Done');
   await app.failRequests('PATCH /cards', {
     status: 422,
     code: 'invalid_fields',
     message: 'Enter a year from 1900 to this year.',
   });
-  await pressButton(/^Approve/);
+  await page
+    .getByRole('button', {name: /^Approve/})
+    .first()
+    .click();
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await app.capture('batch-review-rejected');
-  await pressButton('Discard');
+  await pressButton(page, 'Discard');
 
   await api.patch(`/cards/${cards[0].id}`, EXTREME_CARD_CHANGES);
   await api.patch(`/cards/${cards[2].id}`, {
@@ -79,6 +81,10 @@ test('batch review of 300 cards', async ({app, api, page}) => {
   await page.goto(`/batches/${batches[0].id}`);
   await expect(page.getByText(/of 300 ready/)).toBeVisible();
   await app.capture('batch-review-volume');
+
+  await pressButton(page, 'Review next');
+  await expectText(page, /^Card \d+ of 300/);
+  await app.capture('card-detail-volume');
 });
 
 test('batch review without cards', async ({app, page}) => {

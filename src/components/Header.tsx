@@ -23,9 +23,9 @@ export function Header({
   trailing,
 }: HeaderProps) {
   const navigation = useNavigation();
-  const {isLargeText} = useLayoutSize();
+  const {isCompact} = useLayoutSize();
   const isTab = variant === 'tab';
-  const isCentered = !isTab && !isLargeText;
+  const isCentered = !isTab && !isCompact;
   const goBack = () =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home');
   return (
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   centeredTitle: {maxWidth: '56%', fontSize: 17},
   leadingTitle: {flex: 1},
   tabTitle: {marginLeft: spacing.md},
-  action: {flexShrink: 1, paddingHorizontal: 10},
+  action: {flexShrink: 1, paddingHorizontal: spacing.sm},
 });

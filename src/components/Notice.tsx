@@ -1,6 +1,13 @@
 import React from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {radii, spacing, toneColors, useTheme, type Tone} from '../theme';
+import {
+  radii,
+  spacing,
+  toneColors,
+  useLayoutSize,
+  useTheme,
+  type Tone,
+} from '../theme';
 import {joinParts} from '../utils/text';
 import {Button} from './Button';
 import type {Action} from './EmptyState';
@@ -23,6 +30,8 @@ type NoticeProps = {
   icon?: IconName;
   action?: Action;
   secondaryAction?: Action;
+  /** Puts `action` beside a short message, except under large text. */
+  hasInlineAction?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -34,25 +43,33 @@ export function Notice({
   icon = TONE_ICONS[tone],
   action,
   secondaryAction,
+  hasInlineAction,
   style,
 }: NoticeProps) {
   const {colors} = useTheme();
   const {foreground, background} = toneColors[tone];
   const fill = tone === 'neutral' ? 'surfaceMuted' : background;
+  const {isLargeText} = useLayoutSize();
+  const isInline = hasInlineAction && !isLargeText;
   const isError = tone === 'error';
   useAnnouncement(isError ? joinParts([title, message], '. ') : undefined);
   return (
     <View
       role={isError ? 'alert' : undefined}
       aria-live={isError ? undefined : 'polite'}
-      style={[styles.notice, {backgroundColor: colors[fill]}, style]}>
+      style={[
+        styles.notice,
+        isInline && styles.inlineNotice,
+        {backgroundColor: colors[fill]},
+        style,
+      ]}>
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.content}>
         {title ? <Text variant="heading">{title}</Text> : null}
         <Text variant="caption" style={styles.message}>
           {message}
         </Text>
-        {action && (
+        {action && !isInline && (
           <View style={styles.actions}>
             <Button {...action} variant="text" style={styles.action} />
             {secondaryAction && (
@@ -65,6 +82,7 @@ export function Notice({
           </View>
         )}
       </View>
+      {action && isInline && <Button {...action} variant="text" />}
     </View>
   );
 }
@@ -77,6 +95,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.md,
   },
+  inlineNotice: {alignItems: 'center', paddingVertical: spacing.xs},
   content: {flex: 1},
   message: {marginVertical: 2},
   action: {justifyContent: 'flex-start'},

@@ -51,8 +51,8 @@ export function CardNotices({card}: {card: CardView}) {
       return (
         <Notice
           tone="error"
-          title="Not published"
-          message={card.errorMessage ?? 'Save the card, then publish it again.'}
+          title="Save, then publish again"
+          message={card.errorMessage ?? 'This card didn’t reach eBay.'}
         />
       );
     default:

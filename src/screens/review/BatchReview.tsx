@@ -121,6 +121,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
             {unpricedIds.length > 0 && !isEditing && (
               <Notice
                 icon="tag-outline"
+                hasInlineAction
                 message={`${pluralize(
                   unpricedIds.length,
                   'card has',

@@ -1,7 +1,13 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Panel, Text} from '../../components';
-import {radii, spacing, useTheme, type ColorName} from '../../theme';
+import {
+  radii,
+  spacing,
+  useLayoutSize,
+  useTheme,
+  type ColorName,
+} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import type {BatchTotals} from './batchRules';
 
@@ -32,6 +38,8 @@ function describeRemainingWork(totals: BatchTotals): string {
 
 export function BatchSummary({totals}: {totals: BatchTotals}) {
   const {colors} = useTheme();
+  const {isCompact, isLargeText} = useLayoutSize();
+  const align = isLargeText ? 'left' : 'right';
   const segments: {count: number; color: ColorName}[] = [
     {count: totals.publishedCount + totals.readyCount, color: 'success'},
     {count: totals.identifiedCount, color: 'primary'},
@@ -40,18 +48,20 @@ export function BatchSummary({totals}: {totals: BatchTotals}) {
   ];
   return (
     <Panel accessible>
-      <View style={styles.figures}>
+      <View style={isLargeText ? styles.stack : styles.figures}>
         <View>
           <Text variant="footnote" color="textSecondary">
             Asking value
           </Text>
-          <Text variant="display">{formatMoney(totals.valueCents)}</Text>
+          <Text variant={isCompact ? 'title' : 'display'}>
+            {formatMoney(totals.valueCents)}
+          </Text>
         </View>
         <View style={styles.progress}>
-          <Text variant="heading" align="right">
+          <Text variant="heading" align={align}>
             {describeProgress(totals)}
           </Text>
-          <Text variant="footnote" color="textSecondary" align="right">
+          <Text variant="footnote" color="textSecondary" align={align}>
             {describeRemainingWork(totals)}
           </Text>
         </View>
@@ -76,12 +86,12 @@ export function BatchSummary({totals}: {totals: BatchTotals}) {
 const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  progress: {paddingBottom: 3},
+  stack: {gap: spacing.sm},
+  progress: {flexShrink: 1, paddingBottom: 3},
   bar: {flexDirection: 'row', gap: 3},
   segment: {height: 6, minWidth: 6, borderRadius: radii.pill},
 });

@@ -57,6 +57,11 @@ export function BatchToolbar({
               />
             )}
             <Chip
+              icon="camera-plus-outline"
+              label="Scan more"
+              onPress={() => navigation.navigate('Camera', {batchId})}
+            />
+            <Chip
               icon="archive-outline"
               disabled={!batch}
               label={batch?.storageLabel || 'Label'}
@@ -64,11 +69,6 @@ export function BatchToolbar({
                 batch?.storageLabel || 'none'
               }`}
               onPress={() => setOpenSheet('label')}
-            />
-            <Chip
-              icon="camera-plus-outline"
-              label="Scan more"
-              onPress={() => navigation.navigate('Camera', {batchId})}
             />
           </>
         )}
