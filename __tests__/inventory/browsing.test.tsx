@@ -81,6 +81,24 @@ it('loads the cards on Retry after a failure', async () => {
   expect(await findRow('Mateo Vargas')).toBeVisible();
 });
 
+it('shows the price that a card sold for', async () => {
+  await renderInventory([
+    buildListedCard({status: 'sold', soldPriceCents: 4120}),
+  ]);
+
+  expect(await findRow('Mateo Vargas')).toHaveAccessibleName(
+    /\$41\.20, Sale price/,
+  );
+});
+
+it('labels the asking price of a sold card without an order', async () => {
+  await renderInventory([buildListedCard({status: 'sold'})]);
+
+  expect(await findRow('Mateo Vargas')).toHaveAccessibleName(
+    /\$18\.50, Asking/,
+  );
+});
+
 it('syncs sales on pull to refresh', async () => {
   const card = buildListedCard();
   const {server} = await renderInventory([card]);

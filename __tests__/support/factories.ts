@@ -122,6 +122,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     offerId: null,
     listingUrl: null,
     listedAt: null,
+    soldPriceCents: null,
     listingEndsAt: null,
     listingNotice: null,
     errorMessage: null,

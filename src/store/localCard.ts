@@ -62,6 +62,7 @@ export function createLocalCard(
     offerId: null,
     listingUrl: null,
     listedAt: null,
+    soldPriceCents: null,
     listingEndsAt: null,
     listingNotice: null,
     errorMessage: null,

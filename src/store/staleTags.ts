@@ -11,6 +11,7 @@ const CONTENT_FIELDS = [
   'cardNumber',
   'team',
   'priceCents',
+  'soldPriceCents',
 ] as const;
 
 /**

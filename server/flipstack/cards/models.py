@@ -97,13 +97,15 @@ class Card(Base):
     listing_ends_at: Mapped[datetime | None]
     listing_notice: Mapped[str | None]
     error_message: Mapped[str | None]
+    # The item price that the buyer paid. None unless the card is sold and its order is synced.
+    sold_price_cents: Mapped[int | None]
 
     search_text: Mapped[str] = mapped_column(default="")
     tab: Mapped[InventoryTab] = mapped_column(
         Computed(f"CASE status {_TAB_CASES} END", persisted=True)
     )
     price_sort_key: Mapped[int] = mapped_column(
-        Computed("COALESCE(price_cents, 0)", persisted=True)
+        Computed("COALESCE(sold_price_cents, price_cents, 0)", persisted=True)
     )
     player_sort_key: Mapped[str] = mapped_column(Computed("lower(player)", persisted=True))
 
@@ -117,6 +119,8 @@ class Card(Base):
         self.status_changed_at = get_utc_now()
         if next_status is not CardStatus.SCANNING:
             self.identify_due_at = None
+        if next_status is not CardStatus.SOLD:
+            self.sold_price_cents = None
 
 
 class DeletedCard(Base):

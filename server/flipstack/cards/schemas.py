@@ -89,6 +89,7 @@ class CardResponse(ApiModel):
     listing_ends_at: datetime | None
     listing_notice: str | None
     error_message: str | None
+    sold_price_cents: int | None
 
     @computed_field
     def suggested_fixed_price_cents(self) -> int | None:

@@ -56,12 +56,16 @@ function useRowAction(card: CardView): RowAction | undefined {
 }
 
 function describePriceNote(card: CardView): string {
+  if (card.soldPriceCents !== null) {
+    return 'Sale price';
+  }
   if (card.priceCents === null) {
     if (card.status === 'scanning') {
       return '';
     }
     return card.compsStatus === 'pending' ? 'Pricing…' : 'No price';
   }
+  // The listing has sold, and its order has not been synced yet.
   if (card.status === 'sold') {
     return card.format === 'auction' ? 'Starting bid' : 'Asking';
   }
@@ -94,7 +98,8 @@ function CardRow({
   const action = isSelecting ? undefined : rowAction;
   const name = getCardName(card);
   const description = describeCard(card);
-  const price = card.priceCents === null ? '' : formatMoney(card.priceCents);
+  const priceCents = card.soldPriceCents ?? card.priceCents;
+  const price = priceCents === null ? '' : formatMoney(priceCents);
   const priceNote = describePriceNote(card);
   const listingChip = describeListing(card, now);
   const status = listingChip?.label ?? formatDraftStatus(card);

@@ -14,6 +14,10 @@ import {useCurrentTime} from '../useCurrentTime';
 
 type ListingTermsProps = {card: Card; listing: ListingDetail | undefined};
 
+function getPriceLabel(card: Card): string {
+  return card.format === 'auction' ? 'Starting bid' : 'Fixed price';
+}
+
 function describeOffers(card: Card): string {
   return card.autoDeclineCents
     ? `From ${formatMoney(card.autoDeclineCents)}`
@@ -36,6 +40,8 @@ function listFacts({card, listing}: ListingTermsProps) {
   const isFixedPrice = card.format === 'fixed';
   const isLive = card.status === 'listed';
   return Object.entries({
+    [getPriceLabel(card)]:
+      card.soldPriceCents !== null && formatMoney(card.priceCents ?? 0),
     Shipping: joinParts([
       SHIPPING_LABELS[card.shippingMethod],
       listing && formatMoney(listing.shippingChargeCents),
@@ -59,9 +65,11 @@ export function ListingTerms({card, listing}: ListingTermsProps) {
       <View style={styles.heading}>
         <View accessible>
           <Text variant="footnote" color="textSecondary">
-            {card.format === 'auction' ? 'Starting bid' : 'Fixed price'}
+            {card.soldPriceCents === null ? getPriceLabel(card) : 'Sale price'}
           </Text>
-          <Text variant="display">{formatMoney(card.priceCents ?? 0)}</Text>
+          <Text variant="display">
+            {formatMoney(card.soldPriceCents ?? card.priceCents ?? 0)}
+          </Text>
         </View>
         {endsAt && (
           <StatusChip
