@@ -140,7 +140,31 @@ describe('a selection', () => {
     await setOnline(false);
 
     expect(screen.getByRole('button', {name: 'Change price'})).toBeDisabled();
-    expect(screen.getByText(/^Reconnect to change/)).toBeVisible();
+    expect(screen.getByText(/^Go online to change/)).toBeVisible();
+  });
+});
+
+it('reviews every draft with one tap', async () => {
+  const cards = [buildCard(), buildCard({player: 'Derek Sato'})];
+  const {navigation} = await renderInventory(cards);
+
+  await pressEnabled('Review all');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'CardDetail',
+    params: {cardId: cards[0].id, reviewCardIds: cards.map(card => card.id)},
+  });
+});
+
+it('relists every ended card with one tap', async () => {
+  const card = buildCard({status: 'ended'});
+  const {navigation} = await renderInventory([card]);
+
+  await pressEnabled('Relist all');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'PublishConfirm',
+    params: {cardIds: [card.id]},
   });
 });
 

@@ -104,6 +104,52 @@ describe('a live listing', () => {
   });
 });
 
+describe('promoting a listing', () => {
+  const PROMOTE_ROUTE = 'POST /cards/:id/listing/promote';
+
+  it('sends the chosen rate', async () => {
+    const card = buildListedCard({promoteRate: 4});
+    const {server} = await renderListing(card);
+    server.on(PROMOTE_ROUTE, card);
+    await pressEnabled(/^Promote, /);
+
+    await pressEnabled('Increase ad rate');
+    await pressEnabled('Promote at 5%');
+
+    expect(await screen.findByText('Promoted at 5%.')).toBeOnTheScreen();
+    expect(server.getRequests(PROMOTE_ROUTE)).toMatchObject([
+      {body: {promoteRate: 5}},
+    ]);
+  });
+
+  it('retries a failed promotion at its rate', async () => {
+    await renderListing(buildListedCard({promote: true, promoteRate: 7}));
+
+    await pressEnabled(/^Retry promotion/);
+
+    expect(screen.getByRole('button', {name: 'Promote at 7%'})).toBeEnabled();
+  });
+
+  it('gives the reason when eBay refuses', async () => {
+    const {server} = await renderListing(buildListedCard({promoteRate: 4}));
+    server.on(
+      PROMOTE_ROUTE,
+      createErrorResponse(422, 'refused', 'Ads are unavailable.'),
+    );
+    await pressEnabled(/^Promote, /);
+
+    await pressEnabled('Promote at 4%');
+
+    expect(await screen.findByText('Ads are unavailable.')).toBeVisible();
+  });
+
+  it('is not offered when the listing cannot be promoted', async () => {
+    await renderListing(buildListedCard(), {canPromote: false});
+
+    expect(screen.queryByRole('button', {name: /^Promote/})).toBeNull();
+  });
+});
+
 describe('changing a listing', () => {
   it('shows that shipping follows the price', async () => {
     await renderListing(buildListedCard());

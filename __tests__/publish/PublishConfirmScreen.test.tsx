@@ -126,7 +126,7 @@ describe('with a connected account', () => {
 
     await setOnline(false);
 
-    expect(screen.getByText(/^Reconnect to publish/)).toBeVisible();
+    expect(screen.getByText(/^Go online to publish/)).toBeVisible();
     expect(screen.getByRole('button', {name: /^Publish 1/})).toBeDisabled();
   });
 });

@@ -30,6 +30,19 @@ test('publishes two cards after fixing a blocker', async ({api, page}) => {
   expect(policies).toHaveLength(4);
 });
 
+test('promotes a live listing', async ({api, page}) => {
+  const {id} = await findCard(api, 'listed', 'Marcus Dellacroix');
+  await page.goto(`/listings/${id}`);
+
+  await getButton(page, /^Promote, /).click();
+  await getButton(page, 'Increase ad rate').click();
+  await getButton(page, 'Promote at 5%').click();
+
+  await expect(page.getByText('Promoted at 5%.')).toBeVisible();
+  await expect(page.getByText('5% ad rate')).toBeVisible();
+  await expect(getButton(page, /^Promote, /)).toHaveCount(0);
+});
+
 test('reprices, revises, ends and relists a listing', async ({api, page}) => {
   const {id} = await findCard(api, 'listed', 'Marcus Dellacroix');
   const getCard = () => api.get<Card>(`/cards/${id}`);

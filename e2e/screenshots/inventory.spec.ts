@@ -118,6 +118,10 @@ test('listing detail', async ({api, app, page}) => {
     getButton(page, 'Delete card').scrollIntoViewIfNeeded(),
   );
 
+  await getButton(page, /^Promote, /).click();
+  await app.capture('listing-promote');
+  await getButton(page, 'Close').click();
+
   await getButton(page, 'Change title or price').click();
   await page.getByRole('textbox', {name: 'Price'}).fill('12345.67');
   await app.failRequests(/^PATCH .*\/listing$/, {

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import {getErrorMessage} from '../../api/errors';
-import {Notice} from '../../components';
+import {Notice, usePullToRefresh} from '../../components';
 import type {InventoryList} from '../../hooks/useInventory';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {spacing, useTheme} from '../../theme';
@@ -44,7 +44,7 @@ export function CardList({
   const isOnline = useIsOnline();
   const now = useCurrentTime();
   const listRef = useRef<FlashListRef<string>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = usePullToRefresh(onRefresh);
 
   // FlashList reports the end once, and `loadMore` does nothing during a refetch,
   // so the call repeats until the rows change.
@@ -54,12 +54,6 @@ export function CardList({
       list.loadMore();
     }
   }, [list, rowCountAtEnd]);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   function restoreOffset() {
     if (initialOffset > 0) {
@@ -82,8 +76,8 @@ export function CardList({
       onEndReachedThreshold={2}
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
+          refreshing={refresh.isRefreshing}
+          onRefresh={refresh.onRefresh}
           tintColor={colors.textSecondary}
           colors={[colors.primary]}
           progressBackgroundColor={colors.surface}

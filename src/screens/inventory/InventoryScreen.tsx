@@ -22,10 +22,10 @@ import {ToShipEntry} from '../dashboard/ToShipEntry';
 import {ProgressBanner} from '../publish/ProgressBanner';
 import {CardList} from './CardList';
 import {EmptyInventory} from './EmptyInventory';
+import {InventoryTabs} from './InventoryTabs';
 import {MarkdownSheet} from './MarkdownSheet';
 import {getListKey, RetainedLists, useScrollPositions} from './scrollPositions';
 import {SelectionBar} from './SelectionBar';
-import {TabChips} from './TabChips';
 import {SORT_LABELS} from './tabs';
 import {TabTotals} from './TabTotals';
 import {useInventoryFilter} from './useInventoryFilter';
@@ -65,14 +65,27 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
 
   const publishAll = async () =>
     navigation.navigate('PublishConfirm', {cardIds: await loadSelectableIds()});
+  async function reviewAll() {
+    const reviewCardIds = await loadSelectableIds();
+    navigation.navigate('CardDetail', {
+      cardId: reviewCardIds[0],
+      reviewCardIds,
+    });
+  }
+  const isBusy = !hasCards || isLoadingAll;
+  const disabled = isBusy || !isOnline;
   const shortcutsByTab = {
-    ready: {label: 'Publish all', onPress: publishAll},
-    listed: {label: 'Mark down', onPress: () => setOpenSheet('markdown')},
+    draft: {label: 'Review all', onPress: reviewAll, disabled: isBusy},
+    ready: {label: 'Publish all', onPress: publishAll, disabled},
+    listed: {
+      label: 'Mark down',
+      onPress: () => setOpenSheet('markdown'),
+      disabled,
+    },
+    sold: undefined,
+    ended: {label: 'Relist all', onPress: publishAll, disabled},
   };
-  const shortcut =
-    (tab === 'ready' || tab === 'listed') && !selectedIds && !searchText
-      ? {...shortcutsByTab[tab], disabled: !isOnline || isLoadingAll}
-      : undefined;
+  const shortcut = selectedIds || searchText ? undefined : shortcutsByTab[tab];
 
   function renderHeaderActions() {
     if (!selectedIds) {
@@ -98,7 +111,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
       selectedIds.size >= MAX_SELECTION_COUNT ||
       list.cardIds.every(id => selectedIds.has(id));
     return isAllSelected ? (
-      <HeaderAction label="Clear" onPress={() => selectCards([])} />
+      <HeaderAction label="Deselect all" onPress={() => selectCards([])} />
     ) : (
       <HeaderAction
         label="Select all"
@@ -163,7 +176,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
           onChangeText={setSearchInput}
         />
       </View>
-      <TabChips tab={tab} summary={summary} onChange={changeTab} />
+      <InventoryTabs tab={tab} summary={summary} onChange={changeTab} />
       <RetainedLists filters={scrolledFilters} />
       <CardList
         key={getListKey(filter)}
@@ -178,7 +191,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
           <View style={styles.listHeader}>
             <ProgressBanner style={styles.banner} />
             {tab === 'sold' && <ToShipEntry style={styles.banner} />}
-            {totals && (hasCards || list.isLoading) && (
+            {(list.isLoading || (hasCards && totals)) && (
               <TabTotals
                 tab={tab}
                 totals={totals}

@@ -9,6 +9,7 @@ import {
   Notice,
   Skeleton,
   Text,
+  useAnnouncement,
   useSnackbar,
 } from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -49,6 +50,9 @@ export function PlanSheet({
   const [isSending, setIsSending] = useState(false);
   const [sendError, setSendError] = useState<string>();
   const changes = state.plan?.changes ?? [];
+  useAnnouncement(
+    state.plan && `${pluralize(changes.length, 'listing')} would change.`,
+  );
 
   async function sendChanges() {
     setIsSending(true);
@@ -74,6 +78,11 @@ export function PlanSheet({
       footer={
         <>
           {sendError && <Notice tone="error" message={sendError} />}
+          {!isOnline && (
+            <Text variant="footnote" color="textSecondary" align="center">
+              Go online to change live listings.
+            </Text>
+          )}
           <Button
             label={
               changes.length > 0
@@ -87,7 +96,7 @@ export function PlanSheet({
         </>
       }>
       {children}
-      <View aria-live="polite" style={styles.outcome}>
+      <View style={styles.outcome}>
         <PlanOutcome {...state} />
       </View>
     </BottomSheet>
@@ -134,7 +143,7 @@ function PlanOutcome({plan, skipReason, isLoading, error, refetch}: PlanState) {
   return (
     <>
       <AmountRow
-        label="Asking now"
+        label={`${pluralize(changes.length, 'listing')}, asking now`}
         value={formatMoney(plan.currentValueCents)}
       />
       <AmountRow

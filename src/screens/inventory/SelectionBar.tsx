@@ -16,9 +16,9 @@ import {RepriceSheet} from './RepriceSheet';
 import {useListingActions} from './useListingActions';
 
 const OFFLINE_REASONS: Partial<Record<InventoryTab, string>> = {
-  ready: 'Reconnect to publish.',
-  listed: 'Reconnect to change live listings.',
-  ended: 'Reconnect to relist or delete these cards.',
+  ready: 'Go online to publish.',
+  listed: 'Go online to change live listings.',
+  ended: 'Go online to relist or delete these cards.',
 };
 
 type SelectionBarProps = {

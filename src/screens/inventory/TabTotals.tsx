@@ -2,38 +2,44 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {InventorySummary, InventoryTab} from '../../api/types';
-import {Chip, Text, type Action} from '../../components';
-import {spacing} from '../../theme';
+import {Chip, Skeleton, Text, type Action} from '../../components';
+import {spacing, useLayoutSize} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {pluralize} from '../../utils/text';
 import {TAB_WORDING} from './tabs';
 
 type TabTotalsProps = {
   tab: InventoryTab;
-  totals: InventorySummary[InventoryTab];
+  /** Undefined during the first load. */
+  totals: InventorySummary[InventoryTab] | undefined;
   isSearching: boolean;
   action?: Action & {disabled: boolean};
 };
 
-/** The tab's count and asking value, with its shortcut. */
+/** The tab's value and count, with its shortcut. Sold cards count at their sold price. */
 export function TabTotals({tab, totals, isSearching, action}: TabTotalsProps) {
+  const {isLargeText} = useLayoutSize();
+  if (!totals) {
+    return (
+      <View style={styles.row}>
+        <Skeleton width={160} />
+      </View>
+    );
+  }
   const [singular, plural] = isSearching
     ? ['match', 'matches']
     : TAB_WORDING[tab].nouns;
   return (
     <View style={styles.row}>
-      <Text variant="caption" color="textSecondary">
-        {pluralize(totals.count, singular, plural)}
-      </Text>
+      <View accessible style={!isLargeText && styles.labels}>
+        <Text variant="heading" color={tab === 'sold' ? 'success' : 'text'}>
+          {formatMoney(totals.valueCents)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {pluralize(totals.count, singular, plural)}
+        </Text>
+      </View>
       {action && <Chip variant="tinted" {...action} />}
-      <Text variant="heading" style={styles.value}>
-        {formatMoney(totals.valueCents)}
-        {tab === 'sold' && (
-          <Text variant="caption" color="textSecondary">
-            {' asking'}
-          </Text>
-        )}
-      </Text>
     </View>
   );
 }
@@ -45,8 +51,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: 10,
-    paddingHorizontal: spacing.xs,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingLeft: spacing.xs,
   },
-  value: {marginLeft: 'auto'},
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
   },
   actions: {marginVertical: -spacing.sm},
   leading: {flexGrow: 1, flexShrink: 1, paddingVertical: 11},

@@ -33,7 +33,7 @@ export function PublishFooter({state, request}: PublishFooterProps) {
 
   function getCaption(): string | undefined {
     if (!isOnline) {
-      return 'Reconnect to publish. Your cards are saved.';
+      return 'Go online to publish. Your cards are saved.';
     }
     return blockedCount > 0 && listingCount > 0
       ? `${pluralize(blockedCount, 'card')} will be left out.`

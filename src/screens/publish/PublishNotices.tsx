@@ -1,7 +1,6 @@
 import React from 'react';
 
-import {getErrorMessage} from '../../api/errors';
-import {Notice} from '../../components';
+import {LoadErrorNotice, Notice} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {pluralize} from '../../utils/text';
 import {CONNECTION_STATES} from '../connect/connectionStates';
@@ -23,11 +22,10 @@ export function PublishNotices({state}: {state: PublishPreviewState}) {
         />
       )}
       {Boolean(error) && isOnline && (
-        <Notice
-          tone="error"
+        <LoadErrorNotice
           title="Couldn’t check these cards"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: refetch}}
+          error={error}
+          onRetry={refetch}
         />
       )}
       {connection?.state === 'disconnected' && (

@@ -34,7 +34,8 @@ export const ResultRow = memo(function ResultRowContent({
         },
       ];
     }
-    if (status === 'failed') {
+    // A failed promotion is a message on a live listing, and is retried from there.
+    if (status === 'failed' || (status === 'succeeded' && message)) {
       return [
         {
           label: 'View listing',

@@ -39,7 +39,9 @@ export function getProgressAction({items}: PublishProgress): TaskAction {
 }
 
 export function getProgressTitle(progress: PublishProgress): string {
-  return ACTION_WORDING[getProgressAction(progress)].running;
+  return progress.pendingCount > 0
+    ? ACTION_WORDING[getProgressAction(progress)].running
+    : 'Results';
 }
 
 export function calculateFinishedRatio(progress: PublishProgress): number {

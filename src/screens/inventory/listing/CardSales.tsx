@@ -1,8 +1,12 @@
 import React from 'react';
 
-import {getErrorMessage} from '../../../api/errors';
 import {api} from '../../../api/tags';
-import {Notice, RowGroup, SectionLabel} from '../../../components';
+import {
+  LoadErrorNotice,
+  Notice,
+  RowGroup,
+  SectionLabel,
+} from '../../../components';
 import {IconRowSkeleton} from '../../../components/IconRowSkeleton';
 import {SaleRow} from '../../dashboard/SaleRow';
 
@@ -13,11 +17,10 @@ export function CardSales({cardId}: {cardId: string}) {
   });
   if (!currentData) {
     return error && !isFetching ? (
-      <Notice
-        tone="error"
+      <LoadErrorNotice
         title="Couldn’t load the sale"
-        message={getErrorMessage(error)}
-        action={{label: 'Retry', onPress: refetch}}
+        error={error}
+        onRetry={refetch}
       />
     ) : (
       <IconRowSkeleton rowCount={1} />

@@ -14,6 +14,7 @@ import {ListingFooter} from './ListingFooter';
 import {ListingNotices} from './ListingNotices';
 import {ListingSummary} from './ListingSummary';
 import {ListingTerms} from './ListingTerms';
+import {PromoteAction} from './PromoteAction';
 import {RepriceNotice} from './RepriceNotice';
 import {StorageLocation} from './StorageLocation';
 
@@ -72,6 +73,7 @@ function PublishedCard({card}: {card: CardView}) {
       <RepriceNotice card={card} canRevise={listing?.canRevise ?? false} />
       {card.status === 'sold' && <CardSales cardId={card.id} />}
       <ListingTerms card={card} listing={listing} />
+      {listing && <PromoteAction card={card} listing={listing} />}
       <CompsPanel cardId={card.id} />
       <StorageLocation card={card} />
       {card.status !== 'publishing' && (

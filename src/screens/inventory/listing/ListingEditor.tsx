@@ -91,7 +91,7 @@ export function ListingEditor({card}: {card: Card}) {
           )}
           {!isOnline && (
             <Text variant="footnote" color="textSecondary" align="center">
-              Reconnect to update this listing.
+              Go online to update this listing.
             </Text>
           )}
           <ActionRow

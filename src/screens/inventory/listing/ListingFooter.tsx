@@ -31,7 +31,7 @@ export function ListingFooter({card, listing}: ListingFooterProps) {
     <>
       {!isOnline && (
         <Text variant="footnote" color="textSecondary" align="center">
-          Reconnect to change this listing.
+          Go online to change this listing.
         </Text>
       )}
       {card.status === 'listed' ? (

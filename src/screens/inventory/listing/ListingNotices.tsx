@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 
-import {getErrorCode, getErrorMessage} from '../../../api/errors';
+import {getErrorCode} from '../../../api/errors';
 import type {ListingDetail, TaskAction} from '../../../api/generated';
-import {Notice} from '../../../components';
+import {LoadErrorNotice, Notice} from '../../../components';
 import type {CardView} from '../../../hooks/useCards';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {RejectedItemNotice} from '../../scan/RejectedItemNotice';
@@ -59,11 +59,10 @@ export function ListingNotices({
         />
       )}
       {hasLoadError && isOnline && (
-        <Notice
-          tone="error"
+        <LoadErrorNotice
           title="Couldn’t check this listing"
-          message={getErrorMessage(error)}
-          action={{label: 'Retry', onPress: onRetry}}
+          error={error}
+          onRetry={onRetry}
         />
       )}
     </>
