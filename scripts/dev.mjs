@@ -24,7 +24,6 @@ const {result} = concurrently(
       name: 'server',
       command: `"${PYTHON_PATH}" -m dev --port ${apiPort}`,
       cwd: SERVER_DIRECTORY,
-      env: {PREVIEW_PORT: previewPort},
     },
     {
       name: 'metro',
