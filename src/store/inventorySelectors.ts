@@ -14,9 +14,12 @@ export function selectInventoryCardIds(
   {tab, q}: InventoryFilter,
   photoFiles: PhotoFileService,
 ): string[] {
-  const remainingIds = new Set(
-    pagedIds.filter(id => selectCardView(state, id, photoFiles)?.tab === tab),
-  );
+  // This runs on every action, so views are built only for cards with queued writes.
+  const getTab = (id: string) =>
+    id in state.outbox.itemsByResourceId
+      ? selectCardView(state, id, photoFiles)?.tab
+      : state.cards[id]?.tab;
+  const remainingIds = new Set(pagedIds.filter(id => getTab(id) === tab));
   const queuedCards = q?.trim() ? [] : selectQueuedCardViews(state, photoFiles);
   const arrivingIds = queuedCards
     .filter(card => card.tab === tab && !remainingIds.has(card.id))
