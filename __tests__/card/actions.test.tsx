@@ -1,7 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import type {Card} from '../../src/api/types';
-import {buildCard} from '../support';
+import {buildCard, installFakeTimers} from '../support';
 import {pressControl, renderCardDetail} from './renderCardDetail';
+
+installFakeTimers();
 
 it('replaces a corrected detail with the new reading after Identify again', async () => {
   const card = buildCard({status: 'needs_review'});

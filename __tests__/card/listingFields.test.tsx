@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {buildCard} from '../support';
+import {buildCard, installFakeTimers} from '../support';
 import {pressControl, renderCardDetail, typeText} from './renderCardDetail';
+
+installFakeTimers();
 
 describe('title', () => {
   it('drops the condition word first for a long parallel name', async () => {

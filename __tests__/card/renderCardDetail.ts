@@ -3,13 +3,6 @@ import type {Card} from '../../src/api/types';
 import {CardDetailScreen} from '../../src/screens/card/CardDetailScreen';
 import {renderScreen, StubServer} from '../support';
 
-// A real debounce timer could fire between two `act` calls.
-beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-});
-
 /** Opens the first of `cards`. Edits stay queued, so the server's cards are fixed. */
 export async function renderCardDetail(...cards: Card[]) {
   const server = new StubServer(cards).on(

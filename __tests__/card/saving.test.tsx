@@ -1,6 +1,8 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {buildCard} from '../support';
+import {buildCard, installFakeTimers} from '../support';
 import {pressControl, renderCardDetail, typeText} from './renderCardDetail';
+
+installFakeTimers();
 
 const UNCERTAIN_PARALLEL = {
   status: 'needs_review' as const,

@@ -11,6 +11,7 @@ import {ConnectAccountScreen} from '../../src/screens/connect/ConnectAccountScre
 import {
   buildUser,
   createErrorResponse,
+  pressButton,
   renderScreen,
   StubServer,
 } from '../support';
@@ -69,10 +70,6 @@ async function openScreen(server: StubServer) {
         expect(app.navigation.getCurrentRoute()).toMatchObject(OPENER),
       ),
   };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function startConsent() {

@@ -5,10 +5,14 @@ import {DashboardScreen} from '../../src/screens/dashboard/DashboardScreen';
 import {
   buildUser,
   createErrorResponse,
+  installFakeTimers,
+  pressButton,
   renderScreen,
   StubServer,
 } from '../support';
 import {buildDashboard, buildOrderToShip, buildSale} from './factories';
+
+installFakeTimers();
 
 const SYNC_ROUTE = 'POST /sales/sync';
 
@@ -24,10 +28,6 @@ async function renderDashboard(server: StubServer) {
   const app = await renderScreen('Dashboard', DashboardScreen, {server});
   await screen.findByTestId('net-total');
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 it('shows zero totals and "No sales yet" for a new account', async () => {

@@ -6,8 +6,15 @@ import {
   setRangeBound,
 } from '../../src/screens/dashboard/exportRanges';
 import {ExportScreen} from '../../src/screens/dashboard/ExportScreen';
-import {createErrorResponse, renderScreen, StubServer} from '../support';
+import {
+  createErrorResponse,
+  installFakeTimers,
+  renderScreen,
+  StubServer,
+} from '../support';
 import {buildDashboard, buildSale, sumSales} from './factories';
+
+installFakeTimers();
 
 const MARCH = {startDate: '2026-03-01', endDate: '2026-03-31'};
 const FILE_NAME = 'flipstack-sales-2026-03-01-to-2026-03-31.csv';

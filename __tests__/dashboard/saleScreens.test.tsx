@@ -6,8 +6,10 @@ import {SaleDetailScreen} from '../../src/screens/dashboard/SaleDetailScreen';
 import {SalesScreen} from '../../src/screens/dashboard/SalesScreen';
 import {describeShipBy} from '../../src/screens/dashboard/shipBy';
 import {ToShipScreen} from '../../src/screens/dashboard/ToShipScreen';
-import {renderScreen, StubServer} from '../support';
+import {installFakeTimers, renderScreen, StubServer} from '../support';
 import {buildOrderToShip, buildSale} from './factories';
+
+installFakeTimers();
 
 describe('sale detail', () => {
   const POSTAGE_ROUTE = 'PUT /sales/:id/postage';

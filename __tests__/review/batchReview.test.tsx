@@ -8,9 +8,12 @@ import {
   BATCH_ID,
   buildCard,
   createErrorResponse,
+  installFakeTimers,
   renderScreen,
   StubServer,
 } from '../support';
+
+installFakeTimers();
 
 async function renderBatchReview(...cards: Card[]) {
   const server = new StubServer(cards);
@@ -229,6 +232,17 @@ describe('rows', () => {
     expect(getCardName.mock.calls.map(([card]) => card.player)).toEqual([
       'Derek Sato',
     ]);
+  });
+
+  it('offers Inventory once every card is published', async () => {
+    const {navigation} = await renderBatchReview(buildCard({status: 'listed'}));
+
+    await pressControl('View in Inventory');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Home',
+      params: {screen: 'Inventory'},
+    });
   });
 
   it('mounts a fraction of a 500-card batch', async () => {

@@ -7,9 +7,16 @@ import {MAX_BATCH_CARD_COUNT} from '../../src/api/types';
 import type {RootStackParamList} from '../../src/navigation/types';
 import {BatchReviewScreen} from '../../src/screens/review/BatchReviewScreen';
 import {CameraScreen} from '../../src/screens/scan/CameraScreen';
-import {BATCH_ID, buildCard, renderScreen} from '../support';
+import {
+  BATCH_ID,
+  buildCard,
+  installFakeTimers,
+  pressButton,
+  renderScreen,
+} from '../support';
 import {FakeCardServer} from '../support/fakeCardServer';
-import {press} from './press';
+
+installFakeTimers();
 
 async function renderCamera({
   camera = {} as Partial<MemoryCamera>,
@@ -29,7 +36,7 @@ async function renderCamera({
 
 async function takePhotos(shotCount: number) {
   for (let index = 0; index < shotCount; index += 1) {
-    await press('Take photo');
+    await pressButton('Take photo');
   }
 }
 
@@ -59,7 +66,7 @@ describe('pairing', () => {
     const {server, navigation} = await renderCamera();
 
     await takePhotos(6);
-    await press('Done');
+    await pressButton('Done');
 
     expect(navigation.getCurrentRoute()?.name).toBe('BatchReview');
     expect(await screen.findAllByText(/^Card \d$/)).toHaveLength(3);
@@ -133,7 +140,7 @@ describe('corrections', () => {
     const {server} = await renderCamera();
     await takePhotos(1);
 
-    await press('Undo last shot');
+    await pressButton('Undo last shot');
     await takePhotos(2);
 
     await expectPhotoPairs(server, [['camera://2', 'camera://3']]);
@@ -144,7 +151,7 @@ describe('corrections', () => {
     await takePhotos(2);
     await expectPhotoPairs(server, [['camera://1', 'camera://2']]);
 
-    await press('Undo last shot');
+    await pressButton('Undo last shot');
     await takePhotos(1);
 
     await expectPhotoPairs(server, [['camera://1', 'camera://3']]);
@@ -161,9 +168,9 @@ describe('corrections', () => {
   it('asks about an unpaired front on Done, and can discard it', async () => {
     const {navigation, deviceServices} = await renderCamera();
     await takePhotos(3);
-    await press('Done');
+    await pressButton('Done');
 
-    await press('Discard it and finish');
+    await pressButton('Discard it and finish');
 
     expect(navigation.getCurrentRoute()?.name).toBe('BatchReview');
     await waitFor(() => expect(deviceServices.photoFiles.files.size).toBe(0));
@@ -172,9 +179,9 @@ describe('corrections', () => {
   it('swaps the sides of a card from the strip', async () => {
     const {server} = await renderCamera();
     await takePhotos(2);
-    await press('Card 1, $19');
+    await pressButton('Card 1, $19');
 
-    await press('Swap front and back');
+    await pressButton('Swap front and back');
 
     await expectPhotoPairs(server, [['camera://2', 'camera://1']]);
   });
@@ -197,14 +204,14 @@ describe('picker', () => {
   async function pickPhotos(uris: string[]) {
     const result = await renderCamera({camera: {isDevicePresent: false}});
     result.deviceServices.photoPicker.photosToPick = uris.map(uri => ({uri}));
-    await press('Choose photos');
+    await pressButton('Choose photos');
     return result;
   }
 
   it('pairs picked photos in order', async () => {
     const {server} = await pickPhotos(['a', 'b', 'c', 'd']);
 
-    await press('Add 2 cards');
+    await pressButton('Add 2 cards');
 
     await expectPhotoPairs(server, [
       ['a', 'b'],
@@ -216,7 +223,7 @@ describe('picker', () => {
     const {server} = await pickPhotos(['a', 'b', 'c', 'd']);
 
     fireEvent.press(screen.getByText('All fronts first'));
-    await press('Add 2 cards');
+    await pressButton('Add 2 cards');
 
     await expectPhotoPairs(server, [
       ['a', 'c'],
@@ -227,9 +234,9 @@ describe('picker', () => {
   it('pairs the remaining photos when one is left out', async () => {
     const {server} = await pickPhotos(['a', 'stray', 'b']);
 
-    await press('Card 1 back');
-    await press('Leave out photo');
-    await press('Add 1 card');
+    await pressButton('Card 1 back');
+    await pressButton('Leave out photo');
+    await pressButton('Add 1 card');
 
     await expectPhotoPairs(server, [['a', 'b']]);
   });
@@ -258,7 +265,7 @@ describe('device states', () => {
       camera: {permission: 'denied'},
     });
 
-    await press('Open settings');
+    await pressButton('Open settings');
 
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     expect(deviceServices.links.settingsOpenCount).toBe(1);

@@ -3,9 +3,8 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createMemoryServices} from '../../dev/standIns/memory';
 import {CameraScreen} from '../../src/screens/scan/CameraScreen';
 import {ScanScreen} from '../../src/screens/scan/ScanScreen';
-import {BATCH_ID, buildBatch, renderScreen} from '../support';
+import {BATCH_ID, buildBatch, pressButton, renderScreen} from '../support';
 import {FakeCardServer, INVALID_PHOTO} from '../support/fakeCardServer';
-import {press} from './press';
 
 function renderScan({
   server = new FakeCardServer(),
@@ -25,10 +24,10 @@ function createServerWithDraftBatch() {
 }
 
 async function scanOneCardAndLeave() {
-  await press('Start scanning');
-  await press('Take photo');
-  await press('Take photo');
-  await press('Close camera');
+  await pressButton('Start scanning');
+  await pressButton('Take photo');
+  await pressButton('Take photo');
+  await pressButton('Close camera');
 }
 
 it('explains the four steps on first use', async () => {
@@ -44,7 +43,7 @@ it('explains a denied camera permission and offers Settings', async () => {
   deviceServices.camera.permission = 'denied';
   await renderScan({deviceServices});
 
-  await press('Open settings');
+  await pressButton('Open settings');
 
   expect(screen.getByText(/needs the camera to photograph/)).toBeOnTheScreen();
   expect(deviceServices.links.settingsOpenCount).toBe(1);
@@ -53,7 +52,7 @@ it('explains a denied camera permission and offers Settings', async () => {
 it('resumes a draft batch in the camera', async () => {
   const {navigation} = await renderScan({server: createServerWithDraftBatch()});
 
-  await press(/^Resume scanning/);
+  await pressButton(/^Resume scanning/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Camera',
@@ -63,11 +62,11 @@ it('resumes a draft batch in the camera', async () => {
 
 it('shows a storage label saved offline', async () => {
   const {setOnline} = await renderScan({server: createServerWithDraftBatch()});
-  await press(/^Storage label for/);
+  await pressButton(/^Storage label for/);
   await setOnline(false);
 
   fireEvent.changeText(screen.getByPlaceholderText('Box 3'), ' Binder 2 ');
-  await press('Save label');
+  await pressButton('Save label');
 
   expect(screen.getByText('Binder 2')).toBeOnTheScreen();
 });
@@ -89,8 +88,8 @@ it('shows why a photo was refused and discards its card', async () => {
   await scanOneCardAndLeave();
   await screen.findByText('That isn’t a photo.');
 
-  await press('Discard');
-  await press('Discard card');
+  await pressButton('Discard');
+  await pressButton('Discard card');
 
   await waitFor(() => expect(server.cards).toEqual([]));
 });

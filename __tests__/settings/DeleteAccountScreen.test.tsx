@@ -1,12 +1,16 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {DeleteAccountScreen} from '../../src/screens/settings/DeleteAccountScreen';
-import {createErrorResponse, renderScreen, USER_ID} from '../support';
 import {
-  buildInventorySummary,
-  createSellerServer,
+  createErrorResponse,
+  installFakeTimers,
   pressButton,
-} from './support';
+  renderScreen,
+  USER_ID,
+} from '../support';
+import {buildInventorySummary, createSellerServer} from './support';
+
+installFakeTimers();
 
 const END_ALL_ROUTE = 'POST /listings/end-all';
 const PROGRESS_ROUTE = 'GET /listings/progress';
@@ -82,7 +86,7 @@ it('keeps the account when the seller leaves while listings end', async () => {
 
   await act(async () => navigation.goBack());
   finishEnding();
-  await act(() => new Promise<void>(resolve => setTimeout(resolve, 1500)));
+  await act(() => jest.advanceTimersByTimeAsync(1500));
 
   expect(countDeletions()).toBe(0);
 });

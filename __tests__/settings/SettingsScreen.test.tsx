@@ -13,8 +13,8 @@ import {useCardActions} from '../../src/hooks/useCardActions';
 import {PoliciesScreen} from '../../src/screens/settings/PoliciesScreen';
 import {SettingsScreen} from '../../src/screens/settings/SettingsScreen';
 import {buildConnection} from '../connect/factories';
-import {createErrorResponse, renderScreen} from '../support';
-import {createSellerServer, pressButton} from './support';
+import {createErrorResponse, pressButton, renderScreen} from '../support';
+import {createSellerServer} from './support';
 
 const APP_POLICY: PolicyInUse = {
   slot: 'ground',

@@ -1,5 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-
 import type {UserUpdate} from '../../src/api/generated';
 import {buildConnection} from '../connect/factories';
 import {buildUser, StubServer} from '../support';
@@ -30,8 +28,4 @@ export function createSellerServer(): StubServer {
         postageCents: POSTAGE_CENTS[String(query.get('shippingMethod'))],
       },
     }));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }

@@ -1,5 +1,7 @@
 import type {Batch, Card} from '../../src/api/generated';
 import {createBatch, expect, test} from '../support';
+import {openCamera, takePhotos} from '../support/camera';
+import {expectText, pressButton} from '../support/page';
 
 test('corrects, prices and saves a stack of cards', async ({
   app,
@@ -90,4 +92,19 @@ test('keeps a 300-card batch virtualised and scrolled behind a card', async ({
 
   await expect(page.getByRole('button', {name: 'Review next'})).toBeVisible();
   await expect(page.getByText('Asking value')).not.toBeInViewport();
+});
+
+test('compares the grades of a scanned card without eBay', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await openCamera(page);
+  await takePhotos(page, 2);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Mateo Vargas, Identified/);
+
+  await pressButton(page, 'Grade?');
+
+  await expectText(page, /^PSA 10/);
 });

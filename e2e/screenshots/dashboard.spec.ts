@@ -63,6 +63,7 @@ for (const name of ['dashboard', 'sales', 'to-ship', 'export']) {
 
 test('sale loading and error', async ({app, page}) => {
   await app.signIn('empty');
+  await app.failRequests('GET /sales/');
   const release = await app.holdRequests('GET /sales/');
   await page.goto(`/sales/${randomUUID()}`);
   await expect(page.getByLabel('Loading').last()).toBeVisible();

@@ -51,6 +51,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
   const nextCard = sortedCards.find(needsSaving);
   const unpricedIds = sortedCards.filter(needsPrice).map(card => card.id);
   const totals = summarizeBatch(cards);
+  const hasDrafts = totals.publishedCount < totals.cardCount;
 
   // Android's back button leaves editing before it leaves the screen.
   usePreventRemove(isEditing, selection.stopEditing);
@@ -96,11 +97,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
           />
         )
       }
-      footer={
-        totals.publishedCount < totals.cardCount
-          ? draftsFooter
-          : publishedFooter
-      }>
+      footer={hasDrafts ? draftsFooter : publishedFooter}>
       <FlashList
         data={sortedCards}
         keyExtractor={card => card.id}
@@ -149,6 +146,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
           <ReviewRow
             card={card}
             isEditing={isEditing}
+            hasCheckbox={hasDrafts}
             isSelectable={selection.isSelectable(card)}
             isSelected={selection.isSelected(card)}
             onOpen={openCard}

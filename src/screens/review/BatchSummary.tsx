@@ -9,6 +9,7 @@ import {
   type ColorName,
 } from '../../theme';
 import {formatMoney} from '../../utils/money';
+import {pluralize} from '../../utils/text';
 import type {BatchTotals} from './batchRules';
 
 function describeProgress(totals: BatchTotals): string {
@@ -31,8 +32,11 @@ function describeRemainingWork(totals: BatchTotals): string {
   if (identifiedCount > 0) {
     return `${identifiedCount} to approve`;
   }
+  if (totals.publishedCount === totals.cardCount) {
+    return pluralize(totals.cardCount, 'card');
+  }
   return totals.publishedCount > 0
-    ? `${totals.publishedCount} on eBay`
+    ? `${totals.publishedCount} published`
     : 'All reviewed';
 }
 

@@ -24,6 +24,8 @@ import {canApprove} from './batchRules';
 type ReviewRowProps = {
   card: CardView;
   isEditing: boolean;
+  /** False once the whole batch is published. */
+  hasCheckbox: boolean;
   isSelectable: boolean;
   isSelected: boolean;
   onOpen: (card: CardView) => void;
@@ -67,6 +69,7 @@ function getProblem(card: CardView): string | null | undefined {
 export const ReviewRow = memo(function ReviewRowContent({
   card,
   isEditing,
+  hasCheckbox,
   isSelectable,
   isSelected,
   onOpen,
@@ -89,13 +92,15 @@ export const ReviewRow = memo(function ReviewRowContent({
 
   return (
     <Panel testID="review-row" style={styles.panel}>
-      <View style={styles.row}>
-        <Checkbox
-          label={`Select ${name}`}
-          isChecked={isSelected}
-          disabled={!isSelectable}
-          onPress={() => onToggle(card.id)}
-        />
+      <View style={[styles.row, !hasCheckbox && styles.inset]}>
+        {hasCheckbox && (
+          <Checkbox
+            label={`Select ${name}`}
+            isChecked={isSelected}
+            disabled={!isSelectable}
+            onPress={() => onToggle(card.id)}
+          />
+        )}
         <Touchable
           aria-label={joinParts(
             [name, formatDraftStatus(card), price, card.title, terms, problem],
@@ -186,6 +191,7 @@ function PhotoPair({card, width}: {card: CardView; width: number}) {
 const styles = StyleSheet.create({
   panel: {padding: 0, gap: 0, marginBottom: spacing.sm},
   row: {flexDirection: 'row'},
+  inset: {paddingLeft: spacing.md},
   content: {
     flex: 1,
     gap: 10,

@@ -63,11 +63,11 @@ export function BatchRow({
   onEditLabel,
   onResume,
 }: BatchRowProps) {
-  const {isLargeText} = useLayoutSize();
+  const {isCompact, isLargeText} = useLayoutSize();
   const title = batch.storageLabel || formatDateTime(batch.createdAt);
   const details = joinParts([
     pluralize(batch.cardCount, 'card'),
-    batch.storageLabel && formatDate(batch.createdAt),
+    !isCompact && batch.storageLabel && formatDate(batch.createdAt),
   ]);
   const value = batch.valueCents > 0 && formatMoney(batch.valueCents);
   const chip = getStatusChip(batch);

@@ -82,7 +82,7 @@ export function ConnectionPanel({
       <View style={styles.account}>
         <IconBadge name="storefront-outline" size={44} />
         <View style={styles.labels}>
-          <Text variant="heading" numberOfLines={isLargeText ? 2 : 1}>
+          <Text variant="heading" numberOfLines={isLargeText ? undefined : 1}>
             {joinParts(['eBay', username])}
           </Text>
           <View style={styles.status}>

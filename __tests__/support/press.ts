@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-/** Presses a button and lets pending work finish, without awaiting its handler. */
-export async function press(name: string | RegExp): Promise<void> {
+/** Waits for the button, presses it, and flushes the promises that it starts. */
+export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', {name});
   await act(async () => {
     fireEvent.press(button);
