@@ -144,6 +144,16 @@ describe('a selection', () => {
   });
 });
 
+it('leads from an empty Listed tab to the cards that can be relisted', async () => {
+  await renderInventory([buildCard(), buildCard({status: 'ended'})], {
+    tab: 'listed',
+  });
+
+  await pressEnabled('Go to Ended');
+
+  expect(await screen.findByText('1 ended listing')).toBeVisible();
+});
+
 it('reviews every draft with one tap', async () => {
   const cards = [buildCard(), buildCard({player: 'Derek Sato'})];
   const {navigation} = await renderInventory(cards);

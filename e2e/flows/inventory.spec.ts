@@ -56,6 +56,23 @@ test('marks down the listings older than 30 days', async ({api, app, page}) => {
   );
 });
 
+test('replaces the tab bar with the selection’s actions', async ({
+  api,
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await createBatch(api, [0.94]);
+  await page.goto('/inventory');
+  const dashboardTab = page.getByRole('tab', {name: 'Dashboard'});
+
+  await getButton(page, 'Select cards').click();
+  await expect(dashboardTab).toBeHidden();
+  await getButton(page, 'Stop selecting').click();
+
+  await expect(dashboardTab).toBeVisible();
+});
+
 test('pages through 300 cards and keeps each tab’s scroll position', async ({
   app,
   page,

@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/bottom-tabs';
 import React from 'react';
 import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {InventoryScreen} from '../screens/inventory/InventoryScreen';
@@ -12,8 +11,7 @@ import {ScanScreen} from '../screens/scan/ScanScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useTheme} from '../theme';
 import type {HomeTabParamList} from './types';
-
-const TAB_BAR_HEIGHT = 56;
+import {useTabBarStyle} from './useTabBarStyle';
 
 const TAB_ICONS: Record<keyof HomeTabParamList, IconName> = {
   Scan: 'line-scan',
@@ -37,7 +35,7 @@ function createTabIcon(
 
 export function HomeTabs() {
   const {colors} = useTheme();
-  const insets = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
   return (
     <Tab.Navigator
       screenOptions={({route}) => ({
@@ -47,7 +45,7 @@ export function HomeTabs() {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+        tabBarStyle,
       })}>
       {/* Tab order: Scan, Inventory, Dashboard, Settings. */}
       <Tab.Screen name="Scan" component={ScanScreen} />

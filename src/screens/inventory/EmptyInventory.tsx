@@ -6,6 +6,15 @@ import {EmptyState, type Action} from '../../components';
 import {pluralize} from '../../utils/text';
 import {findFirstTabWithCards, TAB_WORDING, TABS} from './tabs';
 
+/** The tabs whose cards can fill each tab, nearest first. */
+const SOURCE_TABS: Record<InventoryTab, InventoryTab[]> = {
+  draft: [],
+  ready: ['draft'],
+  listed: ['ready', 'ended', 'draft'],
+  sold: ['listed', 'ready', 'draft'],
+  ended: ['listed', 'ready', 'draft'],
+};
+
 type EmptyInventoryProps = {
   tab: InventoryTab;
   searchText: string;
@@ -61,10 +70,7 @@ export function EmptyInventory({
       />
     );
   }
-  // The nearest earlier tab with cards is the one that fills this one.
-  const sourceTab = TABS.slice(0, TABS.indexOf(tab))
-    .reverse()
-    .find(value => value !== 'sold' && summary?.[value].count);
+  const sourceTab = SOURCE_TABS[tab].find(value => summary?.[value].count);
   return (
     <EmptyState
       {...TAB_WORDING[tab].empty}

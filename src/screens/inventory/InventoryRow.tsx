@@ -55,6 +55,10 @@ function useRowAction(card: CardView): RowAction | undefined {
   return undefined;
 }
 
+function isAwaitingOrder(card: CardView): boolean {
+  return card.status === 'sold' && card.soldPriceCents === null;
+}
+
 function describePriceNote(card: CardView): string {
   if (card.soldPriceCents !== null) {
     return 'Sale price';
@@ -65,8 +69,7 @@ function describePriceNote(card: CardView): string {
     }
     return card.compsStatus === 'pending' ? 'Pricing…' : 'No price';
   }
-  // The listing has sold, and its order has not been synced yet.
-  if (card.status === 'sold') {
+  if (isAwaitingOrder(card)) {
     return card.format === 'auction' ? 'Starting bid' : 'Asking';
   }
   return SHIPPING_LABELS[card.shippingMethod];
@@ -101,6 +104,10 @@ function CardRow({
   const priceCents = card.soldPriceCents ?? card.priceCents;
   const price = priceCents === null ? '' : formatMoney(priceCents);
   const priceNote = describePriceNote(card);
+  // A narrow row keeps only the notes without which its price would mislead.
+  const isPriceNoteVisible =
+    priceNote !== '' &&
+    (!isCompact || priceCents === null || isAwaitingOrder(card));
   const listingChip = describeListing(card, now);
   const status = listingChip?.label ?? formatDraftStatus(card);
   const problem = getProblem(card);
@@ -139,22 +146,31 @@ function CardRow({
           width={isCompact ? 44 : 52}
         />
         <View style={styles.content}>
-          <View style={!isLargeText && styles.columns}>
-            <View style={!isLargeText && styles.labels}>
-              <Text variant="heading" numberOfLines={2}>
+          <View>
+            <View style={!isLargeText && styles.line}>
+              <Text
+                variant="heading"
+                numberOfLines={2}
+                style={!isLargeText && styles.label}>
                 {name}
               </Text>
+              {price !== '' && <Text variant="heading">{price}</Text>}
+            </View>
+            <View style={!isLargeText && styles.line}>
               {description !== '' && (
-                <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={2}
+                  style={!isLargeText && styles.label}>
                   {description}
                 </Text>
               )}
-            </View>
-            <View style={!isLargeText && styles.price}>
-              {price !== '' && <Text variant="heading">{price}</Text>}
-              <Text variant="footnote" color="textSecondary">
-                {priceNote}
-              </Text>
+              {isPriceNoteVisible && (
+                <Text variant="footnote" color="textSecondary">
+                  {priceNote}
+                </Text>
+              )}
             </View>
           </View>
           {listingChip ? (
@@ -198,7 +214,6 @@ const styles = StyleSheet.create({
   },
   tallRow: {alignItems: 'flex-start'},
   content: {flex: 1, gap: 5},
-  columns: {flexDirection: 'row', gap: spacing.sm},
-  labels: {flex: 1},
-  price: {alignItems: 'flex-end', gap: 1},
+  line: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
+  label: {flex: 1},
 });

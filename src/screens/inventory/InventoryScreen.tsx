@@ -15,7 +15,7 @@ import {
 import {useInventoryList} from '../../hooks/useInventory';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {TabScreenProps} from '../../navigation/types';
-import {spacing} from '../../theme';
+import {spacing, useLayoutSize} from '../../theme';
 import {toOptions} from '../../utils/cardLabels';
 import {formatCount} from '../../utils/text';
 import {ToShipEntry} from '../dashboard/ToShipEntry';
@@ -38,6 +38,7 @@ const MAX_SEARCH_LENGTH = 100;
 export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
   const {navigation} = props;
   const isOnline = useIsOnline();
+  const {isLargeText} = useLayoutSize();
   const {filter, summary, searchInput, setSearchInput, setSort, setTab} =
     useInventoryFilter(props);
   const {tab, sort, q: searchText} = filter;
@@ -170,7 +171,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
       <View style={styles.search}>
         <SearchField
           label="Search inventory"
-          placeholder="Player, set or number"
+          placeholder={isLargeText ? 'Search' : 'Player, set or number'}
           maxLength={MAX_SEARCH_LENGTH}
           value={searchInput}
           onChangeText={setSearchInput}
@@ -188,7 +189,7 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
         onOffsetChange={saveOffset}
         placeholder={renderPlaceholder()}
         header={
-          <View style={styles.listHeader}>
+          <View style={!hasCards && !list.isLoading && styles.emptyHeader}>
             <ProgressBanner style={styles.banner} />
             {tab === 'sold' && <ToShipEntry style={styles.banner} />}
             {(list.isLoading || (hasCards && totals)) && (
@@ -217,6 +218,6 @@ export function InventoryScreen(props: TabScreenProps<'Inventory'>) {
 
 const styles = StyleSheet.create({
   search: {paddingHorizontal: spacing.lg, marginBottom: spacing.xs},
-  listHeader: {paddingBottom: 2},
+  emptyHeader: {paddingBottom: spacing.lg},
   banner: {marginTop: spacing.sm},
 });

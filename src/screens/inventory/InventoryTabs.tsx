@@ -3,7 +3,13 @@ import {ScrollView} from 'react-native';
 
 import type {InventorySummary, InventoryTab} from '../../api/types';
 import {Text, Touchable} from '../../components';
-import {createThemedStyles, radii, sizes, spacing} from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  useLayoutSize,
+} from '../../theme';
 import {formatCount, joinParts} from '../../utils/text';
 import {TAB_WORDING, TABS} from './tabs';
 
@@ -67,13 +73,18 @@ type TabButtonProps = {
 
 function TabButton({label, count, isSelected, onPress}: TabButtonProps) {
   const styles = useStyles();
+  const {isLargeText} = useLayoutSize();
   return (
     <Touchable
       role="tab"
       aria-label={joinParts([label, count && formatCount(count)], ' ')}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, isSelected && styles.selectedTab]}>
+      style={[
+        styles.tab,
+        isLargeText && styles.wideTab,
+        isSelected && styles.selectedTab,
+      ]}>
       <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </Text>
@@ -91,7 +102,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexGrow: 0,
     flexShrink: 0,
     marginHorizontal: spacing.lg,
-    marginVertical: spacing.xs,
+    marginTop: spacing.xs,
+    marginBottom: 6,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
@@ -104,6 +116,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.md - 3,
+  },
+  wideTab: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   selectedTab: {backgroundColor: colors.primary},
 }));

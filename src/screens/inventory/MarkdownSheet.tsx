@@ -21,6 +21,9 @@ export function useMarkdownPlan(rule: MarkdownRule | null): PlanState {
   return {
     plan: query.error ? undefined : query.currentData,
     skipReason: 'auctions and lowest prices stay as they are',
+    emptyMessage: rule?.olderThanDays
+      ? `None is older than ${rule.olderThanDays} days.`
+      : undefined,
     isLoading: query.isFetching && !query.currentData,
     error: query.error,
     refetch: query.refetch,

@@ -23,6 +23,8 @@ export interface PlanState {
   plan: RepricePlan | undefined;
   /** Completes "Skips 2 listings: …". */
   skipReason: string;
+  /** Shown when no listing matches, so that none is skipped either. */
+  emptyMessage?: string;
   isLoading?: boolean;
   error?: unknown;
   refetch?: () => void;
@@ -103,7 +105,14 @@ export function PlanSheet({
   );
 }
 
-function PlanOutcome({plan, skipReason, isLoading, error, refetch}: PlanState) {
+function PlanOutcome({
+  plan,
+  skipReason,
+  emptyMessage,
+  isLoading,
+  error,
+  refetch,
+}: PlanState) {
   if (isLoading) {
     return (
       <>
@@ -133,7 +142,10 @@ function PlanOutcome({plan, skipReason, isLoading, error, refetch}: PlanState) {
     return (
       <Notice
         tone="neutral"
-        message={joinParts(['No listings would change.', skippedNote], ' ')}
+        message={joinParts(
+          ['No listings would change.', skippedNote || emptyMessage],
+          ' ',
+        )}
       />
     );
   }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {shallowEqual} from 'react-redux';
 
 import type {InventoryTab} from '../../api/types';
@@ -32,6 +33,8 @@ type SelectionBarProps = {
 export function SelectionBar({tab, cardIds, onDone}: SelectionBarProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  // The tab bar is hidden, so this bar clears the home indicator itself.
+  const paddingBottom = Math.max(0, useSafeAreaInsets().bottom - spacing.md);
   const {photoFiles} = useDeviceServices();
   const deleteDrafts = useDeleteDrafts();
   const {endListings, deleteCards} = useListingActions();
@@ -105,7 +108,7 @@ export function SelectionBar({tab, cardIds, onDone}: SelectionBarProps) {
           {OFFLINE_REASONS[tab]}
         </Text>
       )}
-      <View style={styles.bar}>
+      <View style={[styles.bar, {paddingBottom}]}>
         {tab !== 'listed' && (
           <IconButton
             icon="trash-can-outline"

@@ -1,8 +1,9 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useLayoutEffect, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
 import {MAX_SELECTION_COUNT} from '../../api/listingQueries';
+import {useTabBarStyle} from '../../navigation/useTabBarStyle';
 
 /**
  * `selectedIds` is null outside selection mode, which ends when the screen
@@ -25,6 +26,13 @@ export function useInventorySelection() {
       return nextIds;
     });
   }, []);
+
+  // The selection's actions replace the tab bar, which keeps them below a snackbar.
+  const navigation = useNavigation();
+  const tabBarStyle = useTabBarStyle(isSelecting);
+  useLayoutEffect(() => {
+    navigation.setOptions({tabBarStyle});
+  }, [navigation, tabBarStyle]);
 
   useFocusEffect(useCallback(() => stopSelecting, [stopSelecting]));
 

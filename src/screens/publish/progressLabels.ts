@@ -13,16 +13,33 @@ interface ActionWording {
   succeeded: string;
   /** Completes "3 of 4 …". */
   participle: string;
+  icon: IconName;
 }
 
 const ACTION_WORDING: Record<TaskAction, ActionWording> = {
-  publish: {running: 'Publishing', succeeded: 'Live', participle: 'published'},
-  revise: {running: 'Updating', succeeded: 'Updated', participle: 'updated'},
-  end: {running: 'Ending', succeeded: 'Ended', participle: 'ended'},
+  publish: {
+    running: 'Publishing',
+    succeeded: 'Live',
+    participle: 'published',
+    icon: 'upload',
+  },
+  revise: {
+    running: 'Updating',
+    succeeded: 'Updated',
+    participle: 'updated',
+    icon: 'tag-outline',
+  },
+  end: {
+    running: 'Ending',
+    succeeded: 'Ended',
+    participle: 'ended',
+    icon: 'stop-circle-outline',
+  },
   promote: {
     running: 'Promoting',
     succeeded: 'Promoted',
     participle: 'promoted',
+    icon: 'bullhorn-outline',
   },
 };
 
@@ -52,14 +69,14 @@ export function calculateFinishedRatio(progress: PublishProgress): number {
 export function describeProgress(progress: PublishProgress): StatusAppearance {
   const {totalCount, pendingCount, succeededCount, failedCount} = progress;
   const action = getProgressAction(progress);
-  const {running, participle} = ACTION_WORDING[action];
+  const {running, participle, icon} = ACTION_WORDING[action];
   const total = formatCount(totalCount);
   if (pendingCount > 0) {
     const currentNumber = formatCount(totalCount - pendingCount + 1);
     return {
       label: `${running} ${currentNumber} of ${total}`,
       tone: 'primary',
-      icon: 'upload',
+      icon,
     };
   }
   if (failedCount > 0) {
@@ -103,7 +120,7 @@ export function describeNextStep(progress: PublishProgress): string {
 }
 
 export function describeResult(item: ProgressItem): StatusAppearance {
-  const {running, succeeded, participle} = ACTION_WORDING[item.action];
+  const {running, succeeded, participle, icon} = ACTION_WORDING[item.action];
   if (item.status === 'succeeded') {
     return {label: succeeded, tone: 'success', icon: 'check'};
   }
@@ -114,7 +131,7 @@ export function describeResult(item: ProgressItem): StatusAppearance {
     return {label: `Not ${participle}`, tone: 'error', icon: 'alert-circle'};
   }
   return item.isRunning
-    ? {label: running, tone: 'primary', icon: 'upload'}
+    ? {label: running, tone: 'primary', icon}
     : {label: 'Waiting', tone: 'neutral', icon: 'clock-outline'};
 }
 

@@ -41,7 +41,9 @@ function listFacts({card, listing}: ListingTermsProps) {
   const isLive = card.status === 'listed';
   return Object.entries({
     [getPriceLabel(card)]:
-      card.soldPriceCents !== null && formatMoney(card.priceCents ?? 0),
+      card.soldPriceCents !== null &&
+      card.soldPriceCents !== card.priceCents &&
+      formatMoney(card.priceCents ?? 0),
     Shipping: joinParts([
       SHIPPING_LABELS[card.shippingMethod],
       listing && formatMoney(listing.shippingChargeCents),

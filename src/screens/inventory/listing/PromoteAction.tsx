@@ -21,7 +21,7 @@ export function PromoteAction({card, listing}: PromoteActionProps) {
             title={card.promote ? 'Retry promotion' : 'Promote'}
             subtitle={
               isOnline
-                ? `Reach more buyers for ${card.promoteRate}% of the sale`
+                ? `Reach more buyers at ${card.promoteRate}%`
                 : 'Go online to promote'
             }
             disabled={!isOnline}

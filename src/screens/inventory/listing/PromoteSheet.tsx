@@ -71,7 +71,7 @@ export function PromoteSheet({card, onDismiss}: PromoteSheetProps) {
         min={MIN_PROMOTE_RATE}
         max={MAX_PROMOTE_RATE}
         step={1}
-        onChange={rate => setPromoteRate(Number(rate.toFixed(1)))}
+        onChange={setPromoteRate}
       />
       <Text variant="caption" color="textSecondary">
         The rate applies to the sale’s total, with shipping and tax. To change
