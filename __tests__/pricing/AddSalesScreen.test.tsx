@@ -184,5 +184,5 @@ it('disables the preview offline', async () => {
 
   await setOnline(false);
 
-  expect(screen.getByLabelText('Reconnect to preview')).toBeDisabled();
+  expect(screen.getByLabelText('Go online to preview')).toBeDisabled();
 });

@@ -28,7 +28,7 @@ test('keeps a dropped sale dropped after a restart', async ({api, page}) => {
   await expect(page.getByText(/sale dropped/)).toBeVisible();
   await page.reload();
 
-  await expect(page.getByRole('radio', {name: 'Raw · 13'})).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'Raw (13)'})).toBeVisible();
 });
 
 test('remembers the grading fee', async ({api, page}) => {

@@ -11,6 +11,7 @@ import {
   SectionLabel,
   SegmentedControl,
   Text,
+  useAnnouncement,
   useSnackbar,
 } from '../../components';
 import {useCardActions} from '../../hooks/useCardActions';
@@ -20,6 +21,7 @@ import {FORMAT_LABELS, toOptions} from '../../utils/cardLabels';
 import {MIN_PRICE_CENTS} from '../../utils/draftRules';
 import {formatMoney} from '../../utils/money';
 import {joinParts, pluralize} from '../../utils/text';
+import {MAX_PROMOTE_RATE, MIN_PROMOTE_RATE} from '../card/cardForm';
 import {buildBulkEdits, buildUndoEdit, isCardPriceable} from './bulkEdits';
 import {parsePrice, PRICE_ERROR} from './priceInput';
 import {Stepper} from './Stepper';
@@ -84,6 +86,11 @@ function BulkPriceForm({
     ? buildBulkEdits(cards, {prices, format, promote, promoteRate})
     : [];
   const hasAuction = cards.some(card => (format ?? card.format) === 'auction');
+  const outcome =
+    basis === 'keep'
+      ? undefined
+      : prices && describePrices(cards, prices, basis);
+  useAnnouncement(outcome);
 
   async function applyEdits() {
     const editedIds = new Set(edits.map(edit => edit.cardId));
@@ -94,7 +101,13 @@ function BulkPriceForm({
     onDismiss();
     showSnackbar({
       message: `${pluralize(edits.length, 'card')} updated`,
-      action: {label: 'Undo', onPress: () => editCards(undoEdits)},
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          editCards(undoEdits).catch(error =>
+            showSnackbar({message: getErrorMessage(error)}),
+          ),
+      },
     });
   }
 
@@ -152,8 +165,8 @@ function BulkPriceForm({
             />
           ) : (
             floorCents !== null && (
-              <Text aria-live="polite" variant="caption" color="textSecondary">
-                {prices ? describePrices(cards, prices, basis) : 'Adding up…'}
+              <Text variant="caption" color="textSecondary">
+                {outcome ?? 'Adding up…'}
               </Text>
             )
           )}
@@ -179,9 +192,9 @@ function BulkPriceForm({
         <Stepper
           label="promotion rate"
           value={promoteRate}
-          valueText={`Promote at ${Number(promoteRate.toFixed(1))}%`}
-          min={2}
-          max={15}
+          valueText={`Promote at ${promoteRate}%`}
+          min={MIN_PROMOTE_RATE}
+          max={MAX_PROMOTE_RATE}
           step={1}
           onChange={setPromoteRate}
         />
@@ -213,12 +226,17 @@ function describePrices(
   const oldTotal = formatTotal(cards.filter(card => pricedIds.has(card.id)));
   const skippedCount = cards.length - prices.length;
   const missingBasis = basis === 'median' ? 'comps' : 'a price';
+  const pendingCount = cards.filter(
+    card => card.compsStatus === 'pending' && !pricedIds.has(card.id),
+  ).length;
   return joinParts(
     [
       prices.length > 0 &&
         `Asking value goes from ${oldTotal} to ${formatTotal(prices)}.`,
       skippedCount > 0 &&
         `Skips ${pluralize(skippedCount, 'card')} without ${missingBasis}.`,
+      pendingCount > 0 &&
+        `Comps are still loading for ${pluralize(pendingCount, 'card')}.`,
     ],
     ' ',
   );

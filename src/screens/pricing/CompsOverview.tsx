@@ -32,10 +32,14 @@ export function CompsOverview({comps, grade, summary}: CompsOverviewProps) {
             <TrendChip percent={summary.trendPercent} />
           )}
         </View>
-        <Text variant="caption" color="textSecondary" style={styles.range}>
-          Low {formatMoney(summary.lowCents)} · High{' '}
-          {formatMoney(summary.highCents)}
-        </Text>
+        <View accessible style={styles.range}>
+          <Text variant="caption" color="textSecondary">
+            Low {formatMoney(summary.lowCents)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            High {formatMoney(summary.highCents)}
+          </Text>
+        </View>
         <PriceChart
           comps={comps}
           grade={grade}
@@ -88,6 +92,11 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   median: {flexShrink: 1},
-  range: {marginTop: -spacing.sm},
+  range: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginTop: -spacing.sm,
+  },
   trend: {alignSelf: 'center'},
 });

@@ -59,7 +59,7 @@ export function CompsPanel({cardId, format}: CompsPanelProps) {
     if (!isOnline) {
       return (
         <Text color="textSecondary">
-          {OFFLINE_MESSAGE}. Sold prices load when you reconnect.
+          {OFFLINE_MESSAGE}. Sold prices load when you’re back online.
         </Text>
       );
     }

@@ -7,6 +7,7 @@ import {
   EmptyState,
   HeaderAction,
   IconButton,
+  LoadError,
   Notice,
   Screen,
   SegmentedControl,
@@ -22,7 +23,6 @@ import {formatMoney} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 import {CompsOverview} from './CompsOverview';
 import {GRADE_LABELS} from './labels';
-import {LoadFailure} from './LoadFailure';
 import {SaleList} from './SaleList';
 import {
   SOURCE_UNAVAILABLE,
@@ -112,7 +112,11 @@ export function CompsScreen({navigation, route}: RootScreenProps<'Comps'>) {
       )}
       {!comps &&
         (error ? (
-          <LoadFailure error={error} onRetry={refetch} />
+          <LoadError
+            title="Couldn’t load sold prices"
+            error={error}
+            onRetry={refetch}
+          />
         ) : (
           <CompsSkeleton />
         ))}
@@ -143,7 +147,8 @@ function GradeSales({
     const isUnknown = isUnavailable && saleCount === 0;
     return {
       value,
-      label: isUnknown ? label : `${label} · ${formatCount(saleCount)}`,
+      // With the usual separator, "PSA 9 · 5" would read as the grade 9.5.
+      label: isUnknown ? label : `${label} (${formatCount(saleCount)})`,
     };
   });
 

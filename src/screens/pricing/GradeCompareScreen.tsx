@@ -6,6 +6,7 @@ import type {GradeComparison} from '../../api/generated';
 import {api} from '../../api/tags';
 import {
   FieldRow,
+  LoadError,
   MoneyField,
   Notice,
   Panel,
@@ -21,7 +22,6 @@ import {spacing} from '../../theme';
 import {CardHeading} from './CardHeading';
 import {GradeOutcomePanel} from './GradeOutcomePanel';
 import {describeVerdict} from './gradingVerdicts';
-import {LoadFailure} from './LoadFailure';
 import {ComparisonSkeleton} from './skeletons';
 import {SourceUnavailableNotice} from './SourceUnavailableNotice';
 import {useGradingCosts} from './useGradingCosts';
@@ -47,7 +47,11 @@ export function GradeCompareScreen({
     return (
       <Screen title="Grade compare">
         {error ? (
-          <LoadFailure error={error} onRetry={refetch} />
+          <LoadError
+            title="Couldn’t load sold prices"
+            error={error}
+            onRetry={refetch}
+          />
         ) : (
           <>
             {card && <CardHeading card={card} />}
@@ -79,6 +83,11 @@ export function GradeCompareScreen({
             {...getFieldProps('gradingShippingCents')}
           />
         </FieldRow>
+        {!isOnline && (
+          <Text variant="caption" color="textSecondary">
+            Go online to change your costs.
+          </Text>
+        )}
         {error && !currentData && (
           <Notice
             tone="error"
@@ -91,7 +100,6 @@ export function GradeCompareScreen({
       </Panel>
       <Text variant="footnote" color="textSecondary" style={styles.formula}>
         Gain = graded median − raw median − grading fee − shipping
-        {!isOnline && '\nReconnect to change your costs.'}
       </Text>
     </Screen>
   );

@@ -2,7 +2,7 @@ import React from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Card} from '../../api/types';
-import {Button, Chip, Text} from '../../components';
+import {Button, Chip, Text, useAnnouncement} from '../../components';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
 import {spacing, useLayoutSize} from '../../theme';
 import {formatMoney} from '../../utils/money';
@@ -36,6 +36,7 @@ export function PriceEntry({
   const openSoldSearch = useSoldSearch();
   const label = card.format === 'auction' ? 'Starting bid' : 'Price';
   const amount = text ? `$${text}` : formatMoney(card.priceCents ?? 0);
+  useAnnouncement(error ?? (text ? amount : undefined));
 
   return (
     <>
@@ -49,7 +50,7 @@ export function PriceEntry({
         />
       </CardHeading>
       <View style={[styles.amountArea, isTall && styles.tallAmountArea]}>
-        <View accessible aria-live="polite" style={styles.amount}>
+        <View accessible style={styles.amount}>
           <Text
             role={error ? 'alert' : undefined}
             variant="caption"

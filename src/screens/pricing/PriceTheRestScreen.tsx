@@ -7,9 +7,9 @@ import {
   Button,
   CardListSkeleton,
   EmptyState,
-  ErrorState,
   HeaderAction,
   IconButton,
+  LoadError,
   ProgressBar,
   Screen,
 } from '../../components';
@@ -58,8 +58,9 @@ export function PriceTheRestScreen({
         {loadState.isLoading ? (
           <CardListSkeleton rowCount={1} />
         ) : (
-          <ErrorState
-            message={getErrorMessage(loadState.error)}
+          <LoadError
+            title="Couldn’t load these cards"
+            error={loadState.error}
             onRetry={loadState.refetch}
           />
         )}

@@ -1,7 +1,7 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {View} from 'react-native';
 
-import {IconButton, Text} from '../../components';
+import {IconButton, Text, useAnnouncement} from '../../components';
 import {createThemedStyles, radii, spacing} from '../../theme';
 
 type StepperProps = {
@@ -24,6 +24,16 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const styles = useStyles();
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueText : undefined);
+
+  function changeValue(difference: number) {
+    // A fractional value, such as a 4.1% rate, must not gain floating-point error.
+    const nextValue = Number((value + difference).toFixed(1));
+    setHasChanged(true);
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -31,13 +41,9 @@ export function Stepper({
         label={`Decrease ${label}`}
         color="primary"
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(-step)}
       />
-      <Text
-        aria-live="polite"
-        variant="bodyStrong"
-        align="center"
-        style={styles.value}>
+      <Text variant="bodyStrong" align="center" style={styles.value}>
         {valueText}
       </Text>
       <IconButton
@@ -45,7 +51,7 @@ export function Stepper({
         label={`Increase ${label}`}
         color="primary"
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(step)}
       />
     </View>
   );

@@ -107,7 +107,7 @@ export function useCompSections(
       title: `Counted · ${formatCount(countedRows.length)}`,
       note: isOnline
         ? 'Tap a sale to drop it or count it.'
-        : 'Reconnect to drop or count a sale.',
+        : 'Go online to drop or count a sale.',
       rows: countedRows,
     },
     {title: `Left out · ${formatCount(leftOutRows.length)}`, rows: leftOutRows},

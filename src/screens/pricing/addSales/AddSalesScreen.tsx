@@ -111,7 +111,11 @@ export function AddSalesScreen({
             )}
             {preview.newCount > 0 ? (
               <Button
-                label={`Add ${pluralize(preview.newCount, 'sale')}`}
+                label={
+                  isOnline
+                    ? `Add ${pluralize(preview.newCount, 'sale')}`
+                    : 'Go online to add sales'
+                }
                 disabled={!isOnline}
                 isLoading={saveResult.isLoading}
                 onPress={() => saveImport(previewedArgs)}
@@ -135,7 +139,7 @@ export function AddSalesScreen({
       title="Add sales"
       footer={
         <Button
-          label={isOnline ? 'Preview' : 'Reconnect to preview'}
+          label={isOnline ? 'Preview' : 'Go online to preview'}
           disabled={!isOnline}
           isLoading={previewResult.isLoading}
           onPress={() => requestPreview()}
