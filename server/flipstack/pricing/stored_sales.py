@@ -48,8 +48,7 @@ def find_candidate_sales(user_id: UUID, identity: CardIdentity, today: date) -> 
     # A feed holds a player's whole career. A title with other years only can never match, so the
     # index skips it; the seller's own such sales are few, and are shown as left out.
     feed_token_sets = token_sets
-    if identity.year:
-        year_tokens = get_year_tokens(identity.year)
+    if year_tokens := get_year_tokens(identity):
         feed_token_sets = [[*tokens, year] for tokens in token_sets for year in year_tokens]
     has_tokens = StoredSale.title_tokens.contains
     statement = (

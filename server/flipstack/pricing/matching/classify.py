@@ -24,7 +24,6 @@ _LISTING_REASONS = (
 )
 _GRADE_BY_PSA_VALUE: dict[float | None, CompGrade] = {9: CompGrade.G9, 10: CompGrade.G10}
 _SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
-_SEASON_SPORTS = ("basketball", "hockey", "soccer")
 # Sellers put "Panini" before any of its brands, whereas "Topps" alone names a set.
 _MANUFACTURER_ONLY_BRANDS = frozenset({"Panini"})
 _OMITTED_LINE_WORDS = frozenset({"chrome", "mosaic", "optic", "prizm", "select"})
@@ -104,7 +103,7 @@ def _check_year(
         if max(title.years) == card.year:
             return None
         # Sellers also name a season by its second year.
-        if card.sport in _SEASON_SPORTS and title.years == [card.year + 1] and not title.has_season:
+        if card.has_seasons and title.years == [card.year + 1] and not title.has_season:
             return None
     return ExclusionReason.OTHER_YEAR
 

@@ -17,6 +17,7 @@ _AUTOGRAPH_NUMBER = re.compile(r"#?[a-z]+a-[a-z]+")
 _OPTIONAL_WORDS = collect_words(vocabulary.get_optional_set_words())
 _LETTERED_SET_WORDS = collect_words(vocabulary.get_lettered_set_words())
 _CHROMIUM_WORDS = collect_words(vocabulary.get_chromium_words())
+_SEASON_SPORTS = ("basketball", "hockey", "soccer")
 _NON_PRODUCT_KINDS = ("insert", "subset", "sport", "autograph", "relic")
 _BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
 
@@ -47,6 +48,7 @@ class CardProfile:
     parallel_words: frozenset[str]
     print_run: int | None
     sport: str | None
+    has_seasons: bool
     competitions: frozenset[str]
     # "autograph" and "relic", where the card is one.
     kinds: frozenset[Kind]
@@ -75,6 +77,7 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
         parallel_words=_get_unknown_words(parallel_text),
         print_run=card.print_run or parallel_text.print_run,
         sport=sport if sport in vocabulary.get_sport_markers() else None,
+        has_seasons=sport in _SEASON_SPORTS,
         competitions=_collect_keys(phrases, "sport").difference(vocabulary.get_sport_markers()),
         kinds=frozenset({phrase.kind for phrase in phrases} & {"autograph", "relic"}),
         has_autograph_number=bool(_AUTOGRAPH_NUMBER.fullmatch(fold_text(card.card_number or ""))),

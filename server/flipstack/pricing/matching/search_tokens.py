@@ -15,6 +15,8 @@ def get_title_tokens(title: str) -> list[str]:
     parsed = parse_title(title)
     number_tokens = map(_format_number_token, parsed.card_numbers)
     year_tokens = [_format_year_token(year) for year in parsed.years] or [_NO_YEAR_TOKEN]
+    if not parsed.has_season:
+        year_tokens += map(_format_calendar_year_token, parsed.years)
     return sorted(parsed.terms.union(number_tokens, year_tokens) - {SEPARATOR})
 
 
@@ -45,10 +47,15 @@ def get_name_tokens(player: str) -> list[str]:
     return names[:1] + names[-1:]
 
 
-def get_year_tokens(year: int) -> list[str]:
-    """Return tokens of which every title that matches a card of `year` has one."""
+def get_year_tokens(card: CardIdentity) -> list[str]:
+    """Return tokens of which every matching title has one, or nothing for a card without a year."""
+    if not card.year:
+        return []
+    tokens = [_format_year_token(card.year), _NO_YEAR_TOKEN]
     # Sellers also name a season by its second year.
-    return [_format_year_token(year), _format_year_token(year + 1), _NO_YEAR_TOKEN]
+    if build_card_profile(card).has_seasons:
+        tokens.append(_format_calendar_year_token(card.year + 1))
+    return tokens
 
 
 def _format_number_token(card_number: str) -> str:
@@ -57,3 +64,7 @@ def _format_number_token(card_number: str) -> str:
 
 def _format_year_token(year: int) -> str:
     return f"year:{year}"
+
+
+def _format_calendar_year_token(year: int) -> str:
+    return f"calendar-year:{year}"

@@ -13,7 +13,7 @@ from flipstack.pricing.matching import (
 from tests.pricing.matching.support import get_verdict
 
 CARDS = [
-    CardIdentity("Victor Wembanyama", 2023, "Panini Prizm", "136"),
+    CardIdentity("Victor Wembanyama", 2023, "Panini Prizm", "136", sport="basketball"),
     CardIdentity("Mike Trout", 2011, "Topps Update", "US175"),
     CardIdentity("Justin Herbert", 2020, "Donruss Optic", "153", "Purple Shock"),
     CardIdentity("Mike Trout", 2011, "Topps Chrome", "136", "Refractor"),
@@ -31,6 +31,12 @@ def test_keywords_are_surname_and_product_line():
     assert get_search_keywords(card) == ["doncic", "optic"]
 
 
+def test_next_seasons_title_has_no_year_token_of_card():
+    title_tokens = get_title_tokens("2024-25 Prizm Victor Wembanyama #136")
+
+    assert set(get_year_tokens(CARDS[0])).isdisjoint(title_tokens)
+
+
 def test_card_without_player_requires_no_search():
     assert get_token_sets(CardIdentity("", 2018, "Topps")) == []
 
@@ -39,6 +45,7 @@ def test_card_without_player_requires_no_search():
 @example(CARDS[0], "Wemby Prism #136")
 @example(CARDS[1], "Topps Trout US175")
 @example(CARDS[0], "2023 Prizm Victor Wembanyana #136")
+@example(CARDS[0], "2024 Prizm Wembanyama #136")
 @example(CARDS[2], "2020 Donruss Justin Herbert #153 Purple Shock")
 @example(CARDS[3], "2011 Topps Trout Refractor")
 def test_index_finds_every_matching_title(card, title):
@@ -47,7 +54,7 @@ def test_index_finds_every_matching_title(card, title):
     is_indexed = any(
         title_tokens.issuperset([*tokens, year_token])
         for tokens in get_token_sets(card)
-        for year_token in get_year_tokens(card.year)
+        for year_token in get_year_tokens(card)
     )
 
     assert is_indexed or isinstance(get_verdict(title, card), ExclusionReason)
