@@ -75,6 +75,30 @@ it('moves a card approved offline to the Ready tab and its count', async () => {
   });
 });
 
+it('leaves an edited card on its unloaded page', async () => {
+  const [first, second] = [buildCard(), buildCard()];
+  const server = new StubServer([first, second]).on('GET /cards', {
+    cards: [first],
+    nextCursor: 'next',
+  });
+  const {result, setOnline} = await renderHookWithProviders(
+    () => ({
+      cardIds: useInventoryList({tab: 'draft'}).cardIds,
+      secondCard: useCard(second.id).card,
+      actions: useCardActions(),
+    }),
+    server,
+  );
+  await waitFor(() => expect(result.current.secondCard).toBeDefined());
+  await setOnline(false);
+
+  await act(() =>
+    result.current.actions.editCard(second.id, {priceCents: 500}),
+  );
+
+  expect(result.current.cardIds).toEqual([first.id]);
+});
+
 describe('an inventory of two pages', () => {
   async function renderFirstPage() {
     const [first, second] = [buildCard(), buildCard()];

@@ -21,8 +21,12 @@ export function selectInventoryCardIds(
       : state.cards[id]?.tab;
   const remainingIds = new Set(pagedIds.filter(id => getTab(id) === tab));
   const queuedCards = q?.trim() ? [] : selectQueuedCardViews(state, photoFiles);
+  // An edited card that the server already has in this tab stays on its own page.
+  const isArriving = (card: Card) =>
+    card.status === 'scanning' || state.cards[card.id]?.tab !== tab;
   const arrivingIds = queuedCards
     .filter(card => card.tab === tab && !remainingIds.has(card.id))
+    .filter(isArriving)
     .map(card => card.id)
     .reverse();
   return [...arrivingIds, ...remainingIds];
