@@ -4,6 +4,7 @@ import type {ApiClient} from './api';
 
 const SWIPE_DISTANCE = 140;
 const SWIPE_STEP_COUNT = 7;
+const SWIPE_REST_MS = 200;
 
 export async function listCards(
   api: ApiClient,
@@ -54,6 +55,8 @@ export async function swipeLeft(page: Page, row: Locator): Promise<void> {
       touchPoints: [{x: x - (SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT, y}],
     });
   }
+  // Lifting a moving finger starts a fling, and Chromium drops the tap that stops one.
+  await page.waitForTimeout(SWIPE_REST_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
