@@ -76,7 +76,7 @@ export function RejectedItemNotice({item}: {item: OutboxItem}) {
             <Button
               label="Retry"
               variant="text"
-              style={styles.action}
+              style={!side && styles.firstAction}
               onPress={() => queueWrite(() => retryItem(item))}
             />
           )}
@@ -94,6 +94,6 @@ export function RejectedItemNotice({item}: {item: OutboxItem}) {
 const styles = StyleSheet.create({
   panel: {flexDirection: 'row', padding: spacing.md, paddingBottom: spacing.xs},
   content: {flex: 1},
-  action: {justifyContent: 'flex-start'},
+  firstAction: {justifyContent: 'flex-start'},
   actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg},
 });
