@@ -6,9 +6,12 @@ import {DocumentTooLargeError} from '../../src/services/errors';
 import {
   buildCard,
   createErrorResponse,
+  installFakeTimers,
   renderScreen,
   StubServer,
 } from '../support';
+
+installFakeTimers();
 
 const PREVIEW_ROUTE = 'POST /sale-imports/preview';
 const SAVE_ROUTE = 'POST /sale-imports';

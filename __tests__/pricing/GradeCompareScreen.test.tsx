@@ -2,8 +2,16 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {GradeComparison} from '../../src/api/generated';
 import {GradeCompareScreen} from '../../src/screens/pricing/GradeCompareScreen';
-import {buildCard, buildUser, renderScreen, StubServer} from '../support';
+import {
+  buildCard,
+  buildUser,
+  installFakeTimers,
+  renderScreen,
+  StubServer,
+} from '../support';
 import {buildGradeComparison} from '../support/pricingFactories';
+
+installFakeTimers();
 
 const card = buildCard();
 const NO_OUTCOME = {saleCount: 0, medianCents: null, gainCents: null};
