@@ -1353,8 +1353,13 @@ export type SaleImportPreview = {
   skippedRows: SkippedImportRow[];
 };
 export type DateOrder = "month_first" | "day_first";
-export type ImportDocument = {
-  kind: "page" | "csv";
+export type ImportFile = {
+  kind: "file";
+  base64: string;
+  dateOrder?: DateOrder | null;
+};
+export type PastedText = {
+  kind: "text";
   text: string;
   dateOrder?: DateOrder | null;
 };
@@ -1367,11 +1372,11 @@ export type TypedSale = {
 export type SaleImportRequest = {
   content:
     | ({
-        kind: "csv";
-      } & ImportDocument)
+        kind: "file";
+      } & ImportFile)
     | ({
-        kind: "page";
-      } & ImportDocument)
+        kind: "text";
+      } & PastedText)
     | ({
         kind: "typed";
       } & TypedSale);
