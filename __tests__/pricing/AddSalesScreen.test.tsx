@@ -78,7 +78,7 @@ it('saves the previewed text and returns', async () => {
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Home'));
   expect(server.getRequests(SAVE_ROUTE)[0].body).toEqual({
     cardId: card.id,
-    content: {kind: 'page', text: 'page text'},
+    content: {kind: 'text', text: 'page text'},
   });
 });
 
@@ -115,7 +115,10 @@ it('asks for the order of ambiguous dates, and saves with it', async () => {
   const refusal = createErrorResponse(422, 'import_ambiguous_dates', 'Which?');
   const server = createServer().on(PREVIEW_ROUTE, refusal);
   const {deviceServices} = await renderAddSales(server);
-  deviceServices.documents.documentToPick = {fileName: 'a.csv', text: 'rows'};
+  deviceServices.documents.documentToPick = {
+    fileName: 'a.csv',
+    base64: 'cm93cw==',
+  };
   fireEvent.press(screen.getByText('CSV file'));
   fireEvent.press(screen.getByText('Choose a file'));
   await screen.findByText('a.csv');
@@ -128,7 +131,7 @@ it('asks for the order of ambiguous dates, and saves with it', async () => {
 
   await waitFor(() =>
     expect(server.getRequests(SAVE_ROUTE)[0]?.body).toMatchObject({
-      content: {kind: 'csv', text: 'rows', dateOrder: 'day_first'},
+      content: {kind: 'file', base64: 'cm93cw==', dateOrder: 'day_first'},
     }),
   );
 });

@@ -109,7 +109,7 @@ describe('documents', () => {
         {status: 'success', sourceUri: 'content://1', localUri: 'file:///copy'},
       ]);
     fs.stat.mockResolvedValue(stats as fileSystem.StatResultT);
-    fs.readFile.mockResolvedValue('title,price');
+    fs.readFile.mockResolvedValue('cm93cw==');
   }
 
   it('shares a CSV from the cache directory', async () => {
@@ -142,7 +142,8 @@ describe('documents', () => {
 
     const document = await documents.pickTextDocument(100);
 
-    expect(document).toEqual({fileName: 'sales.csv', text: 'title,price'});
+    expect(document).toEqual({fileName: 'sales.csv', base64: 'cm93cw=='});
+    expect(fs.readFile).toHaveBeenCalledWith('file:///copy', 'base64');
     expect(fs.unlink).toHaveBeenCalledWith('file:///copy');
   });
 

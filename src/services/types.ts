@@ -112,6 +112,12 @@ export interface TextDocument {
   text: string;
 }
 
+export interface PickedDocument {
+  fileName: string;
+  /** The file's bytes, since its text encoding is unknown. */
+  base64: string;
+}
+
 export interface DocumentService {
   /** Opens the share sheet; resolves with false when the user dismisses it. */
   shareCsv(document: TextDocument): Promise<boolean>;
@@ -121,7 +127,7 @@ export interface DocumentService {
    * Resolves with the chosen CSV or text file, or null when cancelled. Rejects
    * with `DocumentTooLargeError` when the file exceeds `maxBytes`.
    */
-  pickTextDocument(maxBytes: number): Promise<TextDocument | null>;
+  pickTextDocument(maxBytes: number): Promise<PickedDocument | null>;
 }
 
 export interface DatePickerProps {

@@ -42,6 +42,8 @@ export const documents: DocumentService = {
     if (file.size > maxBytes) {
       throw new DocumentTooLargeError(file.size, maxBytes);
     }
-    return {fileName: file.name, text: await file.text()};
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    const byteString = Array.from(bytes, byte => String.fromCharCode(byte));
+    return {fileName: file.name, base64: btoa(byteString.join(''))};
   },
 };

@@ -8,6 +8,7 @@ import type {
   HapticEffect,
   LiveUpdateOptions,
   TemporaryPhoto,
+  PickedDocument,
   TextDocument,
 } from '../../../src/services/types';
 import {createMemoryCamera} from './camera';
@@ -70,7 +71,7 @@ function createMemoryLinks() {
 function createMemoryDocuments() {
   const documents = {
     sharedDocuments: [] as TextDocument[],
-    documentToPick: null as TextDocument | null,
+    documentToPick: null as PickedDocument | null,
     async shareCsv(document: TextDocument) {
       documents.sharedDocuments.push(document);
       return true;
@@ -78,7 +79,7 @@ function createMemoryDocuments() {
     async deleteSharedFile() {
       documents.sharedDocuments.length = 0;
     },
-    pickTextDocument: async (): Promise<TextDocument | null> =>
+    pickTextDocument: async (): Promise<PickedDocument | null> =>
       documents.documentToPick,
   };
   return documents;

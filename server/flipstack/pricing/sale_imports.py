@@ -19,6 +19,7 @@ from flipstack.pricing.importing import (
     ImportErrorCode,
     SaleImportError,
     SkippedRow,
+    parse_csv,
     parse_text,
 )
 from flipstack.pricing.interfaces import SoldListing
@@ -149,7 +150,7 @@ def delete_added_sale(user: User, sale_id: UUID) -> None:
     db.session.commit()
 
 
-def _parse_content(user: User, content: schemas.ImportDocument | schemas.TypedSale) -> ParsedImport:
+def _parse_content(user: User, content: schemas.ImportContent) -> ParsedImport:
     if isinstance(content, schemas.TypedSale):
         if content.sold_at > get_local_date(user):
             raise InvalidFieldsError({"soldAt": "Choose today or an earlier date."})
@@ -161,7 +162,10 @@ def _parse_content(user: User, content: schemas.ImportDocument | schemas.TypedSa
     # Parsing can take seconds, so it runs with no transaction open.
     db.session.commit()
     try:
-        result = parse_text(content.text, date_order=content.date_order)
+        if isinstance(content, schemas.ImportFile):
+            result = parse_csv(content.base64, date_order=content.date_order)
+        else:
+            result = parse_text(content.text, date_order=content.date_order)
     except SaleImportError as error:
         status = 413 if error.code is ImportErrorCode.TOO_LARGE else 422
         raise ApiError(status, error.code, error.message) from error

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field
+from pydantic import AfterValidator, Base64Bytes, ConfigDict, Field
 
 from flipstack.api import ApiModel
 from flipstack.cards.field_types import clean_listing_text
@@ -167,12 +167,20 @@ class BulkPrices(ApiModel):
     prices: list[BulkPrice] = Field(description="A card without the rule's basis is omitted.")
 
 
-class ImportDocument(ApiModel):
+class PastedText(ApiModel):
     # Leading blank lines count towards line numbers, and a leading tab is an empty cell.
     model_config = ConfigDict(str_strip_whitespace=False)
 
-    kind: Literal["page", "csv"]
+    kind: Literal["text"]
     text: str
+    date_order: DateOrder | None = None
+
+
+class ImportFile(ApiModel):
+    """A file's bytes, which the server decodes because spreadsheets save in several encodings."""
+
+    kind: Literal["file"]
+    base64: Base64Bytes
     date_order: DateOrder | None = None
 
 
@@ -194,8 +202,11 @@ class TypedSale(ApiModel):
     sold_at: date = Field(ge=date(1995, 1, 1))
 
 
+ImportContent = PastedText | ImportFile | TypedSale
+
+
 class SaleImportRequest(ApiModel):
-    content: ImportDocument | TypedSale = Field(discriminator="kind")
+    content: ImportContent = Field(discriminator="kind")
     card_id: UUID | None = Field(default=None, description="The card that the preview matches.")
 
 

@@ -13,7 +13,7 @@ from flipstack.sales.export import EXPORT_LIMIT
 from tests.api.sample_requests import DATE_RANGE, ApiRequest
 
 UPLOAD_URL = f"/cards/{uuid4()}/images/front"
-CSV_CONTENT = {"kind": "csv", "text": "Title,Price,Date\nA card,5.00,2020-01-01"}
+CSV_CONTENT = {"kind": "text", "text": "Title,Price,Date\nA card,5.00,2020-01-01"}
 
 
 def send_body(client, method, url, byte_count, **options):

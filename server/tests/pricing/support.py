@@ -51,7 +51,7 @@ def store_feed_sales(*listings):
 
 
 def import_csv(client, *listings):
-    content = {"kind": "csv", "text": build_csv(*listings)}
+    content = {"kind": "text", "text": build_csv(*listings)}
     return client.post("/sale-imports", json={"content": content}).json
 
 

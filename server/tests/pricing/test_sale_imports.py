@@ -1,3 +1,5 @@
+from base64 import b64encode
+
 import pytest
 from sqlalchemy import func, select
 
@@ -46,15 +48,25 @@ def build_page_row(price, sale_type):
 
 
 def test_preview_stores_nothing(client):
-    preview = preview_content(client, kind="csv", text=build_csv(build_listing(1000))).json
+    preview = preview_content(client, kind="text", text=build_csv(build_listing(1000))).json
 
     assert (preview["newCount"], count_stored_sales()) == (1, 0)
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+def test_file_keeps_its_accents(client, encoding):
+    title = "2018 Topps Update Ronald Acuña Jr. #US250"
+    content = build_csv(build_listing(1000, title=title)).encode(encoding)
+
+    preview = preview_content(client, kind="file", base64=b64encode(content).decode()).json
+
+    assert preview["sales"][0]["title"] == title
 
 
 def test_preview_matches_each_sale_against_card(client, card):
     text = build_csv(build_listing(1000), build_listing(9000, title=f"Lot of 5 {TITLE}"))
 
-    sales = preview_content(client, card, kind="csv", text=text).json["sales"]
+    sales = preview_content(client, card, kind="text", text=text).json["sales"]
 
     assert [(sale["grade"], sale["reason"]) for sale in sales] == [("raw", None), (None, "lot")]
 
@@ -64,7 +76,7 @@ def test_preview_names_skipped_best_offer(client):
         "30.00", "Best Offer Sale - Loading Actual Sold Price"
     )
 
-    [skipped_row] = preview_content(client, kind="page", text=text).json["skippedRows"]
+    [skipped_row] = preview_content(client, kind="text", text=text).json["skippedRows"]
 
     assert "offer" in skipped_row["reason"].lower()
 
@@ -72,7 +84,7 @@ def test_preview_names_skipped_best_offer(client):
 def test_preview_marks_sales_that_are_already_stored(client):
     import_csv(client, build_listing(1000))
 
-    preview = preview_content(client, kind="csv", text=build_csv(*build_listings(1000, 1100))).json
+    preview = preview_content(client, kind="text", text=build_csv(*build_listings(1000, 1100))).json
 
     assert [sale["isDuplicate"] for sale in preview["sales"]] == [True, False]
 
@@ -80,7 +92,7 @@ def test_preview_marks_sales_that_are_already_stored(client):
 def test_pasted_page_gives_comps(client, card):
     text = build_page_row("1,012.00", "Auction → Number of Bids: 4")
 
-    client.post("/sale-imports", json={"content": {"kind": "page", "text": text}})
+    client.post("/sale-imports", json={"content": {"kind": "text", "text": text}})
 
     assert get_counted_prices(client, card) == [101_200]
 
@@ -122,7 +134,7 @@ def test_equal_sales_on_adjacent_days_from_one_source_count_twice(client, card):
 def test_sale_above_the_highest_listing_price_is_skipped(client):
     text = build_csv(build_listing(MAX_PRICE_CENTS + 1))
 
-    preview = preview_content(client, kind="csv", text=text).json
+    preview = preview_content(client, kind="text", text=text).json
 
     assert (preview["newCount"], preview["skippedCount"]) == (0, 1)
 
@@ -166,7 +178,7 @@ def test_typed_sale_rejects_future_date(client):
 
 
 def test_oversized_text_is_refused(client):
-    response = preview_content(client, kind="page", text="x" * (MAX_IMPORT_BYTES + 1))
+    response = preview_content(client, kind="text", text="x" * (MAX_IMPORT_BYTES + 1))
 
     assert (response.status_code, response.json["code"]) == (413, "import_too_large")
 
@@ -180,7 +192,7 @@ def test_too_many_sales_are_refused(client, monkeypatch):
 def test_unpaired_surrogate_is_refused(client):
     text = build_csv(build_listing(1000, title=f"{TITLE}\ud83d"))
 
-    assert preview_content(client, kind="csv", text=text).status_code == 422
+    assert preview_content(client, kind="text", text=text).status_code == 422
 
 
 def test_typed_sale_rejects_title_without_words(client):
@@ -190,8 +202,8 @@ def test_typed_sale_rejects_title_without_words(client):
 def test_ambiguous_dates_are_read_once_their_order_is_given(client):
     text = f"Title,Price,Date\n{TITLE},10.00,01/02/2025"
 
-    refusal = preview_content(client, kind="csv", text=text).json
-    preview = preview_content(client, kind="csv", text=text, dateOrder="day_first").json
+    refusal = preview_content(client, kind="text", text=text).json
+    preview = preview_content(client, kind="text", text=text, dateOrder="day_first").json
 
     assert refusal["code"] == "import_ambiguous_dates"
     assert preview["sales"][0]["soldAt"] == "2025-02-01"

@@ -85,7 +85,7 @@ export const documents: DocumentService = {
       assertSizeWithinLimit((await stat(copy.localUri)).size, maxBytes);
       return {
         fileName: document.name ?? 'import.txt',
-        text: await readFile(copy.localUri, 'utf8'),
+        base64: await readFile(copy.localUri, 'base64'),
       };
     } finally {
       await unlink(copy.localUri);

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import type {SaleImportRequest} from '../../../api/generated';
-import type {TextDocument} from '../../../services/types';
+import type {PickedDocument} from '../../../services/types';
 import {formatIsoDate} from '../../../utils/dates';
 import {MAX_PRICE_CENTS} from '../../../utils/draftRules';
 import {parseMoney} from '../../../utils/money';
@@ -13,7 +13,7 @@ export type SaleContent = SaleImportRequest['content'];
 export type SaleInput = {
   kind: SaleContent['kind'];
   pageText: string;
-  document: TextDocument | null;
+  document: PickedDocument | null;
   /** Null until the seller edits the suggested title. */
   title: string | null;
   priceText: string;
@@ -47,11 +47,11 @@ export function useSaleInput(suggestedTitle: string) {
     if (kind === 'page') {
       const isValid = pageText.trim() !== '';
       setErrors(isValid ? {} : {pageText: 'Paste the text of the page first.'});
-      return isValid ? {kind, text: pageText} : null;
+      return isValid ? {kind: 'text', text: pageText} : null;
     }
     if (kind === 'csv') {
       setErrors(document ? {} : {document: 'Choose a file first.'});
-      return document && {kind, text: document.text};
+      return document && {kind: 'file', base64: document.base64};
     }
     const soldPriceCents = parseMoney(input.priceText) ?? 0;
     const hasPrice = soldPriceCents > 0 && soldPriceCents <= MAX_PRICE_CENTS;
