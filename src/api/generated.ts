@@ -933,6 +933,7 @@ export type Card = {
   promoteRate: number;
   bestOffer: boolean;
   autoDeclineCents: number | null;
+  isIdentityCustom: boolean;
   isTitleCustom: boolean;
   isPriceCustom: boolean;
   isShippingCustom: boolean;
@@ -985,6 +986,7 @@ export type CardRead = {
   promoteRate: number;
   bestOffer: boolean;
   autoDeclineCents: number | null;
+  isIdentityCustom: boolean;
   isTitleCustom: boolean;
   isPriceCustom: boolean;
   isShippingCustom: boolean;
@@ -1075,6 +1077,7 @@ export type Card2 = {
   promoteRate: number;
   bestOffer: boolean;
   autoDeclineCents: number | null;
+  isIdentityCustom: boolean;
   isTitleCustom: boolean;
   isPriceCustom: boolean;
   isShippingCustom: boolean;
@@ -1127,6 +1130,7 @@ export type CardRead2 = {
   promoteRate: number;
   bestOffer: boolean;
   autoDeclineCents: number | null;
+  isIdentityCustom: boolean;
   isTitleCustom: boolean;
   isPriceCustom: boolean;
   isShippingCustom: boolean;

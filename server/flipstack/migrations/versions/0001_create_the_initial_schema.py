@@ -487,6 +487,7 @@ def upgrade() -> None:
         sa.Column("promote_rate", sa.Double(), nullable=False),
         sa.Column("best_offer", sa.Boolean(), nullable=False),
         sa.Column("auto_decline_cents", sa.Integer(), nullable=True),
+        sa.Column("is_identity_custom", sa.Boolean(), nullable=False),
         sa.Column("is_title_custom", sa.Boolean(), nullable=False),
         sa.Column("is_price_custom", sa.Boolean(), nullable=False),
         sa.Column("is_shipping_custom", sa.Boolean(), nullable=False),
