@@ -23,9 +23,10 @@ export function Header({
   trailing,
 }: HeaderProps) {
   const navigation = useNavigation();
-  const {isCompact} = useLayoutSize();
+  const {isCompact, isLargeText} = useLayoutSize();
   const isTab = variant === 'tab';
-  const isCentered = !isTab && !isCompact;
+  // On a narrow phone the title follows Back, to leave room for actions.
+  const isCentered = !isTab && !(leading ? isLargeText : isCompact);
   const goBack = () =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home');
   return (

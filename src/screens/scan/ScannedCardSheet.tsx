@@ -39,7 +39,9 @@ export function ScannedCardSheet({card, onDismiss}: ScannedCardSheetProps) {
     swapSides(card).then(
       isSwapped =>
         setSwapError(
-          isSwapped ? undefined : 'You can swap sides once both photos have uploaded.',
+          isSwapped
+            ? undefined
+            : 'You can swap sides once both photos have uploaded.',
         ),
       () => setSwapError(CAPTURE_PROBLEMS.saveFailed.title),
     );
