@@ -24,8 +24,7 @@ import {
 
 installFakeTimers();
 
-async function launchWithCard({isOnline = true} = {}) {
-  const card = buildCard();
+async function launchWithCard({isOnline = true, card = buildCard()} = {}) {
   const app = await launchApp({server: new FakeCardServer([card])});
   app.store.dispatch(cardsReceived([card]));
   app.setOnline(isOnline);
@@ -95,6 +94,20 @@ describe('captures', () => {
     await advanceTime();
 
     expect(app.server.getRequests('POST /cards/:id/identify')).toHaveLength(1);
+  });
+
+  it('keeps the seller’s corrections after a retake', async () => {
+    const app = await launchWithCard({
+      card: buildCard({isIdentityCustom: true}),
+    });
+
+    await app.store.dispatch(queuePhoto(app.cardId, 'back', {uri: 'retake'}));
+    await advanceTime();
+
+    expect(app.server.getRequests('PUT /cards/:id/images/back')).toHaveLength(
+      1,
+    );
+    expect(app.server.getRequests('POST /cards/:id/identify')).toHaveLength(0);
   });
 
   it('deletes a stored photo that no item references at launch', async () => {

@@ -111,6 +111,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     promoteRate: 4,
     bestOffer: false,
     autoDeclineCents: null,
+    isIdentityCustom: false,
     isTitleCustom: false,
     isPriceCustom: false,
     isShippingCustom: false,

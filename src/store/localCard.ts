@@ -51,6 +51,7 @@ export function createLocalCard(
     promoteRate: 4,
     bestOffer: false,
     autoDeclineCents: null,
+    isIdentityCustom: false,
     isTitleCustom: false,
     isPriceCustom: false,
     isShippingCustom: false,

@@ -74,6 +74,7 @@ def edit_card(user: User, card_id: UUID, edit: CardEdit) -> Card:
 
 def _apply_changes(card: Card, changes: dict[str, Any]) -> None:
     if any(getattr(card, name) != changes[name] for name in IDENTITY_FIELDS & changes.keys()):
+        card.is_identity_custom = True
         request_pricing(card)
     for name, value in changes.items():
         if name in CUSTOM_FLAG_BY_FIELD:

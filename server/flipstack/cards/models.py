@@ -80,6 +80,7 @@ class Card(Base):
     promote_rate: Mapped[float] = mapped_column(default=4.0)
     best_offer: Mapped[bool] = mapped_column(default=False)
     auto_decline_cents: Mapped[int | None]
+    is_identity_custom: Mapped[bool] = mapped_column(default=False)
     is_title_custom: Mapped[bool] = mapped_column(default=False)
     is_price_custom: Mapped[bool] = mapped_column(default=False)
     is_shipping_custom: Mapped[bool] = mapped_column(default=False)

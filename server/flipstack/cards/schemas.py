@@ -73,6 +73,7 @@ class CardResponse(ApiModel):
     promote_rate: float
     best_offer: bool
     auto_decline_cents: int | None
+    is_identity_custom: bool
     is_title_custom: bool
     is_price_custom: bool
     is_shipping_custom: bool

@@ -94,6 +94,7 @@ def identify_card(user: User, card_id: UUID) -> Card:
         raise ApiError(409, "images_missing", "This card needs photos of its front and back.")
     if card.status is not CardStatus.SCANNING:
         card.change_status(CardStatus.SCANNING)
+        card.is_identity_custom = False
         queue_identification(card)
         record_card_change(card)
     db.session.commit()

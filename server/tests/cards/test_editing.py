@@ -126,6 +126,10 @@ def test_identity_change_discards_the_previous_suggestion(edit, user):
     assert card.pricing_due_at is not None
 
 
+def test_identity_change_is_recorded_as_the_sellers(edit, user):
+    assert edit(create_card(user), parallel="Gold")["isIdentityCustom"] is True
+
+
 def test_unchanged_identity_keeps_the_suggestion(edit, user):
     assert edit(create_card(user, median_cents=1850), player="Mateo Vargas")["priceCents"] == 1850
 

@@ -36,9 +36,11 @@ async function sendCardRequest(
   return card;
 }
 
-/** The server identifies a new card by itself, but not one whose photos changed. */
+/** Has changed photos read again, unless that would replace the seller's corrections. */
 async function identifyAgain(context: SendContext, card: Card): Promise<void> {
-  if (card.status === 'identified' || card.status === 'needs_review') {
+  const isUnreviewed =
+    card.status === 'identified' || card.status === 'needs_review';
+  if (isUnreviewed && !card.isIdentityCustom) {
     await sendCardRequest(context, {
       url: `/cards/${card.id}/identify`,
       method: 'POST',
