@@ -1,47 +1,47 @@
-import { baseApi as api } from "./baseApi";
+import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: build => ({
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
-      query: () => ({ url: `/health` }),
+      query: () => ({url: `/health`}),
     }),
     checkReadiness: build.query<
       CheckReadinessApiResponse,
       CheckReadinessApiArg
     >({
-      query: () => ({ url: `/ready` }),
+      query: () => ({url: `/ready`}),
     }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/code`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.codeRequest,
       }),
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/verify`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.codeVerification,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+      query: () => ({url: `/auth/sign-out`, method: 'POST'}),
     }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({ url: `/me` }),
+      query: () => ({url: `/me`}),
     }),
     deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
-      query: () => ({ url: `/me`, method: "DELETE" }),
+      query: () => ({url: `/me`, method: 'DELETE'}),
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/me`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.userUpdate,
       }),
     }),
     listBatches: build.query<ListBatchesApiResponse, ListBatchesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/batches`,
         params: {
           cursor: queryArg.cursor,
@@ -50,17 +50,17 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getBatch: build.query<GetBatchApiResponse, GetBatchApiArg>({
-      query: (queryArg) => ({ url: `/batches/${queryArg.batchId}` }),
+      query: queryArg => ({url: `/batches/${queryArg.batchId}`}),
     }),
     saveBatch: build.mutation<SaveBatchApiResponse, SaveBatchApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/batches/${queryArg.batchId}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.batchUpdate,
       }),
     }),
     listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards`,
         params: {
           q: queryArg.q,
@@ -73,9 +73,9 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     lookUpCards: build.mutation<LookUpCardsApiResponse, LookUpCardsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/lookup`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cardLookup,
       }),
     }),
@@ -83,7 +83,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetInventorySummaryApiResponse,
       GetInventorySummaryApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/summary`,
         params: {
           q: queryArg.q,
@@ -91,28 +91,28 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getCard: build.query<GetCardApiResponse, GetCardApiArg>({
-      query: (queryArg) => ({ url: `/cards/${queryArg.cardId}` }),
+      query: queryArg => ({url: `/cards/${queryArg.cardId}`}),
     }),
     createCard: build.mutation<CreateCardApiResponse, CreateCardApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.cardCreation,
       }),
     }),
     deleteCard: build.mutation<DeleteCardApiResponse, DeleteCardApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}`,
-        method: "DELETE",
+        method: 'DELETE',
         params: {
           draftOnly: queryArg.draftOnly,
         },
       }),
     }),
     editCard: build.mutation<EditCardApiResponse, EditCardApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.cardEdit,
       }),
     }),
@@ -120,20 +120,20 @@ const injectedRtkApi = api.injectEndpoints({
       UploadCardImageApiResponse,
       UploadCardImageApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}/images/${queryArg.side}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.imageUpload,
       }),
     }),
     identifyCard: build.mutation<IdentifyCardApiResponse, IdentifyCardApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}/identify`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
     getImage: build.query<GetImageApiResponse, GetImageApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/images/${queryArg.userId}/${queryArg.cardId}/${queryArg.fileName}`,
         params: {
           expires: queryArg.expires,
@@ -145,7 +145,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListSuggestionsApiResponse,
       ListSuggestionsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/catalog/suggestions`,
         params: {
           field: queryArg.field,
@@ -154,7 +154,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getComps: build.query<GetCompsApiResponse, GetCompsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/comps`,
         params: {
           cardId: queryArg.cardId,
@@ -165,9 +165,9 @@ const injectedRtkApi = api.injectEndpoints({
       SaveCompChoiceApiResponse,
       SaveCompChoiceApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/comps/${queryArg.saleId}/choice`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.compChoiceUpdate,
       }),
     }),
@@ -175,16 +175,16 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteAddedSaleApiResponse,
       DeleteAddedSaleApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/comps/${queryArg.saleId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getGradeComparison: build.query<
       GetGradeComparisonApiResponse,
       GetGradeComparisonApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/grade-comparison`,
         params: {
           cardId: queryArg.cardId,
@@ -197,7 +197,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetNetEstimateApiResponse,
       GetNetEstimateApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/net-estimate`,
         params: {
           priceCents: queryArg.priceCents,
@@ -212,9 +212,9 @@ const injectedRtkApi = api.injectEndpoints({
       CalculateBulkPricesApiResponse,
       CalculateBulkPricesApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/bulk-prices`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bulkPriceRequest,
       }),
     }),
@@ -222,9 +222,9 @@ const injectedRtkApi = api.injectEndpoints({
       PreviewSaleImportApiResponse,
       PreviewSaleImportApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sale-imports/preview`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.saleImportRequest,
       }),
     }),
@@ -232,7 +232,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListSaleImportsApiResponse,
       ListSaleImportsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sale-imports`,
         params: {
           cursor: queryArg.cursor,
@@ -244,9 +244,9 @@ const injectedRtkApi = api.injectEndpoints({
       SaveSaleImportApiResponse,
       SaveSaleImportApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sale-imports`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.saleImportRequest,
       }),
     }),
@@ -254,24 +254,24 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteSaleImportApiResponse,
       DeleteSaleImportApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sale-imports/${queryArg.importId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getMarketplaceConnection: build.query<
       GetMarketplaceConnectionApiResponse,
       GetMarketplaceConnectionApiArg
     >({
-      query: () => ({ url: `/marketplace/connection` }),
+      query: () => ({url: `/marketplace/connection`}),
     }),
     completeMarketplaceAuthorization: build.mutation<
       CompleteMarketplaceAuthorizationApiResponse,
       CompleteMarketplaceAuthorizationApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/marketplace/connection`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.authorizationResult,
       }),
     }),
@@ -279,33 +279,33 @@ const injectedRtkApi = api.injectEndpoints({
       DisconnectMarketplaceApiResponse,
       DisconnectMarketplaceApiArg
     >({
-      query: () => ({ url: `/marketplace/connection`, method: "DELETE" }),
+      query: () => ({url: `/marketplace/connection`, method: 'DELETE'}),
     }),
     startMarketplaceAuthorization: build.mutation<
       StartMarketplaceAuthorizationApiResponse,
       StartMarketplaceAuthorizationApiArg
     >({
-      query: () => ({ url: `/marketplace/authorizations`, method: "POST" }),
+      query: () => ({url: `/marketplace/authorizations`, method: 'POST'}),
     }),
     retryMarketplaceSetup: build.mutation<
       RetryMarketplaceSetupApiResponse,
       RetryMarketplaceSetupApiArg
     >({
-      query: () => ({ url: `/marketplace/setup`, method: "POST" }),
+      query: () => ({url: `/marketplace/setup`, method: 'POST'}),
     }),
     listMarketplacePolicies: build.query<
       ListMarketplacePoliciesApiResponse,
       ListMarketplacePoliciesApiArg
     >({
-      query: (queryArg) => ({ url: `/marketplace/policies/${queryArg.slot}` }),
+      query: queryArg => ({url: `/marketplace/policies/${queryArg.slot}`}),
     }),
     chooseMarketplacePolicy: build.mutation<
       ChooseMarketplacePolicyApiResponse,
       ChooseMarketplacePolicyApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/marketplace/policies/${queryArg.slot}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.policyChoice,
       }),
     }),
@@ -313,16 +313,16 @@ const injectedRtkApi = api.injectEndpoints({
       PreviewPublishApiResponse,
       PreviewPublishApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/listings/preview`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.publishSelection,
       }),
     }),
     publishCards: build.mutation<PublishCardsApiResponse, PublishCardsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/listings/publish`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.publishRequest,
       }),
     }),
@@ -330,24 +330,24 @@ const injectedRtkApi = api.injectEndpoints({
       GetPublishProgressApiResponse,
       GetPublishProgressApiArg
     >({
-      query: () => ({ url: `/listings/progress` }),
+      query: () => ({url: `/listings/progress`}),
     }),
     dismissPublishResults: build.mutation<
       DismissPublishResultsApiResponse,
       DismissPublishResultsApiArg
     >({
-      query: () => ({ url: `/listings/progress`, method: "DELETE" }),
+      query: () => ({url: `/listings/progress`, method: 'DELETE'}),
     }),
     stopPublishing: build.mutation<
       StopPublishingApiResponse,
       StopPublishingApiArg
     >({
-      query: () => ({ url: `/listings/stop`, method: "POST" }),
+      query: () => ({url: `/listings/stop`, method: 'POST'}),
     }),
     reopenCards: build.mutation<ReopenCardsApiResponse, ReopenCardsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/listings/reopen`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.publishSelection,
       }),
     }),
@@ -355,9 +355,9 @@ const injectedRtkApi = api.injectEndpoints({
       PreviewMarkdownApiResponse,
       PreviewMarkdownApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/listings/markdown/preview`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.markdownRule,
       }),
     }),
@@ -365,16 +365,16 @@ const injectedRtkApi = api.injectEndpoints({
       ReviseListingsApiResponse,
       ReviseListingsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/listings/revise`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bulkRevision,
       }),
     }),
     endListings: build.mutation<EndListingsApiResponse, EndListingsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/listings/end`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bulkSelection,
       }),
     }),
@@ -382,18 +382,18 @@ const injectedRtkApi = api.injectEndpoints({
       EndAllListingsApiResponse,
       EndAllListingsApiArg
     >({
-      query: () => ({ url: `/listings/end-all`, method: "POST" }),
+      query: () => ({url: `/listings/end-all`, method: 'POST'}),
     }),
     getListing: build.query<GetListingApiResponse, GetListingApiArg>({
-      query: (queryArg) => ({ url: `/cards/${queryArg.cardId}/listing` }),
+      query: queryArg => ({url: `/cards/${queryArg.cardId}/listing`}),
     }),
     reviseListing: build.mutation<
       ReviseListingApiResponse,
       ReviseListingApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}/listing`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.listingEdit,
       }),
     }),
@@ -401,32 +401,32 @@ const injectedRtkApi = api.injectEndpoints({
       PromoteListingApiResponse,
       PromoteListingApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}/listing/promote`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.listingPromotion,
       }),
     }),
     endListing: build.mutation<EndListingApiResponse, EndListingApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}/listing/end`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
     forgetListing: build.mutation<
       ForgetListingApiResponse,
       ForgetListingApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cards/${queryArg.cardId}/listing/forget`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
     syncSales: build.mutation<SyncSalesApiResponse, SyncSalesApiArg>({
-      query: () => ({ url: `/sales/sync`, method: "POST" }),
+      query: () => ({url: `/sales/sync`, method: 'POST'}),
     }),
     listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sales`,
         params: {
           cardId: queryArg.cardId,
@@ -442,13 +442,13 @@ const injectedRtkApi = api.injectEndpoints({
       ListOrdersToShipApiResponse,
       ListOrdersToShipApiArg
     >({
-      query: () => ({ url: `/sales/to-ship` }),
+      query: () => ({url: `/sales/to-ship`}),
     }),
     getExportSummary: build.query<
       GetExportSummaryApiResponse,
       GetExportSummaryApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sales/export/summary`,
         params: {
           startDate: queryArg.startDate,
@@ -457,7 +457,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     exportSales: build.query<ExportSalesApiResponse, ExportSalesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sales/export`,
         params: {
           startDate: queryArg.startDate,
@@ -466,20 +466,20 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
-      query: (queryArg) => ({ url: `/sales/${queryArg.saleId}` }),
+      query: queryArg => ({url: `/sales/${queryArg.saleId}`}),
     }),
     setSalePostage: build.mutation<
       SetSalePostageApiResponse,
       SetSalePostageApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sales/${queryArg.saleId}/postage`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.postageUpdate,
       }),
     }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/dashboard`,
         params: {
           period: queryArg.period,
@@ -490,7 +490,7 @@ const injectedRtkApi = api.injectEndpoints({
   }),
   overrideExisting: false,
 });
-export { injectedRtkApi as generatedApi };
+export {injectedRtkApi as generatedApi};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type CheckReadinessApiResponse = unknown;
@@ -785,7 +785,7 @@ export type CodeVerification = {
   /** The phone's IANA time zone, for a new account. */
   timeZone?: string;
 };
-export type ListingFormat = "auction" | "fixed";
+export type ListingFormat = 'auction' | 'fixed';
 export type PolicyIds = {
   fulfillmentEnvelope: string | null;
   fulfillmentGround: string | null;
@@ -827,7 +827,7 @@ export type Batch = {
   id: string;
   userId: string;
   createdAt: string;
-  status: "capturing" | "processing" | "reviewed";
+  status: 'capturing' | 'processing' | 'reviewed';
   storageLabel: string;
   cardCount: number;
   unreviewedCount: number;
@@ -844,7 +844,7 @@ export type Batch2 = {
   id: string;
   userId: string;
   createdAt: string;
-  status: "capturing" | "processing" | "reviewed";
+  status: 'capturing' | 'processing' | 'reviewed';
   storageLabel: string;
   cardCount: number;
   unreviewedCount: number;
@@ -858,31 +858,35 @@ export type BatchUpdate = {
   isClosed?: boolean;
 };
 export type CardStatus =
-  | "scanning"
-  | "identified"
-  | "needs_review"
-  | "ready"
-  | "publishing"
-  | "listed"
-  | "failed"
-  | "sold"
-  | "ended";
-export type InventoryTab = "draft" | "ready" | "listed" | "sold" | "ended";
+  | 'scanning'
+  | 'identified'
+  | 'needs_review'
+  | 'ready'
+  | 'publishing'
+  | 'listed'
+  | 'failed'
+  | 'sold'
+  | 'ended';
+export type InventoryTab = 'draft' | 'ready' | 'listed' | 'sold' | 'ended';
 export type Sport =
-  | "baseball"
-  | "basketball"
-  | "football"
-  | "hockey"
-  | "soccer"
-  | "racing"
-  | "wrestling"
-  | "mma"
-  | "boxing"
-  | "golf"
-  | "tennis";
-export type GradingCompany = "PSA" | "BGS" | "SGC" | "CGC";
+  | 'baseball'
+  | 'basketball'
+  | 'football'
+  | 'hockey'
+  | 'soccer'
+  | 'racing'
+  | 'wrestling'
+  | 'mma'
+  | 'boxing'
+  | 'golf'
+  | 'tennis';
+export type GradingCompany = 'PSA' | 'BGS' | 'SGC' | 'CGC';
 export type Condition =
-  "mint" | "near_mint" | "excellent" | "very_good" | "poor";
+  | 'mint'
+  | 'near_mint'
+  | 'excellent'
+  | 'very_good'
+  | 'poor';
 export type FieldReading = {
   confidence: number;
   alternatives: string[];
@@ -895,8 +899,8 @@ export type IdentificationDetails = {
   reviewReason: string | null;
   conditionReason: string | null;
 };
-export type ShippingMethod = "envelope" | "ground";
-export type CompsStatus = "pending" | "available" | "unavailable";
+export type ShippingMethod = 'envelope' | 'ground';
+export type CompsStatus = 'pending' | 'available' | 'unavailable';
 export type Card = {
   id: string;
   userId: string;
@@ -1020,7 +1024,12 @@ export type CardPageRead = {
   nextCursor: string | null;
 };
 export type CardSort =
-  "newest" | "oldest" | "price_high" | "price_low" | "player" | "scan_order";
+  | 'newest'
+  | 'oldest'
+  | 'price_high'
+  | 'price_low'
+  | 'player'
+  | 'scan_order';
 export type CardList = {
   cards: Card[];
 };
@@ -1188,16 +1197,16 @@ export type CardEdit = {
   /** Save the card as reviewed. */
   markReady?: boolean;
 };
-export type ImageSide = "front" | "back";
+export type ImageSide = 'front' | 'back';
 export type ImageUpload = {
   image: Blob;
 };
 export type SuggestionList = {
   suggestions: string[];
 };
-export type SuggestionField = "player" | "set" | "parallel" | "team";
-export type CompGrade = "raw" | "g9" | "g10";
-export type SourceStatus = "available" | "unavailable" | "not_configured";
+export type SuggestionField = 'player' | 'set' | 'parallel' | 'team';
+export type CompGrade = 'raw' | 'g9' | 'g10';
+export type SourceStatus = 'available' | 'unavailable' | 'not_configured';
 export type CompsSummary = {
   saleCount: number;
   medianCents: number;
@@ -1218,7 +1227,7 @@ export type SuggestedPrices = {
   fixed: number | null;
   auction: number | null;
 };
-export type SaleFormat = "auction" | "fixed_price" | "best_offer";
+export type SaleFormat = 'auction' | 'fixed_price' | 'best_offer';
 export type CompRecord = {
   id: string;
   title: string;
@@ -1232,21 +1241,21 @@ export type CompRecord = {
   isCountedBySeller: boolean;
 };
 export type ExclusionReason =
-  | "other_player"
-  | "other_year"
-  | "other_set"
-  | "other_card"
-  | "other_parallel"
-  | "other_grade"
-  | "other_grader"
-  | "autograph_or_relic"
-  | "lot"
-  | "pick_list"
-  | "reprint"
-  | "sealed_product"
-  | "damaged"
-  | "digital"
-  | "unclear";
+  | 'other_player'
+  | 'other_year'
+  | 'other_set'
+  | 'other_card'
+  | 'other_parallel'
+  | 'other_grade'
+  | 'other_grader'
+  | 'autograph_or_relic'
+  | 'lot'
+  | 'pick_list'
+  | 'reprint'
+  | 'sealed_product'
+  | 'damaged'
+  | 'digital'
+  | 'unclear';
 export type ExcludedSaleRecord = {
   id: string;
   title: string;
@@ -1286,12 +1295,12 @@ export type GradeOutcome = {
   gainCents: number | null;
 };
 export type GradingVerdict =
-  | "pays_at_9"
-  | "pays_only_at_10"
-  | "pays_at_10"
-  | "does_not_pay_at_9"
-  | "does_not_pay"
-  | "not_enough_sales";
+  | 'pays_at_9'
+  | 'pays_only_at_10'
+  | 'pays_at_10'
+  | 'does_not_pay_at_9'
+  | 'does_not_pay'
+  | 'not_enough_sales';
 export type GradeComparison = {
   sourceStatus: SourceStatus;
   gradingFeeCents: number;
@@ -1327,7 +1336,7 @@ export type BulkPriceCard = {
   format: ListingFormat;
   priceCents: number | null;
 };
-export type PriceBasis = "median" | "current_price";
+export type PriceBasis = 'median' | 'current_price';
 export type BulkPriceRequest = {
   cards: BulkPriceCard[];
   basis: PriceBasis;
@@ -1356,19 +1365,19 @@ export type SaleImportPreview = {
   sales: PreviewSale[];
   skippedRows: SkippedImportRow[];
 };
-export type DateOrder = "month_first" | "day_first";
+export type DateOrder = 'month_first' | 'day_first';
 export type ImportFile = {
-  kind: "file";
+  kind: 'file';
   base64: string;
   dateOrder?: DateOrder | null;
 };
 export type PastedText = {
-  kind: "text";
+  kind: 'text';
   text: string;
   dateOrder?: DateOrder | null;
 };
 export type TypedSale = {
-  kind: "typed";
+  kind: 'typed';
   title: string;
   soldPriceCents: number;
   soldAt: string;
@@ -1376,13 +1385,13 @@ export type TypedSale = {
 export type SaleImportRequest = {
   content:
     | ({
-        kind: "file";
+        kind: 'file';
       } & ImportFile)
     | ({
-        kind: "text";
+        kind: 'text';
       } & PastedText)
     | ({
-        kind: "typed";
+        kind: 'typed';
       } & TypedSale);
   /** The card that the preview matches. */
   cardId?: string | null;
@@ -1405,17 +1414,17 @@ export type SaleImportResult = {
   matchingCardCount: number;
 };
 export type ConnectionState =
-  | "not_configured"
-  | "disconnected"
-  | "needs_reconnect"
-  | "registration_incomplete"
-  | "needs_postal_code"
-  | "opt_in_pending"
-  | "setting_up"
-  | "setup_failed"
-  | "envelope_refused"
-  | "ready";
-export type PolicySlot = "envelope" | "ground" | "payment" | "return";
+  | 'not_configured'
+  | 'disconnected'
+  | 'needs_reconnect'
+  | 'registration_incomplete'
+  | 'needs_postal_code'
+  | 'opt_in_pending'
+  | 'setting_up'
+  | 'setup_failed'
+  | 'envelope_refused'
+  | 'ready';
+export type PolicySlot = 'envelope' | 'ground' | 'payment' | 'return';
 export type PolicyInUse = {
   slot: PolicySlot;
   policyId: string;
@@ -1473,19 +1482,19 @@ export type MarketplaceConnection2 = {
   policies: PolicyInUse[];
 };
 export type BlockerCode =
-  | "publishing_not_set_up"
-  | "not_connected"
-  | "reauth"
-  | "connection_not_ready"
-  | "not_ready"
-  | "already_published"
-  | "awaiting_payment"
-  | "unconfirmed"
-  | "missing_sport"
-  | "missing_photo"
-  | "envelope_cap"
-  | "envelope_policy_refused"
-  | "selling_limit";
+  | 'publishing_not_set_up'
+  | 'not_connected'
+  | 'reauth'
+  | 'connection_not_ready'
+  | 'not_ready'
+  | 'already_published'
+  | 'awaiting_payment'
+  | 'unconfirmed'
+  | 'missing_sport'
+  | 'missing_photo'
+  | 'envelope_cap'
+  | 'envelope_policy_refused'
+  | 'selling_limit';
 export type PublishBlocker = {
   code: BlockerCode;
   message: string;
@@ -1554,17 +1563,17 @@ export type PublishSelection = {
   /** Ready, failed or ended cards. */
   cardIds: string[];
 };
-export type TaskAction = "publish" | "revise" | "end" | "promote";
-export type TaskStatus = "pending" | "succeeded" | "failed";
+export type TaskAction = 'publish' | 'revise' | 'end' | 'promote';
+export type TaskStatus = 'pending' | 'succeeded' | 'failed';
 export type FailureCode =
-  | "reauth"
-  | "unavailable"
-  | "unconfirmed"
-  | "selling_limit"
-  | "account"
-  | "photo"
-  | "refused"
-  | "stopped";
+  | 'reauth'
+  | 'unavailable'
+  | 'unconfirmed'
+  | 'selling_limit'
+  | 'account'
+  | 'photo'
+  | 'refused'
+  | 'stopped';
 export type ProgressItem = {
   cardId: string;
   action: TaskAction;
@@ -1636,7 +1645,13 @@ export type BulkSelection = {
   cardIds: string[];
 };
 export type ListingState =
-  "publishing" | "unconfirmed" | "failed" | "active" | "won" | "sold" | "ended";
+  | 'publishing'
+  | 'unconfirmed'
+  | 'failed'
+  | 'active'
+  | 'won'
+  | 'sold'
+  | 'ended';
 export type ListingDetail = {
   state: ListingState;
   title: string;
@@ -1673,8 +1688,12 @@ export type SyncResult = {
   syncedAt: string | null;
 };
 export type SaleStatus =
-  "paid" | "partially_refunded" | "refunded" | "disputed" | "cancelled";
-export type PendingCost = "fees" | "promotion" | "shipping";
+  | 'paid'
+  | 'partially_refunded'
+  | 'refunded'
+  | 'disputed'
+  | 'cancelled';
+export type PendingCost = 'fees' | 'promotion' | 'shipping';
 export type SaleSummary = {
   id: string;
   /** Null once the card is deleted. */
@@ -1789,7 +1808,7 @@ export type PostageUpdate = {
   /** For the whole order. Null removes it. */
   postageCents: number | null;
 };
-export type Period = "day" | "week" | "month" | "year";
+export type Period = 'day' | 'week' | 'month' | 'year';
 export type DashboardBucket = {
   /** Its first day, in the seller's time zone. */
   date: string;
