@@ -18,8 +18,8 @@ import {formatFullDate} from '../../../utils/dates';
 import {MAX_IMPORT_MEGABYTES, type SaleForm} from './useSaleInput';
 
 const KIND_OPTIONS = toOptions({
-  page: 'Paste',
-  csv: 'CSV file',
+  text: 'Paste',
+  file: 'CSV file',
   typed: 'Type one',
 });
 const MAX_TITLE_LENGTH = 200;
@@ -34,8 +34,8 @@ export function SaleInputPanel({form}: {form: SaleForm}) {
         value={kind}
         onChange={nextKind => form.changeInput({kind: nextKind})}
       />
-      {kind === 'page' && <PageFields {...form} />}
-      {kind === 'csv' && <FileFields {...form} />}
+      {kind === 'text' && <PageFields {...form} />}
+      {kind === 'file' && <FileFields {...form} />}
       {kind === 'typed' && <TypedSaleFields {...form} />}
     </Panel>
   );

@@ -23,15 +23,15 @@ export type SaleInput = {
 export type SaleInputErrors = {[Name in keyof SaleInput]?: string};
 
 const MAIN_FIELD_BY_KIND = {
-  page: 'pageText',
-  csv: 'document',
+  text: 'pageText',
+  file: 'document',
   typed: 'title',
 } as const;
 
 /** The form behind the three ways to add sales. Switching way keeps the text. */
 export function useSaleInput(suggestedTitle: string) {
   const [input, setInput] = useState<SaleInput>(() => ({
-    kind: 'page',
+    kind: 'text',
     pageText: '',
     document: null,
     title: null,
@@ -44,14 +44,14 @@ export function useSaleInput(suggestedTitle: string) {
   /** Returns the content to send, or shows what is missing and returns null. */
   function validateInput(): SaleContent | null {
     const {kind, pageText, document} = input;
-    if (kind === 'page') {
+    if (kind === 'text') {
       const isValid = pageText.trim() !== '';
       setErrors(isValid ? {} : {pageText: 'Paste the text of the page first.'});
-      return isValid ? {kind: 'text', text: pageText} : null;
+      return isValid ? {kind, text: pageText} : null;
     }
-    if (kind === 'csv') {
+    if (kind === 'file') {
       setErrors(document ? {} : {document: 'Choose a file first.'});
-      return document && {kind: 'file', base64: document.base64};
+      return document && {kind, base64: document.base64};
     }
     const soldPriceCents = parseMoney(input.priceText) ?? 0;
     const hasPrice = soldPriceCents > 0 && soldPriceCents <= MAX_PRICE_CENTS;
