@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingLeft: spacing.xs,
+    marginBottom: spacing.xs,
   },
   labels: {
     flex: 1,

@@ -1,4 +1,5 @@
 import React, {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api/errors';
 import type {CardComps, CompGrade} from '../../api/generated';
@@ -17,7 +18,7 @@ import {useCardActions} from '../../hooks/useCardActions';
 import {useCard} from '../../hooks/useCards';
 import type {RootScreenProps} from '../../navigation/types';
 import {isCardEditable} from '../../store/cardView';
-import {useLayoutSize} from '../../theme';
+import {spacing, useLayoutSize} from '../../theme';
 import {toOptions} from '../../utils/cardLabels';
 import {formatMoney} from '../../utils/money';
 import {formatCount} from '../../utils/text';
@@ -154,12 +155,14 @@ function GradeSales({
 
   const header = (
     <>
-      <SegmentedControl
-        label="Grade"
-        options={gradeOptions}
-        value={grade}
-        onChange={onChangeGrade}
-      />
+      <View style={!summary && styles.aboveEmptyState}>
+        <SegmentedControl
+          label="Grade"
+          options={gradeOptions}
+          value={grade}
+          onChange={onChangeGrade}
+        />
+      </View>
       {comps.pricingGrade === null && (
         <Notice message="Your card is in another grade, so these sales are only a guide." />
       )}
@@ -195,3 +198,5 @@ function GradeSales({
   );
   return <SaleList header={header} sections={sections} />;
 }
+
+const styles = StyleSheet.create({aboveEmptyState: {marginBottom: spacing.md}});

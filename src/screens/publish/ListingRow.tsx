@@ -56,7 +56,7 @@ export function RowActions({title, actions, leading}: RowActionsProps) {
   return (
     <View style={[styles.wrappingRow, styles.actions]}>
       {leading && <View style={styles.leading}>{leading}</View>}
-      <View style={styles.wrappingRow}>
+      <View style={[styles.wrappingRow, Boolean(leading) && styles.narrowGap]}>
         {actions.map(action => (
           <Button
             key={action.label}
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  actions: {marginVertical: -spacing.sm},
+  actions: {columnGap: 0, marginVertical: -spacing.sm},
+  narrowGap: {columnGap: spacing.xs},
   leading: {flexGrow: 1, flexShrink: 1, paddingVertical: 11},
 });
