@@ -83,7 +83,7 @@ class LiveUpdates:
         return connection
 
     def _forward_events(self, connection: psycopg.Connection) -> None:
-        while True:
+        while not self._is_closed:
             try:
                 if connection.closed:
                     connection = self._open_connection()

@@ -36,6 +36,7 @@ def shared_app(tmp_path_factory):
         with app.app_context():
             db.create_all()
         yield app
+        app.extensions["live_updates"].close()
         with app.app_context():
             db.engine.dispose()
 
