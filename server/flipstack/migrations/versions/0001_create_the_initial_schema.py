@@ -74,6 +74,13 @@ def upgrade() -> None:
         sa.Column("use_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("field", "text", name=op.f("pk_catalog_terms")),
     )
+    op.create_index(
+        "ix_catalog_terms_by_use",
+        "catalog_terms",
+        ["field", sa.literal_column("use_count DESC"), "text"],
+        unique=False,
+        postgresql_include=["search_text"],
+    )
     op.create_table(
         "rate_limit_hits",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -1050,6 +1057,9 @@ def downgrade() -> None:
         op.f("ix_rate_limit_hits_subject_hash_limit_name_expires_at"), table_name="rate_limit_hits"
     )
     op.drop_table("rate_limit_hits")
+    op.drop_index(
+        "ix_catalog_terms_by_use", table_name="catalog_terms", postgresql_include=["search_text"]
+    )
     op.drop_table("catalog_terms")
     op.drop_index(op.f("ix_catalog_checklists_year_set_name"), table_name="catalog_checklists")
     op.drop_table("catalog_checklists")
