@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, desc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -51,6 +51,16 @@ class CatalogTerm(Base):
     """A distinct value of one field, for autocomplete. Each import rebuilds the table."""
 
     __tablename__ = "catalog_terms"
+    # Autocomplete reads in this order, and stops at its last match.
+    __table_args__ = (
+        Index(
+            "ix_catalog_terms_by_use",
+            "field",
+            desc("use_count"),
+            "text",
+            postgresql_include=["search_text"],
+        ),
+    )
 
     field: Mapped[SuggestionField] = mapped_column(primary_key=True)
     text: Mapped[str] = mapped_column(primary_key=True)
