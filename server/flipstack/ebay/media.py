@@ -10,7 +10,7 @@ from flipstack.marketplace import SellerCredentials
 
 UPLOADS_PER_WINDOW = 50
 # eBay's window is 5 seconds; the rest absorbs differences in network delay.
-WINDOW_SECONDS = 5.25
+WINDOW_SECONDS = 5.5
 
 
 class _Image(WireModel):
