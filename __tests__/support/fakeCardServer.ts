@@ -22,6 +22,7 @@ const UNIDENTIFIED_FIELDS = {
  */
 export class FakeCardServer extends StubServer {
   private deletedIds = new Set<string>();
+  private usedIdempotencyKeys = new Set<string>();
   private uploadsByPath = new Map<string, string>();
 
   constructor(cards: Card[] = []) {
@@ -73,9 +74,17 @@ export class FakeCardServer extends StubServer {
       if (!card) {
         return createErrorResponse(404, 'not_found', 'No such card.');
       }
-      return isCardEditable(card)
+      const idempotencyKey = request.headers.get('Idempotency-Key')!;
+      if (this.usedIdempotencyKeys.has(idempotencyKey)) {
+        return card;
+      }
+      const result = isCardEditable(card)
         ? handler.call(this, card, request)
         : createErrorResponse(409, 'card_locked', 'This card was published.');
+      if (!(result instanceof Response)) {
+        this.usedIdempotencyKeys.add(idempotencyKey);
+      }
+      return result;
     });
   }
 

@@ -9,6 +9,7 @@ export interface StubRequest {
   /** The values of the route's `:name` segments. */
   params: Record<string, string>;
   query: URLSearchParams;
+  headers: Headers;
   /** The parsed JSON body, if there is one. */
   body: unknown;
 }
@@ -99,6 +100,7 @@ export class StubServer {
       path: pathname,
       params: {},
       query: searchParams,
+      headers: httpRequest.headers,
       body: isJson ? await httpRequest.json() : undefined,
     };
     this.requests.push(request);

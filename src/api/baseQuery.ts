@@ -61,7 +61,11 @@ async function fetchWithTimeout(
       fetchFn,
       // Parses JSON bodies and returns others, such as the CSV export, as text.
       responseHandler: 'content-type',
-      headers: token ? {Authorization: `Bearer ${token}`} : {},
+      prepareHeaders(headers) {
+        if (token) {
+          headers.set('Authorization', `Bearer ${token}`);
+        }
+      },
     })(request, {...queryApi, signal: controller.signal}, {});
     const hasTimedOut = controller.signal.aborted && !queryApi.signal.aborted;
     return {

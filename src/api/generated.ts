@@ -57,6 +57,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/batches/${queryArg.batchId}`,
         method: 'PUT',
         body: queryArg.batchUpdate,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
@@ -114,6 +117,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/cards/${queryArg.cardId}`,
         method: 'PATCH',
         body: queryArg.cardEdit,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     uploadCardImage: build.mutation<
@@ -124,12 +130,18 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/cards/${queryArg.cardId}/images/${queryArg.side}`,
         method: 'PUT',
         body: queryArg.imageUpload,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     identifyCard: build.mutation<IdentifyCardApiResponse, IdentifyCardApiArg>({
       query: queryArg => ({
         url: `/cards/${queryArg.cardId}/identify`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     getImage: build.query<GetImageApiResponse, GetImageApiArg>({
@@ -524,6 +536,8 @@ export type GetBatchApiArg = {
 };
 export type SaveBatchApiResponse = /** status 200 OK */ Batch2;
 export type SaveBatchApiArg = {
+  /** For a day, a request with the same key changes nothing and gives the resource as it then is. */
+  'Idempotency-Key'?: string;
   batchId: string;
   batchUpdate: BatchUpdate;
 };
@@ -562,17 +576,23 @@ export type DeleteCardApiArg = {
 };
 export type EditCardApiResponse = /** status 200 OK */ CardRead2;
 export type EditCardApiArg = {
+  /** For a day, a request with the same key changes nothing and gives the resource as it then is. */
+  'Idempotency-Key'?: string;
   cardId: string;
   cardEdit: CardEdit;
 };
 export type UploadCardImageApiResponse = /** status 200 OK */ CardRead2;
 export type UploadCardImageApiArg = {
+  /** For a day, a request with the same key changes nothing and gives the resource as it then is. */
+  'Idempotency-Key'?: string;
   cardId: string;
   side: ImageSide;
   imageUpload: ImageUpload;
 };
 export type IdentifyCardApiResponse = /** status 202 Accepted */ CardRead2;
 export type IdentifyCardApiArg = {
+  /** For a day, a request with the same key changes nothing and gives the resource as it then is. */
+  'Idempotency-Key'?: string;
   cardId: string;
 };
 export type GetImageApiResponse = /** status 200 OK */ Blob;

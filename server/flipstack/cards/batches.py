@@ -8,6 +8,7 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 
 from flipstack.accounts.models import User
+from flipstack.cards.idempotency import claim_idempotency_key
 from flipstack.cards.image_urls import build_thumbnail_url
 from flipstack.cards.models import Batch, Card
 from flipstack.cards.schemas import BatchListQuery, BatchPage, BatchResponse, BatchUpdate
@@ -35,10 +36,13 @@ def lock_or_create_batch(user: User, batch_id: UUID) -> Batch:
     return _get_batch(user, batch_id, for_update=True)
 
 
-def save_batch(user: User, batch_id: UUID, update: BatchUpdate) -> BatchResponse:
+def save_batch(
+    user: User, batch_id: UUID, update: BatchUpdate, idempotency_key: str
+) -> BatchResponse:
     batch = lock_or_create_batch(user, batch_id)
-    for name in update.model_fields_set:
-        setattr(batch, name, getattr(update, name))
+    if claim_idempotency_key(user, idempotency_key):
+        for name in update.model_fields_set:
+            setattr(batch, name, getattr(update, name))
     db.session.commit()
     return _summarize_batches([batch])[0]
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from flipstack.accounts.models import User
 from flipstack.cards.drafts import find_envelope_refusal, refresh_draft
+from flipstack.cards.idempotency import claim_idempotency_key
 from flipstack.cards.models import Card
 from flipstack.cards.schemas import CardEdit
 from flipstack.cards.service import (
@@ -40,8 +41,10 @@ CUSTOM_FLAG_BY_FIELD = {
 }
 
 
-def edit_card(user: User, card_id: UUID, edit: CardEdit) -> Card:
+def edit_card(user: User, card_id: UUID, edit: CardEdit, idempotency_key: str) -> Card:
     card = get_card(user, card_id, for_update=True)
+    if not claim_idempotency_key(user, idempotency_key):
+        return card
     require_editable(card)
     changes = {
         name: getattr(edit, name)

@@ -1,4 +1,4 @@
-"""Removes photo files that no card refers to, which a crash can leave behind."""
+"""Removes expired idempotency keys, and the unused photo files that a crash can leave behind."""
 
 import time
 from contextlib import suppress
@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from flipstack.cards.idempotency import delete_expired_idempotency_keys
 from flipstack.cards.image_storage import get_image_path, get_thumbnail_key
 from flipstack.cards.models import Card
 from flipstack.config import get_settings
@@ -50,4 +51,7 @@ def _clean_user_directory(user_directory: Path) -> None:
                     path.unlink()
 
 
-JOBS = [Job(delete_orphaned_images, interval_seconds=24 * 60 * 60)]
+JOBS = [
+    Job(delete_orphaned_images, interval_seconds=24 * 60 * 60),
+    Job(delete_expired_idempotency_keys, interval_seconds=60 * 60),
+]

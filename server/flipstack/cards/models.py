@@ -133,3 +133,15 @@ class DeletedCard(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     card_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class IdempotencyKey(Base):
+    """The `Idempotency-Key` header of a write that has been applied."""
+
+    __tablename__ = "idempotency_keys"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    key: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

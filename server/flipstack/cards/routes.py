@@ -6,7 +6,7 @@ from flipstack.api import create_blueprint, create_public_blueprint, to_response
 from flipstack.body_limits import accept_upload
 from flipstack.cards import batches, editing, inventory, schemas, service, uploads
 from flipstack.cards.image_urls import ROTATION_SECONDS, is_signature_valid
-from flipstack.cards.schemas import BatchResponse, CardPath, CardResponse
+from flipstack.cards.schemas import BatchResponse, CardPath, CardResponse, WriteHeaders
 from flipstack.config import get_settings
 from flipstack.errors import InvalidFieldsError, NotFoundError
 
@@ -28,9 +28,12 @@ def get_batch(path: schemas.BatchPath) -> Response:
 
 
 @blueprint.put("/batches/<uuid:batchId>", responses={200: BatchResponse})
-def save_batch(path: schemas.BatchPath, body: schemas.BatchUpdate) -> Response:
+def save_batch(
+    path: schemas.BatchPath, header: WriteHeaders, body: schemas.BatchUpdate
+) -> Response:
     """Create or update a batch."""
-    return to_response(batches.save_batch(get_current_user(), path.batch_id, body))
+    batch = batches.save_batch(get_current_user(), path.batch_id, body, header.idempotency_key)
+    return to_response(batch)
 
 
 @blueprint.get("/cards", responses={200: schemas.CardPage})
@@ -64,26 +67,30 @@ def create_card(path: CardPath, body: schemas.CardCreation) -> Response:
 
 
 @blueprint.patch("/cards/<uuid:cardId>", responses={200: CardResponse})
-def edit_card(path: CardPath, body: schemas.CardEdit) -> Response:
+def edit_card(path: CardPath, header: WriteHeaders, body: schemas.CardEdit) -> Response:
     """Edit a card that is not published. A published card gives 409 `card_locked`."""
-    card = editing.edit_card(get_current_user(), path.card_id, body)
+    card = editing.edit_card(get_current_user(), path.card_id, body, header.idempotency_key)
     return to_response(CardResponse.model_validate(card))
 
 
 @blueprint.put("/cards/<uuid:cardId>/images/<side>", responses={200: CardResponse})
 @accept_upload
-def upload_card_image(path: schemas.CardImagePath, form: schemas.ImageUpload) -> Response:
+def upload_card_image(
+    path: schemas.CardImagePath, header: WriteHeaders, form: schemas.ImageUpload
+) -> Response:
     """Store one side's photo. A scanning card with both sides is queued for identification."""
     if not isinstance(form.image, FileStorage):
         raise InvalidFieldsError({"image": "Attach a photo."})
-    card = uploads.save_card_image(get_current_user(), path.card_id, path.side, form.image.stream)
+    card = uploads.save_card_image(
+        get_current_user(), path.card_id, path.side, form.image.stream, header.idempotency_key
+    )
     return to_response(CardResponse.model_validate(card))
 
 
 @blueprint.post("/cards/<uuid:cardId>/identify", responses={202: CardResponse})
-def identify_card(path: CardPath) -> Response:
+def identify_card(path: CardPath, header: WriteHeaders) -> Response:
     """Queue an unreviewed card for identification. The result arrives as a change event."""
-    card = service.identify_card(get_current_user(), path.card_id)
+    card = service.identify_card(get_current_user(), path.card_id, header.idempotency_key)
     return to_response(CardResponse.model_validate(card), 202)
 
 

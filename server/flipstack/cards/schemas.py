@@ -123,6 +123,17 @@ class CardResponse(ApiModel):
         return build_thumbnail_url(self.back_image_key)
 
 
+class WriteHeaders(ApiModel):
+    idempotency_key: str = Field(
+        default="",
+        alias="Idempotency-Key",
+        max_length=200,
+        pattern=r"^[ -~]*$",
+        description="For a day, a request with the same key changes nothing and gives the "
+        "resource as it then is.",
+    )
+
+
 class CardPath(ApiModel):
     card_id: UUID
 

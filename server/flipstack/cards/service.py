@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from flipstack.accounts.models import User
 from flipstack.cards.attributes import CompsStatus
 from flipstack.cards.batches import lock_or_create_batch
+from flipstack.cards.idempotency import claim_idempotency_key
 from flipstack.cards.image_storage import delete_card_images
 from flipstack.cards.models import Card, DeletedCard
 from flipstack.cards.schemas import MAX_BATCH_CARD_COUNT, CardCreation
@@ -86,8 +87,10 @@ def create_card(user: User, card_id: UUID, creation: CardCreation) -> Card:
     return card
 
 
-def identify_card(user: User, card_id: UUID) -> Card:
+def identify_card(user: User, card_id: UUID, idempotency_key: str) -> Card:
     card = get_card(user, card_id, for_update=True)
+    if not claim_idempotency_key(user, idempotency_key):
+        return card
     if card.status not in UNREVIEWED_STATUSES:
         raise ApiError(409, "card_locked", "You've already reviewed this card.")
     if not (card.front_image_key and card.back_image_key):

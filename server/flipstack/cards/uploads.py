@@ -6,6 +6,7 @@ from uuid import UUID
 
 from flipstack.accounts.models import User
 from flipstack.cards.attributes import ImageSide
+from flipstack.cards.idempotency import claim_idempotency_key
 from flipstack.cards.image_processing import encode_photo
 from flipstack.cards.image_storage import build_image_key, delete_photo, write_photo
 from flipstack.cards.models import Card
@@ -21,7 +22,9 @@ from flipstack.rate_limits import RateLimit
 UPLOAD_LIMIT = RateLimit("image_upload", 3000, timedelta(minutes=15))
 
 
-def save_card_image(user: User, card_id: UUID, side: ImageSide, upload: IO[bytes]) -> Card:
+def save_card_image(
+    user: User, card_id: UUID, side: ImageSide, upload: IO[bytes], idempotency_key: str
+) -> Card:
     get_card(user, card_id)
     UPLOAD_LIMIT.consume(str(user.id))
     # Decoding takes tens of milliseconds, so it runs with no transaction open.
@@ -29,9 +32,12 @@ def save_card_image(user: User, card_id: UUID, side: ImageSide, upload: IO[bytes
     photo = encode_photo(upload)
 
     card = get_card(user, card_id, for_update=True)
+    if not claim_idempotency_key(user, idempotency_key):
+        return card
     image_key = build_image_key(user.id, card_id, photo)
     previous_key = card.front_image_key if side is ImageSide.FRONT else card.back_image_key
     if image_key == previous_key:
+        db.session.commit()
         return card
     require_editable(card)
     if image_key not in (card.front_image_key, card.back_image_key):

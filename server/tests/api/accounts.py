@@ -62,6 +62,7 @@ def create_populated_account(fake_ebay, name):
     choice = {"cardId": cards["ready_card"].id, "grade": None}
     client.put(f"/comps/{stored_sale_id}/choice", json=choice)
     client.delete(f"/cards/{create_card(user, batch=batch).id}")
+    client.put(f"/batches/{batch.id}", json={}, headers={"Idempotency-Key": marker})
     client.post("/marketplace/authorizations")
     client.post("/auth/code", json={"email": user.email})
 

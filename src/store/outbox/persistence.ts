@@ -1,3 +1,5 @@
+import {v4 as createUuid} from 'uuid';
+
 import {readJsonByPrefix, removeByPrefix} from '../jsonStorage';
 import {getOutboxKeyPrefix, OUTBOX_KEY_PREFIX} from '../storageKeys';
 import type {AppThunk} from '../types';
@@ -48,7 +50,8 @@ export function changeOutbox(
       const savedItems: OutboxItem[] = [];
       const removedItems: OutboxItem[] = [];
       try {
-        for (const item of [...update, ...addedItems]) {
+        for (const fields of [...update, ...addedItems]) {
+          const item = {...fields, idempotencyKey: createUuid()};
           await storage.setItem(getKey(item), JSON.stringify(item));
           savedItems.push(item);
         }

@@ -27,17 +27,30 @@ export interface SendContext {
   signal: AbortSignal;
 }
 
+interface ItemContext extends SendContext {
+  item: OutboxItem;
+}
+
+/** The key stops an abandoned attempt that arrives late from undoing later items. */
+function sendItemRequest<Response>(
+  {dispatch, signal, item}: ItemContext,
+  request: FetchArgs,
+): Promise<Response> {
+  const headers = {'Idempotency-Key': item.idempotencyKey + request.url};
+  return dispatch(sendRequest<Response>({...request, headers}, signal));
+}
+
 async function sendCardRequest(
-  {dispatch, refresher, signal}: SendContext,
+  context: ItemContext,
   request: FetchArgs,
 ): Promise<Card> {
-  const card = await dispatch(sendRequest<Card>(request, signal));
-  refresher.applyChangedCards([card]);
+  const card = await sendItemRequest<Card>(context, request);
+  context.refresher.applyChangedCards([card]);
   return card;
 }
 
 /** Has changed photos read again, unless that would replace the seller's corrections. */
-async function identifyAgain(context: SendContext, card: Card): Promise<void> {
+async function identifyAgain(context: ItemContext, card: Card): Promise<void> {
   const isUnreviewed =
     card.status === 'identified' || card.status === 'needs_review';
   if (isUnreviewed && !card.isIdentityCustom) {
@@ -49,7 +62,7 @@ async function identifyAgain(context: SendContext, card: Card): Promise<void> {
 }
 
 async function uploadPhoto(
-  context: SendContext,
+  context: ItemContext,
   cardId: string,
   side: CardSide,
   fileName: string,
@@ -72,11 +85,11 @@ async function uploadPhoto(
 }
 
 async function uploadPhotos(
-  context: SendContext,
-  item: OutboxItem,
+  context: ItemContext,
   {placement, photos}: UploadPhotosOperation,
   uploadedSides: Set<CardSide>,
 ): Promise<void> {
+  const {item} = context;
   const url = `/cards/${item.resourceId}`;
   let card = await sendCardRequest(
     context,
@@ -95,23 +108,20 @@ async function uploadPhotos(
 }
 
 async function sendOperation(
-  context: SendContext,
-  item: OutboxItem,
+  context: ItemContext,
   uploadedSides: Set<CardSide>,
 ): Promise<void> {
-  const {dispatch, refresher, signal} = context;
+  const {dispatch, refresher, item} = context;
   const {resourceId, operation} = item;
   switch (operation.type) {
     case 'saveBatch': {
       const url = `/batches/${resourceId}`;
       const request = {url, method: 'PUT', body: operation.changes};
-      dispatch(
-        cacheSavedBatch(await dispatch(sendRequest<Batch>(request, signal))),
-      );
+      dispatch(cacheSavedBatch(await sendItemRequest<Batch>(context, request)));
       return refresher.invalidateTags(['CardTotals']);
     }
     case 'uploadPhotos':
-      return uploadPhotos(context, item, operation, uploadedSides);
+      return uploadPhotos(context, operation, uploadedSides);
     case 'editCard': {
       const card = await sendCardRequest(context, {
         url: `/cards/${resourceId}`,
@@ -125,7 +135,7 @@ async function sendOperation(
     case 'deleteCard': {
       const url = `/cards/${resourceId}`;
       const request = {url, method: 'DELETE', params: {draftOnly: true}};
-      await dispatch(sendRequest(request, signal));
+      await sendItemRequest(context, request);
       return refresher.applyDeletedCards([resourceId]);
     }
   }
@@ -141,7 +151,7 @@ export async function sendItem(
   uploadedSides: Set<CardSide>,
 ): Promise<{isCardDeleted: boolean}> {
   try {
-    await sendOperation(context, item, uploadedSides);
+    await sendOperation({...context, item}, uploadedSides);
     return {isCardDeleted: item.operation.type === 'deleteCard'};
   } catch (error) {
     const code = getErrorCode(error);

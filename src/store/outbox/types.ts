@@ -55,6 +55,8 @@ export interface OutboxEntry<Operation = OutboxOperation> {
 export interface OutboxItem<Operation = OutboxOperation>
   extends OutboxEntry<Operation> {
   sequenceNumber: number;
+  /** The same for every attempt, and new whenever the item is rewritten. */
+  idempotencyKey: string;
   queuedAt: string;
   /** Set when the server has refused the operation permanently. */
   rejection: Rejection | null;

@@ -219,6 +219,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "card_id", name=op.f("pk_deleted_cards")),
     )
     op.create_table(
+        "idempotency_keys",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_keys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_keys")),
+    )
+    op.create_table(
         "last_identification_claims",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=False),
@@ -1042,6 +1052,7 @@ def downgrade() -> None:
     )
     op.drop_table("marketplace_connections")
     op.drop_table("last_identification_claims")
+    op.drop_table("idempotency_keys")
     op.drop_table("deleted_cards")
     op.drop_table("comp_choices")
     op.drop_index(op.f("ix_catalog_cards_player_key"), table_name="catalog_cards")
