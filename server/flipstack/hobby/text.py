@@ -12,20 +12,25 @@ _LETTER_REPLACEMENTS = str.maketrans(
 )
 _COMBINING_MARK = re.compile("[\u0300-\u036f]")
 _NON_ASCII = re.compile(r"[^\x00-\x7f]+")
+_LEADING_ZEROS = re.compile(r"0(?<!\d0)0*(?=\d)")
 _WORD = re.compile(r"[a-z0-9]+")
-# A full stop after a single letter, as in "C.J." and "O.P.C.".
-_INITIALS = re.compile(r"\b(?:[a-z]\.){1,3}[a-z]\b")
+# A full stop between single letters, as in "C.J." and "O.P.C.".
+_STOP_BETWEEN_INITIALS = re.compile(r"\.(?<=\b[a-z]\.)(?=[a-z]\b)")
 
 
 def fold_text(text: str) -> str:
     """Return lower-case ASCII without accents, apostrophes or the full stops in initials."""
     folded = text.casefold()
     if not folded.isascii():
-        decomposed = unicodedata.normalize("NFKD", folded.translate(_LETTER_REPLACEMENTS))
-        folded = _NON_ASCII.sub(" ", _COMBINING_MARK.sub("", decomposed)).lower()
+        folded = _NON_ASCII.sub(_transliterate_match, folded)
     if "." in folded:
-        folded = _INITIALS.sub(lambda match: match[0].replace(".", ""), folded)
+        folded = _STOP_BETWEEN_INITIALS.sub("", folded)
     return folded.replace("'", "")
+
+
+def _transliterate_match(match: re.Match[str]) -> str:
+    decomposed = unicodedata.normalize("NFKD", match[0].translate(_LETTER_REPLACEMENTS))
+    return _NON_ASCII.sub(" ", _COMBINING_MARK.sub("", decomposed)).lower()
 
 
 def split_words(text: str) -> list[str]:
@@ -40,4 +45,6 @@ def normalize_text(text: str) -> str:
 
 def normalize_card_number(card_number: str) -> str:
     """Return a comparable form of a card number: "#BCP-071" gives "bcp71"."""
-    return re.sub(r"(?<!\d)0+(?=\d)", "", "".join(split_words(card_number)))
+    if card_number.isascii() and card_number.isdigit():
+        return card_number.lstrip("0") or "0"
+    return _LEADING_ZEROS.sub("", "".join(split_words(card_number)))

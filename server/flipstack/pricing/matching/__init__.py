@@ -5,6 +5,7 @@ contains one of `get_token_sets(card)` whole, so a containment index finds the c
 """
 
 from flipstack.pricing.matching.classify import classify_title
+from flipstack.pricing.matching.identity import CardIdentity
 from flipstack.pricing.matching.search_tokens import (
     get_name_tokens,
     get_search_keywords,
@@ -13,7 +14,7 @@ from flipstack.pricing.matching.search_tokens import (
     get_year_tokens,
 )
 from flipstack.pricing.matching.title import parse_title
-from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
+from flipstack.pricing.matching.types import CompGrade, ExclusionReason
 
 __all__ = [
     "CardIdentity",

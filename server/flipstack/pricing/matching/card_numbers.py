@@ -8,7 +8,6 @@ from flipstack.hobby.text import normalize_card_number
 from flipstack.pricing.matching.profile import CardProfile
 from flipstack.pricing.matching.title import ParsedTitle
 
-_DIGITS = re.compile(r"\d+")
 _LETTERED_NUMBER = re.compile(r"([a-z]{2,4})\d{1,3}")
 # A shorter number without "#" is as likely to be a grade, a jersey number or a copy's index.
 _MIN_UNMARKED_LENGTH = 2
@@ -24,14 +23,9 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
     expected = card.card_number
     if not expected:
         return "absent"
-    if title.card_numbers == [expected] and not title.has_conjunction:
+    if title.card_numbers == [card.printed_number] and not title.has_conjunction:
         return "same" if expected.isdigit() else "lettered"
-    # Letters alone are a hashtag, as in "#NBA", or half of a number, as in "#CPA RA".
-    marked = [
-        _normalize_marked_number(text, expected)
-        for text in title.card_numbers
-        if not text.isalpha() or text == expected
-    ]
+    marked = _normalize_marked_numbers(title, expected)
     unmarked = _find_unmarked_numbers(title, expected)
     is_lettered = not expected.isdigit()
 
@@ -41,10 +35,12 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
         return "lettered" if is_lettered else "same"
     if marked:
         # Sellers shorten US250 to #250.
-        is_shortened = is_lettered and _DIGITS.findall(expected) == marked[:1]
+        is_shortened = is_lettered and card.number_digits == marked[0]
         return "same" if is_shortened else "different"
+    if not unmarked:
+        return "absent"
     if number := _find_number_before_name(title, card):
-        return "same" if [number.lstrip("0")] == _DIGITS.findall(expected) else "different"
+        return "same" if number.lstrip("0") == card.number_digits else "different"
     return "different" if any(map(_LETTERED_NUMBER.fullmatch, unmarked)) else "absent"
 
 
@@ -56,26 +52,29 @@ def has_first_name_and_number(title: ParsedTitle, card: CardProfile) -> bool:
 
 def _find_number_before_name(title: ParsedTitle, card: CardProfile) -> str | None:
     """Return the number of a title in a checklist's order, such as "Prizm 11 Ja Morant"."""
-    for index in title.wording.unknown_indexes:
-        word, *following = title.words[index : index + 2]
-        is_number = word.isdigit() and len(word) <= _MAX_NUMBER_LENGTH
-        if is_number and not card.player.words.isdisjoint(following):
+    for index in title.number_indexes:
+        word, next_word = title.words[index : index + 2]
+        if word.isdigit() and len(word) <= _MAX_NUMBER_LENGTH and next_word in card.player.words:
             return word
     return None
 
 
-def _normalize_marked_number(text: str, expected: str) -> str:
-    if text.replace("-", "") == expected:
-        return expected
-    # In "#268-7" and "#268RC", what follows the number is the seller's own text.
-    head = text.partition("-")[0].removesuffix("rc")
-    return expected if head == expected else normalize_card_number(text)
+def _normalize_marked_numbers(title: ParsedTitle, expected: str) -> list[str]:
+    numbers = []
+    for text in title.card_numbers:
+        # In "#268-7" and "#268RC", what follows the number is the seller's own text.
+        if expected in (text.replace("-", ""), text.partition("-")[0].removesuffix("rc")):
+            numbers.append(expected)
+        # Letters alone are a hashtag, as in "#NBA", or half of a number, as in "#CPA RA".
+        elif not text.isalpha():
+            numbers.append(normalize_card_number(text))
+    return numbers
 
 
 def _find_unmarked_numbers(title: ParsedTitle, expected: str) -> list[str]:
     """Return the unknown words that hold a digit, and `expected` if two words spell it."""
     words = title.words
-    numbers = [words[i] for i in title.wording.unknown_indexes if not words[i].isalpha()]
+    numbers = [words[index] for index in title.number_indexes]
     if not expected.isdigit() and (expected in words or expected in map(add, words, words[1:])):
         numbers.append(expected)
     return numbers

@@ -7,11 +7,12 @@ from flipstack.pricing.matching.card_numbers import (
     has_first_name_and_number,
 )
 from flipstack.pricing.matching.evidence import Evidence, collect_evidence
+from flipstack.pricing.matching.identity import CardIdentity
 from flipstack.pricing.matching.lexicon import Kind
 from flipstack.pricing.matching.parallels import has_chromium_parallel, is_same_parallel
-from flipstack.pricing.matching.profile import CardProfile, build_card_profile
+from flipstack.pricing.matching.profile import CardProfile
 from flipstack.pricing.matching.title import ParsedTitle
-from flipstack.pricing.matching.types import CardIdentity, CompGrade, ExclusionReason
+from flipstack.pricing.matching.types import CompGrade, ExclusionReason
 
 _NUMBER_MATCHES = ("same", "lettered")
 # In order of precedence: a pick list often calls itself a lot.
@@ -28,15 +29,13 @@ _SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
 _MANUFACTURER_ONLY_BRANDS = frozenset({"Panini"})
 _OMITTED_LINE_WORDS = frozenset({"chrome", "mosaic", "optic", "prizm", "select"})
 _HIGH_GRADES = ("7", "8", "9", "10")
-# Insert sets are short, so a higher number cannot be shared with one.
-_MAX_INSERT_NUMBER = 50
 # Shorter unknown words are mostly sellers' stock codes and initials.
 _MIN_NAME_LENGTH = 4
 
 
 def classify_title(title: ParsedTitle, card: CardIdentity) -> CompGrade | ExclusionReason:
     """Return the group of comparables that the sale belongs to, or why it belongs to none."""
-    profile = build_card_profile(card)
+    profile = card.profile
     evidence = collect_evidence(title, profile)
     number_match = compare_card_numbers(title, profile)
     return (
@@ -82,9 +81,7 @@ def _check_player(
     if number_match in _NUMBER_MATCHES:
         return None
     has_other_given_name = player.given_names.isdisjoint(title.terms) and any(
-        title.words[index + 1 : index + 2] == (player.surname,)
-        and title.words[index].isalpha()
-        and not player.is_name(title.words[index])
+        title.words[index + 1] == player.surname and not player.is_name(title.words[index])
         for index in evidence.unknown_indexes
     )
     generations = player.suffixes | title.terms
@@ -114,11 +111,10 @@ def _check_set(
     card_set = card.card_set
     if not evidence.brands <= card_set.allowed_brands:
         return ExclusionReason.OTHER_SET
-    if not _has_same_line(title, evidence, card, number_match):
+    has_same_line = not evidence.line_words and card_set.line_words <= title.terms
+    if not has_same_line and not _implies_line(title, evidence, card, number_match):
         return ExclusionReason.OTHER_SET
-    has_brand = (
-        card_set.has_exclusive_line or card_set.brands <= evidence.brands | evidence.subset_brands
-    )
+    has_brand = card_set.has_exclusive_line or card_set.brands <= evidence.brands
     if number_match in _NUMBER_MATCHES:
         # A manufacturer's name alone is its own set: O-Pee-Chee and Topps share their numbers.
         is_manufacturers_set = not has_brand and not evidence.brands <= _MANUFACTURER_ONLY_BRANDS
@@ -128,12 +124,11 @@ def _check_set(
     return ExclusionReason.OTHER_SET if is_other_set else None
 
 
-def _has_same_line(
+def _implies_line(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> bool:
+    """Tell whether the card's number or parallel accounts for the line words that differ."""
     card_set = card.card_set
-    if not evidence.line_words and card_set.line_words <= title.terms:
-        return True
     implied_words = card_set.implied_words if number_match == "lettered" else frozenset()
     if evidence.line_words - card.parallel_keys - {"prizm"} - implied_words:
         return False
@@ -162,8 +157,7 @@ def _check_card(
     """Exclude the player's other cards in the same product."""
     if number_match == "different":
         return ExclusionReason.OTHER_CARD
-    is_high_number = card.card_number.isdigit() and int(card.card_number) > _MAX_INSERT_NUMBER
-    if number_match == "lettered" or (number_match == "same" and is_high_number):
+    if number_match == "lettered" or (number_match == "same" and card.has_high_number):
         return None
     is_other_card = (
         not card.card_set.insert_words <= title.terms
@@ -212,11 +206,11 @@ def _check_detail(
     if card.has_autograph_number and "autograph" not in evidence.kinds:
         return ExclusionReason.UNCLEAR
     # A title that names the insert, the subset or the base set has said which card it is.
-    if card.card_set.insert_words or evidence.subset_brands or "base" in title.terms:
+    if card.card_set.insert_words or evidence.has_base_subset or "base" in title.terms:
         return None
     for index in evidence.unknown_indexes:
         word = title.words[index]
-        if len(word) >= _MIN_NAME_LENGTH and word.isalpha() and not card.player.is_name(word):
+        if len(word) >= _MIN_NAME_LENGTH and not card.player.is_name(word):
             return ExclusionReason.UNCLEAR
     return None
 
@@ -232,11 +226,12 @@ def _classify_grade(
     if is_called_raw and "wrestling" not in evidence.sports:
         return ExclusionReason.UNCLEAR
     # A company without a number is a search keyword when another has one: "PSA 10 BGS SGC".
-    grades = {grade for grade in title.grades if grade.value} or set(title.grades)
-    if {grade.grader for grade in grades} != {"PSA"}:
-        return ExclusionReason.OTHER_GRADER
-    grade, *conflicting_grades = grades
-    if grade.has_qualifier or conflicting_grades:
+    grades = [grade for grade in title.grades if grade.value] or title.grades
+    for grade in grades:
+        if grade.grader != "PSA":
+            return ExclusionReason.OTHER_GRADER
+    grade = grades[0]
+    if grade.has_qualifier or grades.count(grade) < len(grades):
         return ExclusionReason.OTHER_GRADE
     return _GRADE_BY_PSA_VALUE.get(grade.value) or ExclusionReason.OTHER_GRADE
 
@@ -244,8 +239,7 @@ def _classify_grade(
 def _has_unknown_grader(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
     """Tell whether an unknown acronym precedes a high grade, as in "XYZ 9"."""
     for index in evidence.unknown_indexes:
-        word, *following = title.words[index : index + 2]
-        is_acronym = word.isalpha() and len(word) in (3, 4) and word not in card.card_number
-        if is_acronym and following and following[0] in _HIGH_GRADES:
+        word, next_word = title.words[index : index + 2]
+        if next_word in _HIGH_GRADES and len(word) in (3, 4) and word not in card.card_number:
             return True
     return False

@@ -1,6 +1,7 @@
 """A title's phrases, read in the light of one card."""
 
-from dataclasses import dataclass, field
+from collections.abc import Iterator
+from dataclasses import dataclass
 
 from flipstack.pricing.matching.lexicon import Kind
 from flipstack.pricing.matching.players import PlayerProfile
@@ -12,42 +13,45 @@ from flipstack.pricing.matching.wording import SEPARATOR, scan_words
 
 @dataclass(slots=True)
 class Evidence:
-    """What a title says beyond the card's player and set."""
+    """What a title says beyond the card's player and set. Most fields stay empty."""
 
     # Indexes into the title's words that are in no vocabulary and not the card's own.
-    unknown_indexes: list[int]
-    brands: set[str] = field(default_factory=set)
-    # Brands implied by a subset's name: "Young Guns" is Upper Deck's.
-    subset_brands: set[str] = field(default_factory=set)
-    line_words: set[str] = field(default_factory=set)
-    parallel_keys: set[str] = field(default_factory=set)
-    short_print_keys: set[str] = field(default_factory=set)
+    unknown_indexes: tuple[int, ...] = ()
+    # Brands that are named, or implied by a subset's name: "Young Guns" is Upper Deck's.
+    brands: frozenset[str] = frozenset()
+    has_base_subset: bool = False
+    line_words: frozenset[str] = frozenset()
+    parallel_keys: frozenset[str] = frozenset()
+    short_print_keys: frozenset[str] = frozenset()
     # The sports and the competitions that the title names.
-    sports: set[str] = field(default_factory=set)
-    kinds: list[Kind] = field(default_factory=list)
-    reasons: list[ExclusionReason] = field(default_factory=list)
+    sports: frozenset[str] = frozenset()
+    kinds: tuple[Kind, ...] = ()
+    reasons: tuple[ExclusionReason, ...] = ()
 
 
 def collect_evidence(title: ParsedTitle, card: CardProfile) -> Evidence:
-    wording = title.wording
+    phrases, unknown_indexes = title.phrases, title.unknown_indexes
     if card.player.is_vocabulary:
-        wording = scan_words(_mask_player(title.words, card.player))
-    evidence = Evidence(
-        [index for index in wording.unknown_indexes if title.words[index] not in card.known_words]
-    )
+        phrases, unknown_indexes, _ = scan_words(_mask_player(title.words, card.player))
+    evidence = Evidence()
+    for index in unknown_indexes:
+        if title.words[index] not in card.known_words:
+            evidence.unknown_indexes += (index,)
     set_words = card.card_set.words
-    for phrase in wording.phrases:
+    for phrase in phrases:
         kind = phrase.kind
         if kind == "product":
             if phrase.brand:
-                evidence.brands.add(phrase.brand)
-            evidence.line_words |= phrase.keys - set_words
+                evidence.brands |= {phrase.brand}
+            if not phrase.keys <= set_words:
+                evidence.line_words |= phrase.keys - set_words
         elif kind == "subset" and phrase.brand in card.card_set.allowed_brands:
-            evidence.subset_brands.add(phrase.brand)
+            evidence.brands |= {phrase.brand}
+            evidence.has_base_subset = True
         elif kind == "sport":
             evidence.sports |= phrase.keys
         elif kind in ("autograph", "relic"):
-            evidence.kinds.append(kind)
+            evidence.kinds += (kind,)
         elif set_words.issuperset(phrase.words) or (phrase.keys and phrase.keys <= set_words):
             continue
         elif kind == "parallel":
@@ -55,26 +59,26 @@ def collect_evidence(title: ParsedTitle, card: CardProfile) -> Evidence:
         elif kind == "short_print":
             evidence.short_print_keys |= phrase.keys
         elif phrase.reason:
-            evidence.reasons.append(phrase.reason)
-        else:
-            evidence.kinds.append(kind)
+            evidence.reasons += (phrase.reason,)
+        elif kind != "nickname":
+            evidence.kinds += (kind,)
     return evidence
 
 
-def _mask_player(words: tuple[str, ...], player: PlayerProfile) -> tuple[str, ...]:
+def _mask_player(words: list[str], player: PlayerProfile) -> list[str]:
     """Mask each word of the name once, so that "Green Prizm Jalen Green" keeps its parallel."""
-    masked = list(words)
-    for name in player.words:
-        indexes = [index for index, word in enumerate(words) if word == name]
-        if not indexes:
-            continue
-        in_full_name = [
-            index
-            for index in indexes
-            if any(
-                neighbor != name and neighbor in player.words
-                for neighbor in words[max(index - 1, 0) : index + 2]
-            )
-        ]
-        masked[(in_full_name or indexes)[0]] = SEPARATOR
-    return tuple(masked)
+    masked = words.copy()
+    for name in player.words.intersection(words):
+        index = words.index(name)
+        if words.count(name) > 1:
+            index = next(_find_in_full_name(words, name, player), index)
+        masked[index] = SEPARATOR
+    return masked
+
+
+def _find_in_full_name(words: list[str], name: str, player: PlayerProfile) -> Iterator[int]:
+    """Yield each index at which `name` stands beside another of the player's names."""
+    other_names = player.words - {name}
+    for index, word in enumerate(words):
+        if word == name and (words[index - 1] in other_names or words[index + 1] in other_names):
+            yield index

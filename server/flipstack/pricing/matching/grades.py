@@ -1,15 +1,12 @@
 """Read a grading company and its grade from a folded title."""
 
-# Otherwise the nested functions' annotations are evaluated again for every title.
-from __future__ import annotations
-
 import re
+from dataclasses import dataclass
 from string import ascii_lowercase
-from typing import NamedTuple
 
 from flipstack.hobby.text import normalize_text
 from flipstack.hobby.vocabulary import get_graders, get_listing_words
-from flipstack.pricing.matching.wording import SEPARATOR, build_ascii_filter
+from flipstack.pricing.matching.wording import GAP, build_ascii_filter
 
 _CODE_BY_SPELLING = {
     normalize_text(spelling): grader.code
@@ -22,32 +19,37 @@ _COMMON_WORD_CODES = {grader.code for grader in get_graders() if grader.is_commo
 
 _LABEL = r"(?:graded?|gem|mint|mt|mnt|nm|nr|near|ex|vg|good|pr|fr|pristine|card|rookie|rc)"
 _VALUE = r"(?:10|[1-9](?:\.[05])?)(?![\d%]|\.\d|(?:st|nd|rd|th|x)\b)"
+_BEFORE_VALUE = rf"(?:[-\s:+/(]*+{_LABEL})*?[-\s:.+(]*+"
 _AFTER_GRADER = (
-    rf"(?:(?:[-\s:+/(]*{_LABEL})*[-\s:.+(]*(?P<value>{_VALUE})"
+    rf"(?:{_BEFORE_VALUE}(?P<value>{_VALUE})"
     # "PSA 9/10" and "PSA 9 or 10" are guesses, unless the 10 is an autograph's grade.
     r"(?P<range>\s?(?:/|-|or)\s?(?:9|10)\b)?"
-    rf"(?:[-\s]*{_LABEL}\b)*"
+    rf"(?:[-\s]*+{_LABEL}\b)*"
     # PSA's qualifiers: off-centre, marks, miscut, stain, print defect.
-    r"(?P<qualifier>[\s(]*(?:oc|o/c|mk|mc|st(?!\.? louis)|pd)\b)?)?"
-    rf"(?P<guess>[\s!)]*(?:\?|(?:{'|'.join(get_listing_words('guess_suffixes'))})\b))?"
+    r"(?P<qualifier>[\s(]*+(?:oc|o/c|mk|mc|st(?!\.? louis)|pd)\b)?)?"
+    rf"(?P<guess>[\s!)]*+(?:\?|(?:{'|'.join(get_listing_words('guess_suffixes'))})\b))?"
 )
 # One pattern for each company: a literal prefix is searched many times faster than a choice.
-_PATTERN_BY_FIRST_WORD = {
-    name.split()[0]: re.compile(rf"(?P<grader>{name})(?<![a-z]{name})(?![a-z]){_AFTER_GRADER}")
-    for name in _CODE_BY_SPELLING
+_PATTERN_BY_WORD = {
+    name.split()[0]: re.compile(
+        rf"(?P<name>{name})(?<![a-z]{name})(?![a-z])"
+        # A common word names the company only before a grade.
+        + (rf"(?={_BEFORE_VALUE}{_VALUE})" if code in _COMMON_WORD_CODES else "")
+        + _AFTER_GRADER
+    )
+    for name, code in _CODE_BY_SPELLING.items()
 }
-_GRADER_WORDS = frozenset(_PATTERN_BY_FIRST_WORD)
 _KEEP_LETTERS = build_ascii_filter(ascii_lowercase)
 _GUESS_PREFIXES = tuple(f" {phrase}" for phrase in get_listing_words("guess_prefixes"))
-# A grade without a known company: "GEM MINT 10", "NM-MT 8", "9.5".
-_GRADE_WORDS = frozenset({"gem", "mint", "mt", "nm", "pristine", "grade"})
+# "GEM MINT 10", "NM-MT 8", "9.5".
 _ANONYMOUS_GRADE = re.compile(
-    rf"\b(?:(?:{'|'.join(sorted(_GRADE_WORDS))})[-\s+]*(?:10|[6-9])|(?<![$.])[1-9]\.5)"
+    r"(?:(?:gem|mint|mt|nm|pristine|grade)[-\s+]*(?:10|[6-9])|\.5(?<=[^\w$.][1-9]\.5))"
     r"(?![\d./]|\s?\?|[a-z])"
 )
 
 
-class Grade(NamedTuple):
+@dataclass(slots=True)
+class Grade:
     """`grader` is None for an unknown company, and `value` when the title gives no number."""
 
     grader: str | None
@@ -55,36 +57,38 @@ class Grade(NamedTuple):
     has_qualifier: bool = False
 
 
-def extract_grades(text: str) -> tuple[list[Grade], str]:
-    """Return the grades that `text` asserts, and `text` without them.
+def extract_grades(text: str) -> tuple[list[Grade], bool, str]:
+    """Return the grades that `text` asserts, whether it names a company, and `text` without them.
 
     A seller's guess, such as "PSA 10?" or "possible PSA 10", is removed and not returned.
     """
     grades: list[Grade] = []
-
-    def collect_grade(match: re.Match[str]) -> str:
-        grader = _CODE_BY_SPELLING[match["grader"]]
-        preceding_text = f" {match.string[: match.start()]}".replace("(", " ").rstrip(" -")
-        value = float(match["value"]) if match["value"] else None
-        if value is None and grader in _COMMON_WORD_CODES:
-            return match[0]
-        if value is None and preceding_text.endswith((" 9", " 10")):
-            value = float(preceding_text[-2:])
-        is_guess = (
-            match["guess"]
-            or (match["range"] and grader == "PSA" and "auto" not in text)
-            or preceding_text.endswith(_GUESS_PREFIXES)
-        )
-        if not is_guess:
-            grades.append(Grade(grader, value, has_qualifier=bool(match["qualifier"])))
-        return f" {SEPARATOR} "
-
-    words = text.encode().translate(_KEEP_LETTERS).decode().split()
-    remainder = text
+    names_grader = False
     # In the title's order, or BGS could take the 10 of "PSA 10 BGS".
-    for word in sorted(_GRADER_WORDS.intersection(words), key=words.index):
-        remainder = _PATTERN_BY_FIRST_WORD[word].sub(collect_grade, remainder)
-    may_have_grade = remainder == text and (".5" in text or not _GRADE_WORDS.isdisjoint(words))
-    if may_have_grade and _ANONYMOUS_GRADE.search(text):
-        grades.append(Grade(grader=None, value=None))
-    return grades, remainder
+    for word in text.encode().translate(_KEEP_LETTERS).decode().split():
+        if word in _PATTERN_BY_WORD and (match := _PATTERN_BY_WORD[word].search(text)):
+            names_grader = True
+            before = text[: match.start()]
+            if grade := _read_grade(match, before):
+                grades.append(grade)
+            text = f"{before}{GAP}{text[match.end() :]}"
+    return grades, names_grader, text
+
+
+def has_anonymous_grade(text: str) -> bool:
+    """Tell whether `text` has a grade without a known company."""
+    return _ANONYMOUS_GRADE.search(f" {text}") is not None
+
+
+def _read_grade(match: re.Match[str], before: str) -> Grade | None:
+    """Return the grade in a company's `match`, or None if it is a guess."""
+    name, value, value_range, qualifier, guess = match.groups()
+    grader = _CODE_BY_SPELLING[name]
+    before = " " + before.replace("(", " ").rstrip(" -")
+    if guess or before.endswith(_GUESS_PREFIXES):
+        return None
+    if value_range and grader == "PSA" and "auto" not in match.string:
+        return None
+    if not value and before.endswith((" 9", " 10")):
+        value = before[-2:]
+    return Grade(grader, float(value) if value else None, bool(qualifier))

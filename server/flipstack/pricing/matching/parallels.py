@@ -33,9 +33,9 @@ def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) 
     # "Prizm" in an Optic title and "Black" in "Topps Chrome Black Refractor" are parallel words.
     keys = evidence.parallel_keys | (evidence.line_words & (card.parallel_keys | {"prizm"}))
     if "variation" in card.parallel_keys and evidence.short_print_keys:
-        keys.add("variation")
+        keys |= {"variation"}
     if not card.parallel_keys and _describes_base_card(keys, title, evidence, card):
-        keys.clear()
+        keys = frozenset()
     expected = _reduce_keys(card.parallel_keys, card)
     actual = _reduce_keys(keys, card)
     if card.parallel_words:
@@ -102,13 +102,10 @@ def _has_unknown_pattern(title: ParsedTitle, evidence: Evidence, card: CardProfi
     """Tell whether an unknown word precedes the finish, as in "Tundra Refractor"."""
     words = title.words
     for index in evidence.unknown_indexes:
-        if words[index].isalpha() and len(words[index]) > 3 and index + 1 < len(words):
-            following = words[index + 1]
-            is_finish = following == "refractor" or (
-                following == "prizm" and "prizm" in words[:index]
-            )
-            if is_finish and not card.player.is_name(words[index]):
-                return True
+        word, next_word = words[index : index + 2]
+        is_finish = next_word == "refractor" or (next_word == "prizm" and "prizm" in words[:index])
+        if is_finish and len(word) > 3 and not card.player.is_name(word):
+            return True
     return False
 
 

@@ -15,7 +15,7 @@ _SUFFIXES = collect_words(vocabulary.get_name_suffixes())
 _MIN_MISSPELT_LENGTH = 6
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class PlayerProfile:
     """A name that the player lacks is empty. `words` covers all players on the card."""
 
@@ -32,7 +32,7 @@ class PlayerProfile:
         """Tell whether `word` is one of the player's names, an initial or a misspelt name."""
         return len(word) == 1 or any(_is_similar_name(word, name) for name in self.words)
 
-    def has_misspelt_surname(self, words: tuple[str, ...]) -> bool:
+    def has_misspelt_surname(self, words: list[str]) -> bool:
         """Allow for a wrong letter, and for a space more or fewer: "O Neal", "DeVries"."""
         return any(
             _is_similar_name(word, self.surname) or word.endswith(self.surname)

@@ -3,26 +3,31 @@
 import re
 from dataclasses import dataclass
 from functools import cache, lru_cache
+from typing import TYPE_CHECKING
 
 from flipstack.hobby import vocabulary
 from flipstack.hobby.text import fold_text, normalize_card_number
 from flipstack.pricing.matching.lexicon import Kind, Phrase, collect_words, split_phrase
 from flipstack.pricing.matching.players import PlayerProfile, build_player_profile
 from flipstack.pricing.matching.title import ParsedTitle, parse_title
-from flipstack.pricing.matching.types import CardIdentity
 from flipstack.pricing.matching.wording import SEPARATOR
 
+if TYPE_CHECKING:
+    from flipstack.pricing.matching.identity import CardIdentity
+
 # Autograph sets are numbered with a prefix ending in A and the player's initials: CPA-RA.
-_AUTOGRAPH_NUMBER = re.compile(r"#?[a-z]+a-[a-z]+")
+_AUTOGRAPH_NUMBER = re.compile(r"[a-z]+a-[a-z]+")
 _OPTIONAL_WORDS = collect_words(vocabulary.get_optional_set_words())
 _LETTERED_SET_WORDS = collect_words(vocabulary.get_lettered_set_words())
 _CHROMIUM_WORDS = collect_words(vocabulary.get_chromium_words())
+# Insert sets are short, so a higher number cannot be shared with one.
+_MAX_INSERT_NUMBER = 50
 _SEASON_SPORTS = ("basketball", "hockey", "soccer")
 _NON_PRODUCT_KINDS = ("insert", "subset", "sport", "autograph", "relic")
 _BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class SetProfile:
     words: frozenset[str]
     line_words: frozenset[str]
@@ -37,12 +42,16 @@ class SetProfile:
     has_numbered_base: bool
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class CardProfile:
     player: PlayerProfile
     card_set: SetProfile
     year: int | None
     card_number: str
+    # The number with its hyphens, as most titles have it, and its digits alone.
+    printed_number: str
+    number_digits: str
+    has_high_number: bool
     parallel_keys: frozenset[str]
     # Words of the parallel's name that are in no vocabulary.
     parallel_words: frozenset[str]
@@ -57,13 +66,14 @@ class CardProfile:
 
 
 @lru_cache(maxsize=1024)
-def build_card_profile(card: CardIdentity) -> CardProfile:
+def build_card_profile(card: "CardIdentity") -> CardProfile:
     set_text = parse_title(card.set_name)
     parallel_text = parse_title(card.parallel or "")
-    card_number = normalize_card_number(card.card_number or "")
+    printed_number = fold_text(card.card_number or "").lstrip("#")
+    card_number = normalize_card_number(printed_number)
     player = build_player_profile(card.player)
     card_set = _build_set_profile(set_text, parallel_text, card_number)
-    phrases = set_text.wording.phrases + parallel_text.wording.phrases
+    phrases = set_text.phrases + parallel_text.phrases
     sport = (card.sport or "").lower()
     known_words = player.words | player.given_names | card_set.words | parallel_text.terms
     if card_set.insert_words:
@@ -73,6 +83,9 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
         card_set=card_set,
         year=card.year,
         card_number=card_number,
+        printed_number=printed_number,
+        number_digits="-".join(re.findall(r"\d+", card_number)),
+        has_high_number=card_number.isdigit() and int(card_number) > _MAX_INSERT_NUMBER,
         parallel_keys=_get_parallel_keys(parallel_text),
         parallel_words=_get_unknown_words(parallel_text),
         print_run=card.print_run or parallel_text.print_run,
@@ -80,7 +93,7 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
         has_seasons=sport in _SEASON_SPORTS,
         competitions=_collect_keys(phrases, "sport").difference(vocabulary.get_sport_markers()),
         kinds=frozenset({phrase.kind for phrase in phrases} & {"autograph", "relic"}),
-        has_autograph_number=bool(_AUTOGRAPH_NUMBER.fullmatch(fold_text(card.card_number or ""))),
+        has_autograph_number=bool(_AUTOGRAPH_NUMBER.fullmatch(printed_number)),
         known_words=known_words,
     )
 
@@ -88,12 +101,10 @@ def build_card_profile(card: CardIdentity) -> CardProfile:
 def _build_set_profile(
     set_text: ParsedTitle, parallel_text: ParsedTitle, card_number: str
 ) -> SetProfile:
-    set_phrases = set_text.wording.phrases
+    set_phrases = set_text.phrases
     products = [phrase for phrase in set_phrases if phrase.kind == "product"]
     # Sellers and checklists put an insert's or a subset's name in either field.
-    groups = [
-        phrase for phrase in parallel_text.wording.phrases if phrase.kind in ("insert", "subset")
-    ]
+    groups = [phrase for phrase in parallel_text.phrases if phrase.kind in ("insert", "subset")]
     line_words = _collect_keys(products, "product") | {
         word for phrase in set_phrases if phrase.kind == "parallel" for word in phrase.words
     }
@@ -156,7 +167,7 @@ def _get_line_owners() -> dict[frozenset[str], list[str]]:
 
 
 def _get_parallel_keys(parallel_text: ParsedTitle) -> frozenset[str]:
-    phrases = parallel_text.wording.phrases
+    phrases = parallel_text.phrases
     # "Prizm", "Mosaic" and "Tiffany" name products and parallels.
     keys = _collect_keys(phrases, "parallel") | _collect_keys(phrases, "product")
     if not keys and _collect_keys(phrases, "short_print"):
@@ -169,4 +180,5 @@ def _collect_keys(phrases: list[Phrase], kind: Kind) -> frozenset[str]:
 
 
 def _get_unknown_words(text: ParsedTitle) -> frozenset[str]:
-    return frozenset(text.words[index] for index in text.wording.unknown_indexes) - {"none"}
+    indexes = text.unknown_indexes + text.number_indexes
+    return frozenset(text.words[index] for index in indexes) - {"none"}

@@ -1,10 +1,9 @@
 """Tokens for finding a card's candidate sales through a containment index."""
 
 from flipstack.hobby.text import normalize_card_number
+from flipstack.pricing.matching.identity import CardIdentity
 from flipstack.pricing.matching.players import split_names
-from flipstack.pricing.matching.profile import build_card_profile
 from flipstack.pricing.matching.title import parse_title
-from flipstack.pricing.matching.types import CardIdentity
 from flipstack.pricing.matching.wording import SEPARATOR
 
 _NO_YEAR_TOKEN = "year:none"
@@ -22,7 +21,7 @@ def get_title_tokens(title: str) -> list[str]:
 
 def get_search_keywords(card: CardIdentity) -> list[str]:
     """Return the surname and the product line's words, or nothing for a card without a player."""
-    profile = build_card_profile(card)
+    profile = card.profile
     if not profile.player.surname:
         return []
     card_set = profile.card_set
@@ -31,7 +30,7 @@ def get_search_keywords(card: CardIdentity) -> list[str]:
 
 def get_token_sets(card: CardIdentity) -> list[list[str]]:
     """Return lists of tokens. Every title that matches `card` has all tokens of one of them."""
-    profile = build_card_profile(card)
+    profile = card.profile
     if not profile.player.surname:
         return []
     token_sets = [get_search_keywords(card)]
@@ -53,7 +52,7 @@ def get_year_tokens(card: CardIdentity) -> list[str]:
         return []
     tokens = [_format_year_token(card.year), _NO_YEAR_TOKEN]
     # Sellers also name a season by its second year.
-    if build_card_profile(card).has_seasons:
+    if card.profile.has_seasons:
         tokens.append(_format_calendar_year_token(card.year + 1))
     return tokens
 

@@ -1,20 +1,6 @@
-"""The matcher's input and verdicts."""
+"""The matcher's verdicts."""
 
-from dataclasses import dataclass
 from enum import StrEnum
-
-
-@dataclass(frozen=True)
-class CardIdentity:
-    """The card to price. `year` is a season's first year; `parallel` is None for a base card."""
-
-    player: str
-    year: int | None
-    set_name: str
-    card_number: str | None = None
-    parallel: str | None = None
-    sport: str | None = None
-    print_run: int | None = None
 
 
 class CompGrade(StrEnum):
