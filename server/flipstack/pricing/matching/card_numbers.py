@@ -9,6 +9,8 @@ from flipstack.pricing.matching.profile import CardProfile
 from flipstack.pricing.matching.title import ParsedTitle
 
 _LETTERED_NUMBER = re.compile(r"([a-z]{2,4})\d{1,3}")
+# A seller's stock code, or a slab's certificate number.
+_STOCK_NUMBER = re.compile(r"[a-z]?[1-9]\d{3,}|\d{5,}")
 # A shorter number without "#" is as likely to be a grade, a jersey number or a copy's index.
 _MIN_UNMARKED_LENGTH = 2
 _MAX_NUMBER_LENGTH = 3
@@ -66,7 +68,7 @@ def _normalize_marked_numbers(title: ParsedTitle, expected: str) -> list[str]:
         if expected in (text.replace("-", ""), text.partition("-")[0].removesuffix("rc")):
             numbers.append(expected)
         # Letters alone are a hashtag, as in "#NBA", or half of a number, as in "#CPA RA".
-        elif not text.isalpha():
+        elif not text.isalpha() and not _STOCK_NUMBER.fullmatch(text):
             numbers.append(normalize_card_number(text))
     return numbers
 

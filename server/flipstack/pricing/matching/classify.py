@@ -127,19 +127,24 @@ def _check_set(
 def _implies_line(
     title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> bool:
-    """Tell whether the card's number or parallel accounts for the line words that differ."""
+    """Tell whether the rest of the title accounts for the line words that differ."""
     card_set = card.card_set
     implied_words = card_set.implied_words if number_match == "lettered" else frozenset()
     if evidence.line_words - card.parallel_keys - {"prizm"} - implied_words:
         return False
     missing_words = card_set.line_words - title.terms - implied_words
+    # A player's "1st Bowman" is in one product only.
+    is_first_bowman = "1st" in title.terms and "Bowman" in evidence.brands
+    if not missing_words or (is_first_bowman and missing_words == {"draft"}):
+        return True
+    if missing_words != card_set.line_words or not has_first_name_and_number(title, card):
+        return False
     # "Donruss #244 Purple Shock" can only be Optic.
-    return not missing_words or (
-        missing_words == card_set.line_words
-        and missing_words <= _OMITTED_LINE_WORDS
-        and has_chromium_parallel(evidence, card)
-        and has_first_name_and_number(title, card)
-    )
+    if missing_words <= _OMITTED_LINE_WORDS:
+        return has_chromium_parallel(evidence, card)
+    # "Panini Kaboom #21" needs no "Absolute". Chromium products reuse a paper set's inserts.
+    names_insert = bool(card_set.insert_words) and card_set.insert_words <= title.terms
+    return names_insert and not card_set.is_chromium
 
 
 def _has_same_sport(evidence: Evidence, card: CardProfile) -> bool:
@@ -159,11 +164,9 @@ def _check_card(
         return ExclusionReason.OTHER_CARD
     if number_match == "lettered" or (number_match == "same" and card.has_high_number):
         return None
-    is_other_card = (
-        not card.card_set.insert_words <= title.terms
-        or "insert" in evidence.kinds
-        or ("subset" in evidence.kinds and number_match == "absent")
-    )
+    is_other_card = not card.card_set.insert_words <= title.terms or "insert" in evidence.kinds
+    if number_match == "absent":
+        is_other_card |= "subset" in evidence.kinds or not card.card_set.subset_words <= title.terms
     return ExclusionReason.OTHER_CARD if is_other_card else None
 
 
@@ -177,7 +180,7 @@ def _check_version(
             return reason
     if not is_same_parallel(title, evidence, card):
         return ExclusionReason.OTHER_PARALLEL
-    # By now only DAMAGED and UNCLEAR can remain.
+    # By now only AUTOGRAPH_OR_RELIC, DAMAGED and UNCLEAR can remain.
     return evidence.reasons[0] if evidence.reasons else None
 
 
@@ -190,8 +193,10 @@ def _check_autograph_and_relic(
         is_implied = kind == "autograph" and card.has_autograph_number
         if kind in evidence.kinds and kind not in card.kinds and not is_implied:
             return ExclusionReason.AUTOGRAPH_OR_RELIC
-        if kind in card.kinds and kind not in evidence.kinds:
-            return ExclusionReason.OTHER_CARD
+    # Sellers of a patch autograph may name only the autograph.
+    required_kind = "autograph" if "autograph" in card.kinds else "relic"
+    if card.kinds and required_kind not in evidence.kinds:
+        return ExclusionReason.OTHER_CARD
     return None
 
 

@@ -23,10 +23,10 @@ _BEFORE_VALUE = rf"(?:[-\s:+/(]*+{_LABEL})*?[-\s:.+(]*+"
 _AFTER_GRADER = (
     rf"(?:{_BEFORE_VALUE}(?P<value>{_VALUE})"
     # "PSA 9/10" and "PSA 9 or 10" are guesses, unless the 10 is an autograph's grade.
-    r"(?P<range>\s?(?:/|-|or)\s?(?:9|10)\b)?"
+    r"(?P<range>(?:/|\s/\s|\s?(?:-|or)\s?)(?:9|10)\b)?"
     rf"(?:[-\s]*+{_LABEL}\b)*"
     # PSA's qualifiers: off-centre, marks, miscut, stain, print defect.
-    r"(?P<qualifier>[\s(]*+(?:oc|o/c|mk|mc|st(?!\.? louis)|pd)\b)?)?"
+    r"(?P<qualifier>[\s(]*+(?:oc|o/c|mk|mc|st(?!\.? [a-z])|pd)\b)?)?"
     rf"(?P<guess>[\s!)]*+(?:\?|(?:{'|'.join(get_listing_words('guess_suffixes'))})\b))?"
 )
 # One pattern for each company: a literal prefix is searched many times faster than a choice.
@@ -43,7 +43,7 @@ _KEEP_LETTERS = build_ascii_filter(ascii_lowercase)
 _GUESS_PREFIXES = tuple(f" {phrase}" for phrase in get_listing_words("guess_prefixes"))
 # "GEM MINT 10", "NM-MT 8", "9.5".
 _ANONYMOUS_GRADE = re.compile(
-    r"(?:(?:gem|mint|mt|nm|pristine|grade)[-\s+]*(?:10|[6-9])|\.5(?<=[^\w$.][1-9]\.5))"
+    r"(?:(?:gem|mint|mt|nm|pristine|grade)[-\s+]*(?:10|[6-9])|\.5(?<=[1-9]..)(?<![\w$.]...))"
     r"(?![\d./]|\s?\?|[a-z])"
 )
 
@@ -77,7 +77,7 @@ def extract_grades(text: str) -> tuple[list[Grade], bool, str]:
 
 def has_anonymous_grade(text: str) -> bool:
     """Tell whether `text` has a grade without a known company."""
-    return _ANONYMOUS_GRADE.search(f" {text}") is not None
+    return _ANONYMOUS_GRADE.search(text) is not None
 
 
 def _read_grade(match: re.Match[str], before: str) -> Grade | None:

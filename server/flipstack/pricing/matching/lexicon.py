@@ -66,6 +66,7 @@ _LISTING_WORD_REASONS = (
     ExclusionReason.REPRINT,
     ExclusionReason.SEALED_PRODUCT,
     ExclusionReason.DIGITAL,
+    ExclusionReason.AUTOGRAPH_OR_RELIC,
     ExclusionReason.DAMAGED,
     ExclusionReason.UNCLEAR,
 )
@@ -132,7 +133,7 @@ def _build_insert_phrases() -> Iterator[Phrase]:
 
 
 def _build_neutral_phrases() -> Iterator[Phrase]:
-    texts = [*vocabulary.get_listing_words("neutral")]
+    texts = [*vocabulary.get_listing_words("neutral"), *vocabulary.get_listing_words("places")]
     texts += [suffix.name for suffix in vocabulary.get_name_suffixes()]
     texts += [
         f"{color.name} {garment}"
@@ -178,10 +179,9 @@ def _build_product_phrases() -> Iterator[Phrase]:
         for line in brand.lines:
             keys = frozenset(split_phrase(line.term.name)) - optional_words
             for words in map(split_phrase, line.term.spellings):
-                if line.is_common_word or line.term.name in promotional_names:
-                    for brand_words in brand_spellings:
-                        yield Phrase(brand_words + words, "product", keys, brand.term.name)
-                else:
+                for brand_words in brand_spellings:
+                    yield Phrase(brand_words + words, "product", keys, brand.term.name)
+                if not line.is_common_word and line.term.name not in promotional_names:
                     yield Phrase(words, "product", keys)
 
 

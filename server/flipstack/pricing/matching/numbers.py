@@ -6,10 +6,16 @@ order: "2018/19" must be taken as a season before "/19" can be taken as a print 
 
 import re
 
-from flipstack.hobby.vocabulary import get_listing_words
+from flipstack.hobby.text import normalize_text
+from flipstack.hobby.vocabulary import get_brands, get_chromium_words, get_listing_words
 from flipstack.pricing.matching.wording import GAP
 
 _HONORS = "|".join(honor.replace(" ", "[- ]") for honor in get_listing_words("honors"))
+_PRODUCTS = "|".join(
+    normalize_text(spelling)
+    for term in (*(brand.term for brand in get_brands()), *get_chromium_words())
+    for spelling in term.spellings
+)
 
 # These patterns consume their first character and then look behind it, because `re` skips
 # quickly to a leading character class but tries a leading assertion at every position.
@@ -19,12 +25,10 @@ _YEAR = re.compile(
     rf"(?P<honor> (?:{_HONORS})\b|)"
 )
 _SHORT_SEASON = re.compile(r"[-/](?<=(?<![\w#/-])(\d\d)(.))(\d\d)(?![\w/-])")
-_SHORT_YEAR = re.compile(
-    r"^\W*([5-9]\d|[012]\d) (?=topps|bowman|fleer|donruss|panini|prizm|upper|ud\b)"
-)
+_SHORT_YEAR = re.compile(rf"\W*([5-9]\d|[012]\d) (?=(?:{_PRODUCTS})\b)")
 _CENTURY_PIVOT = 40
 
-_PRINT_RUN = re.compile(r"/(?<!\./)(?:(?<!\d/)\s)?(\d{1,4})(?![\w/.?])")
+_PRINT_RUN = re.compile(r"/(?<!\./)(?<!/\d/)(?<!/\d\d/)(?:(?<!\d/)\s)?(\d{1,4})(?![\w/.?])")
 # What precedes the print run in "12/99" and "#d 12/99".
 _COPY_NUMBER = re.compile(r"[#0-9](?:(?<=#)d?\s?\d{0,4}|(?<![\w.-].)\d{0,3})$")
 _ONE_OF_ONE = re.compile(r"1(?<!\w1)\s?of\s?1\b")
@@ -49,7 +53,11 @@ _QUANTITY = re.compile(
     r")"
 )
 _MULTIPLIER = re.compile(r"x(?<!\wx)(?:[2-9]|\d\d)\b")
-_ADDITION = re.compile(r" \+\s*(?!free|fast|ship|case|top|mag|one touch|sleeve|holder)[a-z0-9]")
+_ADDITION = re.compile(
+    # After a condition, as in "NM +", the sign is half a grade.
+    r" \+(?<!\b(?:nm|mt|ex|vg) \+)(?<!mint \+)"
+    r"\s*(?!free|fast|ship|case|top|mag|one touch|sleeve|holder)[a-z0-9]"
+)
 _LEADING_QUANTITY = re.compile(r"[^\w|]*(?:[2-9]|[1-4]\d)[\s)\]]")
 
 

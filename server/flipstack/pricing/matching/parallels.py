@@ -16,8 +16,9 @@ _COLOR_WORDS = collect_words(get_parallels().colors)
 _MIN_PLAIN_PRINT_RUN = 250
 # Many base cards of these years are foil, and sellers say so.
 _FOIL_BASE_YEARS = range(1990, 2005)
-# Before this year, a border's colour is the base card's design.
+# Before this year, a colour describes the base card's design, and a metal a later replica.
 _FIRST_COLOR_PARALLEL_YEAR = 1992
+_METAL_WORDS = frozenset({"gold", "silver", "bronze", "platinum"})
 # From this year, the ordinary version of a Topps or Bowman chromium insert is a refractor.
 _FIRST_REFRACTOR_INSERT_YEAR = 2010
 _PAPER_PARALLEL_WORDS = _COLOR_WORDS | {"foil", "parallel", "variation"}
@@ -34,7 +35,7 @@ def is_same_parallel(title: ParsedTitle, evidence: Evidence, card: CardProfile) 
     keys = evidence.parallel_keys | (evidence.line_words & (card.parallel_keys | {"prizm"}))
     if "variation" in card.parallel_keys and evidence.short_print_keys:
         keys |= {"variation"}
-    if not card.parallel_keys and _describes_base_card(keys, title, evidence, card):
+    if not card.parallel_keys and _describes_base_card(keys, evidence, card):
         keys = frozenset()
     expected = _reduce_keys(card.parallel_keys, card)
     actual = _reduce_keys(keys, card)
@@ -55,17 +56,14 @@ def has_chromium_parallel(evidence: Evidence, card: CardProfile) -> bool:
     return bool(card.parallel_keys) and not is_plain_color
 
 
-def _describes_base_card(
-    keys: Set[str], title: ParsedTitle, evidence: Evidence, card: CardProfile
-) -> bool:
+def _describes_base_card(keys: Set[str], evidence: Evidence, card: CardProfile) -> bool:
     """Tell whether the parallel words in `keys` are true of every copy of this card."""
     year = card.year or 0
     if keys == {"foil"}:
         return year in _FOIL_BASE_YEARS
     if keys <= _COLOR_WORDS:
-        is_border = "border" in title.terms or "borders" in title.terms
-        return is_border and 0 < year < _FIRST_COLOR_PARALLEL_YEAR
-    if not card.card_set.insert_words or not keys <= {"refractor", "prizm"}:
+        return 0 < year < _FIRST_COLOR_PARALLEL_YEAR and keys.isdisjoint(_METAL_WORDS)
+    if not card.card_set.is_insert or not keys <= {"refractor", "prizm"}:
         return False
     is_refractor_insert = (
         keys == {"refractor"}
@@ -115,7 +113,7 @@ def _is_base(title: ParsedTitle, evidence: Evidence, card: CardProfile) -> bool:
     if title.print_run or "numbered" in evidence.kinds:
         return False
     # "SP" is common praise, but only a variation or an insert is called a super short print.
-    return "ssp" not in evidence.short_print_keys or bool(card.card_set.insert_words)
+    return "ssp" not in evidence.short_print_keys or card.card_set.is_insert
 
 
 def _has_print_run(title: ParsedTitle, card: CardProfile) -> bool:

@@ -24,6 +24,9 @@ _CHROMIUM_WORDS = collect_words(vocabulary.get_chromium_words())
 _MAX_INSERT_NUMBER = 50
 _SEASON_SPORTS = ("basketball", "hockey", "soccer")
 _NON_PRODUCT_KINDS = ("insert", "subset", "sport", "autograph", "relic")
+_BASE_FINISHES = tuple(
+    map(vocabulary.parse_term, vocabulary.load_data_file("brands")["base_finishes"])
+)
 _BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
 
 
@@ -33,6 +36,10 @@ class SetProfile:
     line_words: frozenset[str]
     # Words of the insert's name, and words in no vocabulary.
     insert_words: frozenset[str]
+    # Words of a subset other than the brand's main one, such as Rookie Debut.
+    subset_words: frozenset[str]
+    # True also for an insert that is named after an older design, as in "Topps Chrome 1983".
+    is_insert: bool
     # Words that a title with the card's lettered number may add or leave out.
     implied_words: frozenset[str]
     brands: frozenset[str]
@@ -72,11 +79,11 @@ def build_card_profile(card: "CardIdentity") -> CardProfile:
     printed_number = fold_text(card.card_number or "").lstrip("#")
     card_number = normalize_card_number(printed_number)
     player = build_player_profile(card.player)
-    card_set = _build_set_profile(set_text, parallel_text, card_number)
+    card_set = _build_set_profile(set_text, parallel_text, card_number, card.year)
     phrases = set_text.phrases + parallel_text.phrases
     sport = (card.sport or "").lower()
     known_words = player.words | player.given_names | card_set.words | parallel_text.terms
-    if card_set.insert_words:
+    if card_set.is_insert:
         known_words |= {"insert"}
     return CardProfile(
         player=player,
@@ -99,7 +106,7 @@ def build_card_profile(card: "CardIdentity") -> CardProfile:
 
 
 def _build_set_profile(
-    set_text: ParsedTitle, parallel_text: ParsedTitle, card_number: str
+    set_text: ParsedTitle, parallel_text: ParsedTitle, card_number: str, year: int | None
 ) -> SetProfile:
     set_phrases = set_text.phrases
     products = [phrase for phrase in set_phrases if phrase.kind == "product"]
@@ -109,6 +116,7 @@ def _build_set_profile(
         word for phrase in set_phrases if phrase.kind == "parallel" for word in phrase.words
     }
     insert_words = _collect_keys(set_phrases + groups, "insert") | _get_unknown_words(set_text)
+    insert_words -= _OPTIONAL_WORDS
     words = frozenset(set_text.terms).union(*[phrase.keys for phrase in groups])
 
     named_brands = {phrase.brand for phrase in products if phrase.brand}
@@ -141,16 +149,19 @@ def _build_set_profile(
         words |= {"chrome"}
         line_words -= {"chrome"}
     return SetProfile(
-        words=words,
+        words=words | (_get_base_finish_keys(words) - _get_parallel_keys(parallel_text)),
         line_words=line_words,
-        insert_words=insert_words - _OPTIONAL_WORDS,
+        insert_words=insert_words,
+        subset_words=_collect_keys([p for p in set_phrases + groups if not p.brand], "subset"),
+        is_insert=bool(insert_words) or any(other < (year or 0) - 1 for other in set_text.years),
         implied_words=_LETTERED_SET_WORDS | ({"chrome"} if has_chrome_number else set()),
         brands=frozenset(named_brands - parents or named_brands),
         allowed_brands=frozenset(brands | makers),
         has_exclusive_line=bool(exclusive_owners),
         is_chromium=not words.isdisjoint(_CHROMIUM_WORDS),
         has_numbered_base=any(
-            words.issuperset(split_phrase(line.name)) for line in vocabulary.get_numbered_lines()
+            line_words >= collect_words([line]) - _OPTIONAL_WORDS
+            for line in vocabulary.get_numbered_lines()
         ),
     )
 
@@ -164,6 +175,17 @@ def _get_line_owners() -> dict[frozenset[str], list[str]]:
             if words := frozenset(split_phrase(line.term.name)) - _OPTIONAL_WORDS:
                 owners.setdefault(words, []).append(name)
     return {words: sorted(set(names)) for words, names in owners.items()}
+
+
+def _get_base_finish_keys(set_words: frozenset[str]) -> frozenset[str]:
+    """Return the parallel keys that are true of a whole set: every Sapphire card is a refractor."""
+    return frozenset(
+        key
+        for entry in _BASE_FINISHES
+        if set_words.issuperset(split_phrase(entry.name))
+        for finish in entry.aliases
+        for key in _get_parallel_keys(parse_title(finish))
+    )
 
 
 def _get_parallel_keys(parallel_text: ParsedTitle) -> frozenset[str]:

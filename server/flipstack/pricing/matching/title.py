@@ -37,7 +37,7 @@ class ParsedTitle:
 
 
 def parse_title(title: str) -> ParsedTitle:
-    text = fold_text(title).replace(" and ", " & ").replace(SEPARATOR, " ")
+    text = fold_text(title.replace("🔟", "10")).replace(" and ", " & ").replace(SEPARATOR, " ")
     years, has_season, text = numbers.extract_years(text)
     grades, names_grader, text = extract_grades(text)
     print_run, text = numbers.extract_print_run(text)
@@ -46,7 +46,7 @@ def parse_title(title: str) -> ParsedTitle:
     words.append(SEPARATOR)
     phrases, unknown_indexes, number_indexes = scan_words(words)
 
-    has_conjunction = "&" in text
+    has_conjunction = "&" in text or "/" in text
     has_quantity = words[0] in _COUNT_WORDS or numbers.has_addition(text)
     # Most titles have no number left by now.
     if number_indexes:

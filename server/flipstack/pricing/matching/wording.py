@@ -1,5 +1,6 @@
 """Find the lexicon's phrases in a sequence of words."""
 
+from flipstack.hobby.vocabulary import get_listing_words
 from flipstack.pricing.matching.lexicon import Phrase, get_phrase_trie
 
 # Replaces text that was parsed into a field, so that no phrase spans the gap.
@@ -7,7 +8,7 @@ SEPARATOR = "|"
 GAP = f" {SEPARATOR} "
 
 _NEGATIONS = frozenset({"no", "non", "not", "without", "never"})
-_ARTICLES_AND_OR = frozenset({"a", "an", "the", "or"})
+_NEGATION_FILLERS = frozenset(get_listing_words("negation_fillers"))
 
 
 def build_ascii_filter(kept_characters: str) -> bytes:
@@ -55,7 +56,8 @@ def scan_words(words: list[str]) -> tuple[list[Phrase], list[int], list[int]]:
                 number_indexes.append(index)
         elif index == negated_index:
             # The negation carries on in "not a reprint" and "no creases or stains".
-            if word in _ARTICLES_AND_OR or words[phrase_end] == "or":
+            is_filler = phrase.kind == "neutral" and word in _NEGATION_FILLERS
+            if is_filler or words[phrase_end] == "or":
                 negated_index = phrase_end
         elif phrase.kind != "neutral":
             phrases.append(phrase)

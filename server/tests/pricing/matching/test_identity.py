@@ -256,3 +256,60 @@ def test_card_without_number_ignores_number_in_title():
     card = replace(MORANT, card_number=None)
 
     assert get_verdict("2019 Prizm Ja Morant #249", card) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("description", "expected_verdict"), [("1st", CompGrade.RAW), ("", ExclusionReason.OTHER_SET)]
+)
+def test_only_first_bowman_may_omit_draft(description, expected_verdict):
+    card = CardIdentity("Sam Ortega", 2021, "Bowman Draft Chrome", "BDC-40")
+
+    assert get_verdict(f"2021 Bowman Chrome Sam Ortega {description}", card) is expected_verdict
+
+
+def test_first_does_not_imply_draft_for_other_brand():
+    card = CardIdentity("Sam Ortega", 2021, "Panini Prizm Draft Picks", "40")
+
+    assert get_verdict("2021 Prizm Sam Ortega 1st Round", card) is ExclusionReason.OTHER_SET
+
+
+def test_title_with_insert_and_number_may_omit_product_line():
+    card = CardIdentity("Sam Ortega", 2022, "Panini Absolute Kaboom", "14")
+
+    assert get_verdict("2022 Panini Kaboom Sam Ortega #14", card) is CompGrade.RAW
+
+
+def test_insert_does_not_imply_chromium_product_line():
+    card = CardIdentity("Sam Ortega", 2022, "Donruss Optic Downtown", "14")
+
+    assert get_verdict("2022 Donruss Downtown Sam Ortega #14", card) is ExclusionReason.OTHER_SET
+
+
+def test_product_line_is_read_with_the_brand_before_it():
+    card = CardIdentity("Sam Ortega", 2004, "Topps Chrome", "190")
+
+    assert get_verdict("2004 Topps Chrome Draft Picks Sam Ortega #190", card) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("description", "expected_verdict"),
+    [("NBA Debut", CompGrade.RAW), ("#270", CompGrade.RAW), ("RC", ExclusionReason.OTHER_CARD)],
+)
+def test_subset_card_needs_its_subset_or_number(description, expected_verdict):
+    card = CardIdentity("Sam Ortega", 2021, "Panini Mosaic NBA Debut", "270")
+
+    assert get_verdict(f"2021 Panini Mosaic Sam Ortega {description}", card) is expected_verdict
+
+
+@pytest.mark.parametrize("code", ["Cert #70112233", "#4471", "#K2290"])
+def test_stock_code_is_not_card_number(code):
+    assert get_verdict(f"2019 Prizm Ja Morant RC {code}", MORANT) is CompGrade.RAW
+
+
+@pytest.mark.parametrize("words", ["Murray State", "Dribbling", "2020 Rookie of the Year"])
+def test_title_without_number_may_describe_player_and_photo(words):
+    assert get_verdict(f"2019 Prizm Ja Morant RC {words}", MORANT) is CompGrade.RAW
+
+
+def test_reads_two_digit_year_before_chromium_product():
+    assert get_verdict("20 Optic Justin Herbert Rated Rookie", HERBERT) is CompGrade.RAW

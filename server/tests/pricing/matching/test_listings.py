@@ -23,6 +23,8 @@ def classify_listing(title, card=CARD):
         ("PSA Graded 10 Pop 9", CompGrade.G10),
         ("Gem Mint 10 PSA", CompGrade.G10),
         ("PSA 💎 10", CompGrade.G10),
+        ("PSA 🔟", CompGrade.G10),
+        ("PSA 10 St. Cloud", CompGrade.G10),
         ("PSA 10 MVP?", CompGrade.G10),
         ("PSA 10 Gem Mint Rookie Card Future MVP?", CompGrade.G10),
         ("PSA 10 BGS SGC", CompGrade.G10),
@@ -35,6 +37,7 @@ def classify_listing(title, card=CARD):
         ("PSA 8.5", ExclusionReason.OTHER_GRADE),
         ("PSA 1", ExclusionReason.OTHER_GRADE),
         ("PSA 9 (OC)", ExclusionReason.OTHER_GRADE),
+        ("PSA 9 (ST)", ExclusionReason.OTHER_GRADE),
         ("PSA Authentic", ExclusionReason.OTHER_GRADE),
         ("BGS 9.5", ExclusionReason.OTHER_GRADER),
         ("Beckett 9", ExclusionReason.OTHER_GRADER),
@@ -45,6 +48,7 @@ def classify_listing(title, card=CARD):
         ("SGC 96", ExclusionReason.OTHER_GRADER),
         ("QRS 9", ExclusionReason.OTHER_GRADER),
         ("Graded", ExclusionReason.OTHER_GRADER),
+        ("9.5", ExclusionReason.OTHER_GRADER),
         ("Gem Mint 10", ExclusionReason.OTHER_GRADER),
     ],
 )
@@ -60,6 +64,7 @@ def test_reads_grade(text, expected):
         "PSA 9/10",
         "PSA ready",
         "PSA 10 candidate",
+        "PSA 10 contender",
         "Possible PSA 10",
         "(possible PSA 10)",
         "ready for PSA",
@@ -88,6 +93,7 @@ def test_guess_at_grade_is_raw(text):
         (f"{TITLE} Qty 3", ExclusionReason.LOT),
         (f"{TITLE} + Tee Higgins", ExclusionReason.LOT),
         (f"{TITLE} & Tua #339", ExclusionReason.LOT),
+        (f"{TITLE} / Chase Young #383", ExclusionReason.LOT),
         (f"{TITLE} You Pick", ExclusionReason.PICK_LIST),
         (f"{TITLE} Complete Your Set", ExclusionReason.PICK_LIST),
         (f"{TITLE} Reprint", ExclusionReason.REPRINT),
@@ -119,6 +125,11 @@ def test_names_reason_for_exclusion(title, expected):
         "Non Auto",
         "not a reprint",
         "no creases or stains",
+        "no major scratches",
+        "NM + centered",
+        "lots of upside",
+        "3x World Champion",
+        "pulled 4/17/21",
     ],
 )
 def test_sellers_remark_excludes_nothing(text):
@@ -141,3 +152,20 @@ def test_autograph_set_is_recognised_by_card_number():
     card = CardIdentity("Sam Ortega", 2023, "Bowman Chrome", "CPA-SO")
 
     assert classify_listing("2023 Bowman Chrome Sam Ortega 1st Auto #CPA-SO", card) is CompGrade.RAW
+
+
+def test_certified_autograph_excludes_card_signed_in_person():
+    card = CardIdentity("Sam Ortega", 2023, "Bowman Chrome Autographs", "CPA-SO")
+
+    verdict = classify_listing("2023 Bowman Chrome Sam Ortega Auto Signed In Person", card)
+
+    assert verdict is ExclusionReason.AUTOGRAPH_OR_RELIC
+
+
+@pytest.mark.parametrize(
+    ("description", "expected"), [("RPA", CompGrade.RAW), ("Patch", ExclusionReason.OTHER_CARD)]
+)
+def test_patch_autograph_needs_only_its_autograph_named(description, expected):
+    card = CardIdentity("Sam Ortega", 2023, "Panini Origins Rookie Patch Autographs", "120")
+
+    assert classify_listing(f"2023 Origins Sam Ortega #120 {description}", card) is expected

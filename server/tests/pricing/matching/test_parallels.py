@@ -66,6 +66,7 @@ def test_base_card_excludes_parallel(description):
         ("Panini Prizm", "Red White & Blue", "RWB Prizm"),
         ("Panini Prizm", "Red White and Blue Prizm", "Red, White & Blue"),
         ("Panini Prizm", "Red Ice", "Red Cracked Ice"),
+        ("Panini Prizm", "Ruby Wave", "Red Ruby Wave"),
         ("Panini Prizm", "Tundra", "Tundra Prizm"),
         ("Panini Mosaic", "Green", "Green Mosaic Prizm"),
         ("Donruss Optic", "Holo", "Silver Prizm"),
@@ -76,6 +77,8 @@ def test_base_card_excludes_parallel(description):
         ("Topps Chrome", "Gold Refractor", "Gold 12/50"),
         ("Topps Chrome Sapphire", None, "RC"),
         ("Topps Chrome Sapphire", "Orange", "Orange Sapphire /25"),
+        ("Topps Chrome", "Negative Refractor", "Black & White Negative"),
+        ("Topps Chrome", "Refractor", "Sliding Refractor"),
         ("Topps Chrome Black", None, "RC"),
         ("Bowman Chrome", "Refractor", "Refractor /499"),
         ("Bowman Chrome", "Mojo Refractor", "Mega Box Mojo"),
@@ -109,6 +112,7 @@ def test_matches_spellings_of_parallel(set_name, parallel, description):
         ("Topps Chrome", "Refractor", "Refractor /50"),
         ("Topps Chrome Sapphire", None, "Orange"),
         ("Topps", "Gold", "Gold Foil"),
+        ("Hoops", None, "Green Back"),
     ],
 )
 def test_excludes_other_parallel(set_name, parallel, description):
@@ -180,3 +184,47 @@ def test_prizm_football_lazer_is_orange():
 
 def test_second_psa_number_on_autograph_is_the_signatures_grade():
     assert classify_description("Topps Chrome Autographs", None, "Auto PSA 9/10") is CompGrade.G9
+
+
+def test_print_run_after_grade_is_not_a_guess_at_two_grades():
+    assert classify_description("Panini Prizm", "Gold", "Gold PSA 9 /10") is CompGrade.G9
+
+
+@pytest.mark.parametrize(
+    ("description", "expected_verdict"),
+    [("Black & White", CompGrade.RAW), ("Gold", ExclusionReason.OTHER_PARALLEL)],
+)
+def test_vintage_card_may_have_any_color_but_a_metal(description, expected_verdict):
+    card = CardIdentity("Sam Ortega", 1985, "Topps", "88")
+
+    assert get_verdict(f"1985 Topps Sam Ortega #88 {description}", card) is expected_verdict
+
+
+@pytest.mark.parametrize(
+    ("set_name", "description"),
+    [("Bowman Chrome Sapphire", "Blue Refractor"), ("Donruss Clearly", "Acetate")],
+)
+def test_finish_of_whole_product_is_not_a_parallel(set_name, description):
+    assert classify_description(set_name, None, description) is CompGrade.RAW
+
+
+def test_parallel_named_like_its_products_finish_is_still_required():
+    verdict = classify_description("Bowman Chrome Sapphire", "Blue", "RC")
+
+    assert verdict is ExclusionReason.OTHER_PARALLEL
+
+
+def test_insert_named_after_older_design_may_be_called_a_refractor():
+    card = CardIdentity("Sam Ortega", 2022, "Topps Chrome 1987 Topps", "87BC-9")
+
+    assert get_verdict("2022 Topps Chrome Sam Ortega #87BC-9 Refractor", card) is CompGrade.RAW
+
+
+def test_card_printed_to_order_may_state_its_print_run():
+    assert classify_description("Topps Now", None, "/3120") is CompGrade.RAW
+
+
+def test_insert_named_like_numbered_product_is_not_numbered():
+    verdict = classify_description("Panini Prizm Instant Impact", None, "/25")
+
+    assert verdict is ExclusionReason.OTHER_PARALLEL

@@ -17,11 +17,14 @@ CARDS = [
     CardIdentity("Mike Trout", 2011, "Topps Update", "US175"),
     CardIdentity("Justin Herbert", 2020, "Donruss Optic", "153", "Purple Shock"),
     CardIdentity("Mike Trout", 2011, "Topps Chrome", "136", "Refractor"),
+    CardIdentity("Mike Trout", 2011, "Bowman Draft Chrome", "BDC-9"),
+    CardIdentity("Justin Herbert", 2020, "Panini Absolute Kaboom", "153"),
 ]
 WORDS = [
     *["Victor", "Wemby", "Wembanyama", "Wembanyana", "Mike Trout", "Justin", "Herbert"],
     *["2023", "2011", "2020", "Prism", "Prizm", "Topps", "Update", "Donruss", "Optic"],
     *["#136", "#153", "US175", "RC", "Purple Shock", "Refractor"],
+    *["Bowman Chrome", "1st", "Panini", "Kaboom"],
 ]
 
 
@@ -48,6 +51,8 @@ def test_card_without_player_requires_no_search():
 @example(CARDS[0], "2024 Prizm Wembanyama #136")
 @example(CARDS[2], "2020 Donruss Justin Herbert #153 Purple Shock")
 @example(CARDS[3], "2011 Topps Trout Refractor")
+@example(CARDS[4], "2011 Bowman Chrome 1st Mike Trout")
+@example(CARDS[5], "2020 Panini Kaboom Justin Herbert #153")
 def test_index_finds_every_matching_title(card, title):
     title_tokens = set(get_title_tokens(title))
 
