@@ -55,7 +55,7 @@ class Pipeline:
 
     def _read_card(self, front: SideReader, back: SideReader) -> Identification:
         self._run_steps([readings.read_front], [readings.read_back], front, back)
-        appearance = describe_appearance(_straighten_card(front))
+        appearance = describe_appearance(_straighten_card(front), _straighten_card(back))
         identification = parse_card(CardText(front.get_text(), back.get_text()), appearance)
         self._run_steps(*readings.choose_closer_readings(identification), front, back)
         return parse_card(CardText(front.get_text(), back.get_text()), appearance)

@@ -47,3 +47,17 @@ def test_two_corner_numbers_are_uncertain():
     back = [create_line("31", 0.08, 0.06), create_line("18", 0.63, 0.06)]
 
     assert parse_lines(back=back).card_number.confidence < MIN_CONFIDENCE
+
+
+def test_single_digit_centred_at_the_top_is_confident():
+    number = parse_lines(back=[create_line("7", 0.355, 0.06)]).card_number
+
+    assert (number.value, number.confidence >= MIN_CONFIDENCE) == ("7", True)
+
+
+def test_tiny_production_code_is_no_rival():
+    back = [create_line("31", 0.08, 0.06), create_line("408", 0.66, 0.04, height=0.01)]
+
+    number = parse_lines(back=back).card_number
+
+    assert (number.value, number.confidence >= MIN_CONFIDENCE) == ("31", True)

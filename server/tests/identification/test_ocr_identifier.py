@@ -66,6 +66,13 @@ def test_turned_card_on_a_busy_background_is_identified(identify, back_degrees):
     assert get_identity(result) == OKAFOR_IDENTITY
 
 
+@pytest.mark.parametrize("front_degrees", [90, 180])
+def test_serial_number_of_a_turned_front_is_read(identify, front_degrees):
+    front, back = open_sample("tomas-ferreira")
+
+    assert identify(front.rotate(front_degrees, expand=True), back).print_run.value == 50
+
+
 def test_swapped_sides_are_identified(identify):
     front, back = open_sample("jalen-okafor")
 

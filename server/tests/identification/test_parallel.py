@@ -5,6 +5,7 @@ from flipstack.identification.parsing.parallel import Appearance
 from tests.identification.card_text import create_line, create_small_print, parse_lines
 
 PRIZM = create_small_print("2023 PANINI - PRIZM FOOTBALL")
+MVP = create_small_print("2022-23 UPPER DECK MVP HOCKEY")
 TOPPS = create_small_print("© 2021 THE TOPPS COMPANY, INC.", "MLB")
 TOPPS_CHROME = create_small_print("© 2021 TOPPS CHROME IS A TRADEMARK", "MLB")
 
@@ -55,6 +56,70 @@ def test_coloured_border_before_parallels_existed_is_base():
     back = create_small_print("© 1985 TOPPS CHEWING GUM, INC.")
 
     assert_confident_parallel(parse_lines(back=back, appearance=Appearance("Red")), None)
+
+
+def test_coloured_border_of_a_1990s_flagship_is_base():
+    back = create_small_print("© 1999 TOPPS IS A REGISTERED TRADEMARK", "MLB")
+
+    assert_confident_parallel(parse_lines(back=back, appearance=Appearance("Gold")), None)
+
+
+def test_colour_that_the_back_shares_is_the_base_design():
+    appearance = Appearance("Green", is_color_on_back=True)
+
+    assert_confident_parallel(parse_lines(back=TOPPS, appearance=appearance), None)
+
+
+def test_colour_that_the_back_shares_does_not_name_a_refractor():
+    back = [create_line("REFRACTOR"), *TOPPS_CHROME]
+
+    result = parse_lines(back=back, appearance=Appearance("Blue", is_color_on_back=True))
+
+    assert_confident_parallel(result, "Refractor")
+
+
+def test_coloured_chrome_card_is_suggested_as_that_refractor():
+    parallel = parse_lines(back=TOPPS_CHROME, appearance=Appearance("Pink")).parallel
+
+    assert (parallel.value, parallel.confidence < MIN_CONFIDENCE) == ("Pink Refractor", True)
+
+
+def test_tint_of_a_borderless_card_needs_review():
+    back = create_small_print("2022 PANINI - ABSOLUTE FOOTBALL")
+
+    parallel = parse_lines(back=back, appearance=Appearance(tint="Green")).parallel
+
+    assert (parallel.alternatives[0], parallel.confidence < MIN_CONFIDENCE) == ("Green", True)
+
+
+def test_tint_inside_a_white_border_is_the_photo():
+    result = parse_lines(back=TOPPS, appearance=Appearance("White", tint="Green"))
+
+    assert_confident_parallel(result, None)
+
+
+def test_set_with_foil_parallels_offers_them_for_review():
+    parallel = parse_lines(back=MVP).parallel
+
+    assert parallel.confidence < MIN_CONFIDENCE
+    assert parallel.alternatives[0] == "Silver Script"
+
+
+def test_poorly_read_foil_stamp_names_the_sets_parallel():
+    back = create_small_print("©1994 The Upper Deck Company", "MLB")
+
+    result = parse_lines([create_line("LECTRC DIAMO")], back)
+
+    assert_confident_parallel(result, "Electric Diamond")
+
+
+@pytest.mark.parametrize(("back_hue", "is_confident"), [("Gold", False), (None, True)])
+def test_gold_back_of_a_recent_topps_card_needs_review(back_hue, is_confident):
+    back = create_small_print("© 2024 THE TOPPS COMPANY, INC.", "MLB")
+
+    parallel = parse_lines(back=back, appearance=Appearance("White", back_hue=back_hue)).parallel
+
+    assert (parallel.confidence >= MIN_CONFIDENCE) == is_confident
 
 
 @pytest.mark.parametrize("printed", ["2023/2024", "10/5/65", "3 of 20", "99/25"])

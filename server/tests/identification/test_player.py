@@ -66,3 +66,9 @@ def test_two_equal_names_are_uncertain_and_both_offered():
 
     assert player.confidence < MIN_CONFIDENCE
     assert {player.value, *player.alternatives} == {"Cole Brandt", "Derek Sato"}
+
+
+def test_position_below_a_surname_is_not_joined_to_it():
+    back = [create_line("JAMES", y=0.1), create_line("Guard-Forward", y=0.135)]
+
+    assert parse_lines(back=back).player.value != "James Guard"

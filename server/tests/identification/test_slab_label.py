@@ -1,3 +1,5 @@
+import pytest
+
 from flipstack.cards.attributes import GradingCompany
 from flipstack.cards.states import MIN_CONFIDENCE
 from flipstack.identification.interfaces import Grade
@@ -47,3 +49,27 @@ def test_unsupported_grader_needs_review():
 
 def test_year_on_an_ungraded_card_is_not_a_label():
     assert parse_lines([create_line("1993 DRAFT PICK"), create_line("#1", y=0.54)]).grade is None
+
+
+@pytest.mark.parametrize(
+    ("cert_number", "expected"),
+    [("0012345678", GradingCompany.BGS), ("1234567", GradingCompany.SGC), ("1412345678", None)],
+)
+def test_certificate_number_names_the_company_when_its_logo_is_unread(cert_number, expected):
+    label = create_label(["2021 TOPPS", "#27 MATEO VARGAS"], ["9", "MINT", cert_number])
+
+    assert parse_lines(label).grade.company == expected
+
+
+def test_abbreviations_after_the_name_are_not_part_of_it():
+    label = create_label(["2020-21 UPPER DECK", "#201 ELIAS NYSTROM YG RC"], ["9", "MINT"])
+
+    assert parse_lines(label).player.value == "Elias Nystrom"
+
+
+def test_chrome_variety_belongs_to_the_set():
+    label = create_label(["2021 BOWMAN", "MATEO VARGAS", "CHROME-REFRACTOR"], PSA_RIGHT_COLUMN)
+
+    result = parse_lines(label)
+
+    assert (result.set_name.value, result.parallel.value) == ("Bowman Chrome", "Refractor")

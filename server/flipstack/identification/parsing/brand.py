@@ -13,8 +13,9 @@ LOGO_WEIGHT = 1.0
 LEGAL_TEXT_WEIGHT = 1.5
 SUBSIDIARY_WEIGHT = 2.0
 OTHER_MAKER_PENALTY = 3.0
-MIN_LOGO_SCORE = 0.75
+MIN_LOGO_SCORE = 0.65
 MIN_FUZZY_LOGO_LENGTH = 6
+MIN_MISREAD_SIMILARITY = 60
 
 # A year or a trademark sign beside a logo's word.
 _LOGO_ANNOTATION = re.compile(r"^(19|20)?\d\d(\d\d)?|((19|20)?\d\d|tm)$")
@@ -34,6 +35,10 @@ class BrandEvidence:
         similar_logos = [logo for logo in self.logos if abs(len(logo) - len(key)) <= 1]
         is_long = len(key) >= MIN_FUZZY_LOGO_LENGTH
         return key in self.logos or (is_long and bool(lexicon.find_similar(key, similar_logos)))
+
+    def has_misread_logo(self, name: str) -> bool:
+        """Accept a reading as poor as "tepps", which only confirms what the small print says."""
+        return bool(lexicon.find_similar(compact_text(name), self.logos, MIN_MISREAD_SIMILARITY))
 
     def mentions(self, phrase: str) -> bool:
         return lexicon.contains_similar(self.legal_text, phrase)

@@ -5,8 +5,9 @@ from dataclasses import replace
 from flipstack.identification.interfaces import Identification, Reading, Value
 from flipstack.identification.parsing.card_number import parse_card_number
 from flipstack.identification.parsing.details import parse_rookie_mark, parse_sport, parse_team
-from flipstack.identification.parsing.parallel import Appearance, parse_parallel, parse_print_run
+from flipstack.identification.parsing.parallel import Appearance, parse_parallel
 from flipstack.identification.parsing.player import parse_player
+from flipstack.identification.parsing.print_run import parse_print_run
 from flipstack.identification.parsing.product_line import find_printed_product
 from flipstack.identification.parsing.set_inference import infer_set_name
 from flipstack.identification.parsing.slab_label import SlabLabel, parse_slab_label

@@ -15,6 +15,7 @@ LABEL_WEIGHT = 4.0
 CORNER_WEIGHT = 2.5
 EDGE_WEIGHT = 1.5
 TOP_WEIGHT = 0.5
+CENTER_WEIGHT = 0.5
 SIZE_WEIGHT = 1.0
 CODE_WEIGHT = 0.8
 OCR_SCORE_WEIGHT = 5.0
@@ -22,10 +23,15 @@ EMBEDDED_PENALTY = 0.8
 STATISTIC_PENALTY = 1.2
 JERSEY_PENALTY = 1.0
 ROTATION_PENALTY = 0.7
+SIZE_PENALTY = 1.5
 
 CORNER_RANGE = 0.45
 EDGE_RANGE = 0.25
+CENTER_RANGE = 0.03
 FULL_SIZE_HEIGHT = 0.045
+# Smaller text is a production code, and larger text is a jersey or artwork.
+MIN_HEIGHT = 0.015
+MAX_HEIGHT = 0.11
 MIN_WEIGHT = 0.0
 CONFIDENT_WEIGHT = 2.2
 CONFIDENT_UNRIVALLED_WEIGHT = 1.2
@@ -137,7 +143,9 @@ def _weigh_layout(side: SideText, line: TextLine, x: float) -> float:
         CORNER_WEIGHT * max(0, 1 - math.hypot(dx, dy) / CORNER_RANGE)
         + EDGE_WEIGHT * max(0, 1 - min(dx, dy) / EDGE_RANGE)
         + TOP_WEIGHT * (line.y < side.height / 4)
+        + CENTER_WEIGHT * (abs(x - side.width / 2) < CENTER_RANGE and dy < EDGE_RANGE / 2)
         + SIZE_WEIGHT * min(1, line.height / FULL_SIZE_HEIGHT)
+        - SIZE_PENALTY * (not MIN_HEIGHT < line.height < MAX_HEIGHT)
         - OCR_SCORE_WEIGHT * (1 - line.score)
         - STATISTIC_PENALTY * min(3, _count_adjacent_statistics(side, line))
         - ROTATION_PENALTY * (not line.is_level)

@@ -78,6 +78,18 @@ def get_parallel_family(set_name: str) -> ParallelFamily:
     return next((item for item in families if re.search(item.sets, set_name)), ParallelFamily())
 
 
+def list_foil_parallels(set_name: str, year: int | None, back_hue: str | None) -> list[str]:
+    """Return the set's parallels that have no serial number, marker or coloured border."""
+    return [
+        name
+        for entry in vocabulary.load_data_file("print_runs")["foil_parallels"]
+        if re.search(entry["sets"], set_name)
+        and (year is None or entry["first_year"] <= year <= entry.get("last_year", year))
+        and entry.get("back_hue", back_hue) == back_hue
+        for name in entry["names"]
+    ]
+
+
 @cache
 def get_sport_words() -> dict[Sport, SportWords]:
     sports = vocabulary.load_data_file("card_text")["sports"]

@@ -57,6 +57,7 @@ def list_name_candidates(side: SideText) -> list[NameCandidate]:
         NameCandidate(first.words + second.words, first.lines + second.lines)
         for first, second in permutations(runs, 2)
         if len(first.words) == 1
+        and second.key not in lexicon.get_positions()
         and first.lines[0].is_followed_by(second.lines[0])
         and 1 / MAX_HEIGHT_RATIO < first.height / second.height < MAX_HEIGHT_RATIO
     ]

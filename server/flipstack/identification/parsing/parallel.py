@@ -1,102 +1,98 @@
-"""Names the parallel from printed words, the serial number and the border's appearance.
+"""Names the parallel from printed words, the serial number and the front's appearance.
 
 Calling a parallel a base card is the costly mistake, so any unexplained cue lowers the confidence.
 """
 
-import re
 from dataclasses import dataclass
-from functools import cache
-from string import digits
 
 from flipstack.hobby import vocabulary
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.lexicon import ParallelFamily
-from flipstack.identification.parsing.line_kinds import list_display_lines
-from flipstack.identification.parsing.year import FIRST_YEAR
-from flipstack.identification.text import CardText, compact_text
+from flipstack.identification.parsing.printed_parallel import (
+    DEFAULT_MARKER,
+    find_printed_name,
+    has_marker,
+)
+from flipstack.identification.text import CardText
 
-# Parallels packed with the base cards began in this year.
+# Parallels packed with the base cards began in the first year. Until the second, a flagship set's
+# parallels differed by their foil rather than by the border's colour.
 FIRST_PARALLEL_YEAR = 1992
-# In these years many parallels differed from the base card only by a foil stamp.
-FOIL_STAMP_YEARS = range(1994, 2010)
-FIRST_NUMBERED_FLAGSHIP_YEAR = 2001
-MIN_RUN_WITHOUT_SERIAL = 10
-MIN_NAME_SIMILARITY = 88
+FIRST_COLORED_BORDER_YEAR = 2001
 MAX_ALTERNATIVE_COUNT = 4
 UNCERTAIN_CONFIDENCE = 0.45
-DEFAULT_MARKER = "Refractor"
 NEUTRAL_COLORS = ("White", "Silver")
 PLAIN_FOIL_NAMES = ("Silver", "Foil", "Holo")
 COMMON_COLORS = ("Gold", "Blue", "Red", "Green")
 
-# OCR can lose the serial before the slash. "3 of 20" numbers a checklist, so "of" needs 3 digits.
-_SERIAL_NUMBER = re.compile(r"(?<![\d/.])(\d{0,5}) ?/ ?([1-9]\d{0,4})(?![\d/])")
-_WORDED_SERIAL_NUMBER = re.compile(r"(\d{2,5}) ?of ?([1-9]\d{2,4})", re.IGNORECASE)
-_ONE_OF_ONE = {"1of1", "oneofone"}
-
 
 @dataclass(frozen=True)
 class Appearance:
-    """The front's border. `color` is None when no colour dominates it."""
-
     color: str | None = None
+    """The front's border, or None when no colour dominates it."""
+    is_color_on_back: bool = False
+    tint: str | None = None
+    """A hue that fills much of the front's outer area, and not the back's."""
+    back_hue: str | None = None
     is_iridescent: bool = False
 
-
-def parse_print_run(text: CardText) -> Reading[int]:
-    """Read the second half of a serial number such as "07/99"."""
-    readings = []
-    for line in list_display_lines(text.lines):
-        if line.compact in _ONE_OF_ONE:
-            readings.append(Reading(1, line.score))
-        elif match := _SERIAL_NUMBER.search(line.text) or _WORDED_SERIAL_NUMBER.fullmatch(
-            line.text
-        ):
-            serial, print_run = int(match[1] or MIN_RUN_WITHOUT_SERIAL), int(match[2])
-            is_season = serial >= FIRST_YEAR and print_run == serial + 1
-            is_whole_line = len(match[0]) >= len(line.text) - 2
-            if 0 < serial <= print_run and not is_season and (is_whole_line or serial > 12):
-                readings.append(Reading(print_run, line.score))
-    return max(readings, key=lambda reading: reading.confidence, default=Reading())
+    @property
+    def parallel_color(self) -> str | None:
+        """The border's colour, if it could be a parallel's."""
+        return None if self.is_color_on_back or self.color in NEUTRAL_COLORS else self.color
 
 
 def parse_parallel(
     text: CardText, appearance: Appearance, set_name: str, year: int | None, print_run: int | None
 ) -> Reading[str]:
     family = lexicon.get_parallel_family(set_name)
-    printed_name = _find_printed_name(text, set_name)
+    foil_names = lexicon.list_foil_parallels(set_name, year, appearance.back_hue)
+    printed_name = find_printed_name(text, set_name, foil_names)
     if printed_name and not printed_name.lower().endswith("fractor"):
         return Reading(printed_name, 0.75)
-    is_marked = bool(printed_name) or _has_marker(text, family.marker or DEFAULT_MARKER)
+    is_marked = bool(printed_name) or has_marker(text, family.marker or DEFAULT_MARKER)
     finish = (
         printed_name or family.finish or (DEFAULT_MARKER if is_marked and not family.marker else "")
     )
     plain_name = printed_name or family.plain or finish
-    color = None if appearance.color in NEUTRAL_COLORS else appearance.color
-    color_name = f"{color} {finish}".strip() if color else None
+    # A numbered card is a parallel, so its border's hue counts even if the back shares it.
+    has_hue = appearance.color not in (None, "Black", *NEUTRAL_COLORS)
+    color = appearance.color if print_run and has_hue else appearance.parallel_color
+    color_name, tint_name = (
+        f"{name} {finish}".strip() if name else None for name in (color, appearance.tint)
+    )
     if print_run:
         if printed_name and color_name:
             return _create_reading(0.65, color_name, printed_name)
         usual_name = None if printed_name else _get_usual_name(family, year, print_run)
-        return _name_numbered_parallel(family, usual_name, color_name, plain_name)
+        return _name_numbered_parallel(family, usual_name, color_name, tint_name, plain_name)
     if is_marked:
+        if appearance.color == "Black" and not color:
+            return _create_reading(UNCERTAIN_CONFIDENCE, plain_name, f"Black {finish}".strip())
         # Prizm's unnumbered colours come in many patterns, but a refractor's colour is its name.
-        is_named = appearance.color in NEUTRAL_COLORS or bool(color and finish)
-        return _create_reading(0.6 if is_named else UNCERTAIN_CONFIDENCE, color_name, plain_name)
-    if _looks_like_base(appearance, family, year):
+        is_named = bool(finish) if color else bool(appearance.color) and not tint_name
+        confidence = 0.6 if is_named else UNCERTAIN_CONFIDENCE
+        return _create_reading(confidence, color_name, plain_name, tint_name)
+    if not foil_names and (
+        _predates_colored_borders(set_name, year) or _looks_like_base(appearance, family)
+    ):
         return Reading(None, 0.8)
-    if color in family.first_year_by_parallel and (year or 0) >= FIRST_NUMBERED_FLAGSHIP_YEAR:
-        return _create_reading(UNCERTAIN_CONFIDENCE, color)
-    choices = _list_choices(color_name, plain_name, *PLAIN_FOIL_NAMES)
+    choices = _list_choices(*foil_names, color_name, tint_name, plain_name, *PLAIN_FOIL_NAMES)
+    if color_name and _is_parallel_color(color, family, year):
+        return _create_reading(UNCERTAIN_CONFIDENCE, color_name, *choices)
     return Reading(None, UNCERTAIN_CONFIDENCE, choices)
 
 
 def _name_numbered_parallel(
-    family: ParallelFamily, usual_name: str | None, color_name: str | None, plain_name: str
+    family: ParallelFamily,
+    usual_name: str | None,
+    color_name: str | None,
+    tint_name: str | None,
+    plain_name: str,
 ) -> Reading[str]:
     """Be confident when the print run or the border gives a name and the other allows it."""
-    if usual_name in family.first_year_by_parallel or (usual_name and usual_name == color_name):
+    if usual_name and usual_name in (*family.first_year_by_parallel, color_name or tint_name):
         return _create_reading(0.8, usual_name, color_name)
     if usual_name and not color_name and not _names_color(usual_name):
         return _create_reading(0.65, usual_name, plain_name)
@@ -104,51 +100,33 @@ def _name_numbered_parallel(
         # Black is excluded because a dark holder or background looks the same.
         return _create_reading(0.6, color_name, plain_name)
     common_names = (f"{color} {family.finish}".strip() for color in COMMON_COLORS)
-    return _create_reading(UNCERTAIN_CONFIDENCE, color_name, usual_name, plain_name, *common_names)
+    names = (color_name, tint_name, usual_name, plain_name, *common_names)
+    return _create_reading(UNCERTAIN_CONFIDENCE, *names)
 
 
-def _looks_like_base(appearance: Appearance, family: ParallelFamily, year: int | None) -> bool:
+def _predates_colored_borders(set_name: str, year: int | None) -> bool:
+    is_flagship = any(brand.term.name == set_name for brand in vocabulary.get_brands())
+    first_year = FIRST_COLORED_BORDER_YEAR if is_flagship else FIRST_PARALLEL_YEAR
+    return year is not None and year < first_year
+
+
+def _looks_like_base(appearance: Appearance, family: ParallelFamily) -> bool:
     """Judge a card that has no serial number and no printed marker."""
-    if year is not None and year < FIRST_PARALLEL_YEAR:
-        return True
-    if appearance.is_iridescent or appearance.color not in (None, *NEUTRAL_COLORS):
+    if appearance.is_iridescent or appearance.parallel_color:
         return False
-    if family.is_always_marked or appearance.color == "White":
+    if appearance.color == "White" or (appearance.color and family.is_always_marked):
         return True
-    if appearance.color is None:
-        # Without a plain border, a coloured parallel cannot be told from the design.
-        return not family.sets and year not in FOIL_STAMP_YEARS
-    # Silver is shaded paper, foil, or a holder that hides the real border.
-    return not family.marker and (year or 0) < FIRST_NUMBERED_FLAGSHIP_YEAR
+    if family.is_always_marked or not family.sets:
+        return not appearance.tint
+    # These families' parallels have a coloured or foil border, so the base card's must be seen.
+    return appearance.color not in (None, "Silver") and not family.marker
 
 
-def _find_printed_name(text: CardText, set_name: str) -> str | None:
-    """Return a parallel's name that is printed as a line of its own."""
-    name_by_key = _get_printed_name_by_key()
-    for line in list_display_lines(text.lines):
-        key = lexicon.find_similar(line.compact.rstrip(digits), name_by_key, MIN_NAME_SIMILARITY)
-        if key and key not in compact_text(f"{set_name} {DEFAULT_MARKER}"):
-            return name_by_key[key]
-    return None
-
-
-@cache
-def _get_printed_name_by_key() -> dict[str, str]:
-    parallels = vocabulary.get_parallels()
-    # A pattern of one word, such as Flash or Lightning, is more often a slogan or a team.
-    names = [
-        term.name
-        for term in (*parallels.patterns, *parallels.named)
-        if " " in term.name or term.name.lower().endswith("fractor")
-    ]
-    # The marker is listed so that it is not taken for a misread "Firefractor".
-    names += [DEFAULT_MARKER, *lexicon.get_phrases("printed_parallels")]
-    return {compact_text(name): name for name in names}
-
-
-def _has_marker(text: CardText, marker: str) -> bool:
-    keys = [line.compact for line in text.back.lines]
-    return lexicon.find_similar(marker.lower(), keys) is not None
+def _is_parallel_color(color: str | None, family: ParallelFamily, year: int | None) -> bool:
+    """Return whether the family's base cards rarely have a border of `color`."""
+    if (year or 0) < FIRST_COLORED_BORDER_YEAR:
+        return False
+    return color in family.first_year_by_parallel or bool(family.marker and color != "Black")
 
 
 def _get_usual_name(family: ParallelFamily, year: int | None, print_run: int) -> str | None:

@@ -10,17 +10,21 @@ from flipstack.hobby.vocabulary import get_brands
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.line_kinds import is_legal, is_prose, join_legal_text
-from flipstack.identification.parsing.set_names import resolve_set_name
+from flipstack.identification.parsing.set_names import resolve_label_set_name
 from flipstack.identification.parsing.year import is_plausible_year
 from flipstack.identification.text import SideText, TextLine
 
 RELIABLE_SCORE = 0.9
+MIN_SPORT_SIMILARITY = 75
 
 _SPORTS = "|".join(sport.replace("o", "[o0]") for sport in Sport)
-_PRODUCT_LINE = re.compile(
-    r"(?P<year>(?:19|20)\d\d)(?:\s?[-–/]\s?(?:\d\d)?\d\d)?\s*(?P<name>[A-Z0][^©]{2,60}?)"
-    rf"\s*(?P<sport>{_SPORTS})?\W*",
-    re.IGNORECASE,
+_YEAR_AND_NAME = (
+    r"(?P<year>(?:19|20)\d\d)(?:\s?[-–/]\s?(?:\d\d)?\d\d)?\s*(?P<name>[A-Z0][^©,]{2,60}?)"
+)
+_PRODUCT_LINE = re.compile(rf"{_YEAR_AND_NAME}\s*(?P<sport>{_SPORTS})?\W*", re.IGNORECASE)
+# On a row that it shares with the copyright notice, only the sport marks the product's end.
+_PRODUCT_IN_SMALL_PRINT = re.compile(
+    rf"(?<!©)(?<!© ){_YEAR_AND_NAME}\s*(?P<sport>{_SPORTS})", re.IGNORECASE
 )
 
 
@@ -37,10 +41,13 @@ def find_printed_product(back: SideText) -> PrintedProduct | None:
 
 
 def _parse_line(line: TextLine, legal_text: str) -> PrintedProduct | None:
-    match = _PRODUCT_LINE.fullmatch(line.text)
-    if not match or not is_plausible_year(int(match["year"])) or is_legal(line) or is_prose(line):
+    text = _repair_sport(line.text)
+    match = (_PRODUCT_IN_SMALL_PRINT.search if is_legal(line) else _PRODUCT_LINE.fullmatch)(text)
+    if not match or not is_plausible_year(int(match["year"])) or is_prose(line):
         return None
-    set_name, is_known = resolve_set_name(match["name"])
+    set_name, is_known = resolve_label_set_name(match["name"])
+    if is_legal(line) and not is_known:
+        return None
     first_word = next(iter(split_words(set_name)), "")
     # A brand that the vocabulary lacks is recognised by its copyright line.
     is_publisher = first_word in legal_text and first_word not in lexicon.get_layout_words()
@@ -54,6 +61,13 @@ def _parse_line(line: TextLine, legal_text: str) -> PrintedProduct | None:
         confidence = 0.75 if is_reliable and match["sport"] else 0.5
     year = Reading(int(match["year"]), 0.97 if is_reliable else 0.65)
     return PrintedProduct(year, Reading(set_name, confidence))
+
+
+def _repair_sport(text: str) -> str:
+    """Correct a misread last word, such as "FOOTSALL"."""
+    start, _, last_word = text.rpartition(" ")
+    sport = lexicon.find_similar(last_word.lower(), list(Sport), MIN_SPORT_SIMILARITY)
+    return f"{start} {sport.upper()}" if sport else text
 
 
 @cache

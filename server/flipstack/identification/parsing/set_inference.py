@@ -22,7 +22,10 @@ from flipstack.identification.text import CardText, compact_text
 # so many products that its name alone implies nothing.
 FIRST_MULTI_PRODUCT_YEAR = 1991
 LAST_FEW_PRODUCT_YEAR = 1999
+# From this year, subsets such as Collector's Choice became products of their own.
+FIRST_SPIN_OFF_YEAR = 1994
 MIN_FUZZY_LINE_LENGTH = 6
+TRADEMARK_CONFIDENCE = 0.9
 UNCERTAIN_CONFIDENCE = 0.5
 MAX_ALTERNATIVE_COUNT = 4
 
@@ -63,7 +66,7 @@ def _list_brand_sets(
     by_name = [
         Reading(get_set_name(line), confidence)
         for line in brand.lines
-        if (confidence := _rate_product_line(line, evidence))
+        if (confidence := _rate_product_line(line, evidence, year))
     ]
     by_name.sort(key=lambda reading: (-len(split_words(reading.value or "")), -reading.confidence))
     by_number = [
@@ -82,12 +85,13 @@ def _list_brand_sets(
     return readings
 
 
-def _rate_product_line(line: ProductLine, evidence: BrandEvidence) -> float:
+def _rate_product_line(line: ProductLine, evidence: BrandEvidence, year: int | None) -> float:
     name = line.term.name
     if any(compact_text(full_name) in evidence.legal_text for full_name in _list_full_names(line)):
-        return 0.9
+        return TRADEMARK_CONFIDENCE
     if name in lexicon.get_phrases("ambiguous_lines"):
-        return 0.0
+        is_possible = evidence.has_logo(name) and (year or 0) >= FIRST_SPIN_OFF_YEAR
+        return UNCERTAIN_CONFIDENCE if is_possible else 0.0
     if line.is_common_word:
         if compact_text(line.set_name) in evidence.logos:
             return 0.7
@@ -120,17 +124,25 @@ def _rate_flagship(brand: Brand, evidence: BrandEvidence, year: int | None) -> f
     name = brand.term.name
     if year and year < FIRST_MULTI_PRODUCT_YEAR:
         return 0.9 if evidence.mentions(name) or evidence.has_logo(name) else 0.7
-    if evidence.mentions(f"{name} is a registered trademark"):
+    statements = lexicon.get_phrases("flagship_statements")
+    if any(evidence.mentions(text.format(brand=name, year=year)) for text in statements):
         return 0.8
-    is_named = evidence.mentions(name) or evidence.has_logo(name)
+    is_named = evidence.has_logo(name) or (
+        evidence.mentions(name) and evidence.has_misread_logo(name)
+    )
     return 0.65 if is_named and year and year <= LAST_FEW_PRODUCT_YEAR else UNCERTAIN_CONFIDENCE
 
 
 def _add_competition(reading: Reading[str], evidence: BrandEvidence) -> Reading[str]:
     """A soccer product is issued for each competition, which the small print licenses."""
-    competition = next(filter(evidence.mentions, lexicon.get_phrases("competitions")), "")
+    competitions = lexicon.get_replacements("competition_by_phrase")
+    competition = next(
+        (name for phrase, name in competitions.items() if evidence.mentions(phrase)), ""
+    )
     set_name = add_competition(reading.value or "", competition)
-    return Reading(set_name, min(reading.confidence, UNCERTAIN_CONFIDENCE))
+    # Topps also issues many small soccer sets that name no trademark but its own.
+    is_named = competition and reading.confidence >= TRADEMARK_CONFIDENCE
+    return Reading(set_name, 0.7 if is_named else min(reading.confidence, UNCERTAIN_CONFIDENCE))
 
 
 @cache

@@ -34,7 +34,7 @@ def resolve_set_name(printed_name: str) -> tuple[str, bool]:
     for count in range(len(words) - 1, 0, -1):
         if set_name := find_set_name(" ".join(words[:count])):
             qualifier = lexicon.format_title(" ".join(words[count:]))
-            if qualifier in lexicon.get_phrases("competitions"):
+            if qualifier in lexicon.get_replacements("competition_by_phrase").values():
                 return add_competition(set_name, qualifier), True
             is_league = qualifier in lexicon.get_league_names()
             return f"{set_name} {qualifier}", is_league

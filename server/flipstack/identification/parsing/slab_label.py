@@ -3,12 +3,12 @@
 import re
 from dataclasses import dataclass
 
-from flipstack.cards.attributes import GradingCompany
 from flipstack.hobby import vocabulary
 from flipstack.identification.interfaces import Grade, Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.names import format_name, split_name_runs
-from flipstack.identification.parsing.set_names import resolve_label_set_name
+from flipstack.identification.parsing.set_names import find_set_name, resolve_label_set_name
+from flipstack.identification.parsing.slab_grade import CERT_NUMBER, is_grade_word, parse_grade
 from flipstack.identification.parsing.year import is_plausible_year
 from flipstack.identification.text import CardText, TextLine, compact_text
 
@@ -18,17 +18,12 @@ ROWS_BELOW = 5.5
 MAX_INDENT = 1.2
 RELIABLE_SCORE = 0.9
 
-GRADE_BY_WORD = {
-    "pristine": 10, "gemmt": 10, "gemmint": 10, "gem": 10, "gm": 10, "mint": 9, "mt": 9, "nmmt": 8,
-    "nmmint": 8, "nm": 7, "nearmint": 7, "exmt": 6, "exnm": 6, "ex": 5, "excellent": 5, "vgex": 4,
-    "vg": 3, "good": 2, "fr": 1.5, "fair": 1.5, "pr": 1, "poor": 1, "authentic": None,
-}  # fmt: skip
 SUBGRADE_WORDS = {"centering", "corners", "edges", "surface"}
 
 _PRODUCT_ROW = re.compile(r"((?:18|19|20)\d\d)(?:[-/]\d\d)?\s*([A-Za-z0][^#]*[A-Za-z][^#]*)(#.*)?")
 _NUMBER = re.compile(r"#\s?([A-Za-z0-9-]{1,15})\s*(.*)")
-_CERT_NUMBER = re.compile(r"\d{7,12}(?:-\d{3})?")
-_GRADE_VALUE = re.compile(r"(?:^|[A-Za-z+]\s*)(10|[1-9](?:\.5)?)$")
+# Beckett's abbreviations after a name, such as YG for Young Guns and RR for Rated Rookie.
+_PLAYER_NOTES = re.compile(r"(\s+(RC|XRC|YG|RR|AU|JSY|SP|UER|DP|FOIL|AS|TC)\b)+$")
 
 
 @dataclass(frozen=True)
@@ -49,8 +44,8 @@ def parse_slab_label(text: CardText) -> SlabLabel | None:
         if match is None or not is_plausible_year(int(match[1])):
             continue
         label_lines = [other for other in lines if _is_on_label(line, other)]
-        has_cert_number = any(_CERT_NUMBER.search(other.text) for other in label_lines)
-        has_grade_word = any(_get_grade_word(other) in GRADE_BY_WORD for other in label_lines)
+        has_cert_number = any(CERT_NUMBER.search(other.text) for other in label_lines)
+        has_grade_word = any(is_grade_word(other) for other in label_lines)
         has_number = any(_NUMBER.search(other.text) for other in label_lines)
         if has_cert_number + has_grade_word + has_number >= 2:
             return _parse_rows(text, line, match, label_lines)
@@ -61,7 +56,7 @@ def _join_split_rows(pieces: tuple[TextLine, ...]) -> list[TextLine]:
     """Rejoin a row that detection split at a space. The right column stays separate."""
     lines: list[TextLine] = []
     for piece in sorted(pieces, key=lambda piece: piece.x):
-        is_words = piece.text[:1].isalpha() and _get_grade_word(piece) not in GRADE_BY_WORD
+        is_words = piece.text[:1].isalpha() and not is_grade_word(piece)
         start = next((line for line in lines if is_words and line.is_continued_by(piece)), None)
         if start:
             lines.remove(start)
@@ -85,17 +80,26 @@ def _parse_rows(
     is_number_first = bool(number_line in rows and number and number[2])
     player_row = number_line if is_number_first else next(iter(rows), None)
     player_text = number[2] if number and is_number_first else player_row.text if player_row else ""
-    varieties = [_expand_abbreviations(row.text) for row in rows if row is not player_row]
+    variety = " - ".join(
+        _expand_abbreviations(row.text)
+        for row in rows
+        if row is not player_row and not row.compact.startswith("psadna")
+    )
     set_name, is_known = resolve_label_set_name(_expand_abbreviations(product[2]))
-    name_runs = split_name_runs(re.sub(r"\bRC\b", "", player_text))
+    # PSA lists Bowman's Chrome prospects as a variety of the paper set.
+    if variety.lower().startswith("chrome") and (
+        chrome_name := find_set_name(f"{set_name} Chrome")
+    ):
+        set_name, variety = chrome_name, variety[len("chrome") :]
+    name_runs = split_name_runs(_PLAYER_NOTES.sub("", player_text))
     return SlabLabel(
         player=_create_reading(format_name(name_runs[0]) if name_runs else None, player_row),
         year=Reading(int(product[1]), _rate_line(product_row)),
         set_name=Reading(set_name, _rate_line(product_row) if is_known else 0.55),
         card_number=_create_reading(number[1].upper() if number else None, number_line),
-        parallel=_parse_variety(" - ".join(varieties)),
-        is_rookie=any({"rookie", "rc"} & set(row.words) for row in rows),
-        grade=_parse_grade(text, [line for line in lines if line not in rows], is_number_first),
+        parallel=_parse_variety(variety),
+        is_rookie=any({"rookie", "rc", "yg"} & set(row.words) for row in rows),
+        grade=parse_grade(text, [line for line in lines if line not in rows], is_number_first),
     )
 
 
@@ -141,48 +145,3 @@ def _parse_variety(variety: str) -> Reading[str]:
     known_terms = (*parallels.colors, *parallels.finishes, *parallels.patterns)
     is_known = any(re.search(rf"\b{re.escape(term.name)}\b", name) for term in known_terms)
     return Reading(name, 0.95 if is_known else 0.5)
-
-
-def _get_grade_word(line: TextLine) -> str:
-    return line.compact.rstrip("0123456789")
-
-
-def _parse_grade(text: CardText, lines: list[TextLine], is_number_first: bool) -> Grade:
-    cert_numbers = (match[0] for line in lines if (match := _CERT_NUMBER.search(line.text)))
-    word_grades = [
-        GRADE_BY_WORD[word] for word in map(_get_grade_word, lines) if word in GRADE_BY_WORD
-    ]
-    numbers = [
-        float(match[1])
-        for line in sorted(lines, key=lambda line: -line.height)
-        if (match := _GRADE_VALUE.search(line.text))
-        and _get_grade_word(line) in ("", *GRADE_BY_WORD)
-    ]
-    word_grade = next(iter(word_grades), None)
-    agreeing = [number for number in numbers if word_grade and abs(number - word_grade) <= 0.5]
-    value = next(iter(agreeing or numbers), word_grade)
-    company = _find_company(text, is_number_first)
-    if company and agreeing:
-        confidence = 0.97
-    else:
-        # At PSA, unlike the others, each word stands for one grade.
-        confidence = 0.7 if company is GradingCompany.PSA and word_grade and not numbers else 0.5
-    return Grade(company, value, next(cert_numbers, ""), confidence)
-
-
-def _find_company(text: CardText, is_number_first: bool) -> GradingCompany | None:
-    """Return None for a company that listings cannot name."""
-    lines = (*text.front.all_lines, *text.back.all_lines)
-    for grader in vocabulary.get_graders():
-        is_named = any(
-            (not grader.is_common_word and grader.code.lower() in line.words and not line.words[3:])
-            or any(
-                lexicon.contains_similar(line.compact, name)
-                for name in (grader.name, *grader.aliases)
-            )
-            for line in lines
-        )
-        if is_named:
-            return GradingCompany(grader.code) if grader.code in list(GradingCompany) else None
-    # PSA's logo is a hologram that OCR often misreads, but its layout is its own.
-    return None if is_number_first else GradingCompany.PSA

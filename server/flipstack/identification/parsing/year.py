@@ -20,13 +20,16 @@ SPLIT_SEASON_SPORTS = {Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER}
 FIRST_LATE_PRINTING_YEAR = 2000
 # Before this year, a season's sets were all printed as it began.
 FIRST_STAGGERED_RELEASE_YEAR = 1992
+LAST_VINTAGE_YEAR = 1990
 RELIABLE_SCORE = 0.88
 
 _YEAR = re.compile(r"(?<![\d/#])(?:19|20)\d\d(?![\d/])")
-_LETTER_O_IN_YEAR = re.compile(r"\b2[O0][O\d]{2}\b")
+_MISREAD_YEAR = re.compile(r"(?<![A-Za-z\d])(?=.{0,3}\d)(?:[1Iltr]9|[2Z][0O])[\dOIlZSB]{2}\b")
+_DIGIT_BY_LETTER = str.maketrans("OIltrZSB", "01111258")
+_VINTAGE_SMALL_PRINT = re.compile("tcg|chewinggum|opeechee")
 _SPLIT_SEASON = re.compile(r"'?((?:19|20)?\d\d)\s?[-–./]\s?'?((?:19|20)?\d\d)(?![\d./-])")
 _FULL_YEAR_ROW = re.compile(r"((?:19|20)\d\d)(?!\d)")
-_SHORT_YEAR_ROW = re.compile(r"'?(\d\d)(?![\d.])")
+_SHORT_YEAR_ROW = re.compile(r"'?(\d\d)(?![\d.]|\w\d)")
 _YEAR_HEADINGS = {"yr", "year", "season", "yrclub", "yearclub", "yrteam", "yearteam"}
 
 
@@ -37,15 +40,13 @@ def is_plausible_year(year: int) -> bool:
 def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
     """Infer the year of a card that prints no product line."""
     copyright_year = parse_copyright_year(text)
-    statistics_years = _list_statistics_years(text.back.lines, sport)
+    year_by_row = _parse_statistics_rows(text.back.lines, sport)
+    statistics_years = list(year_by_row.values())
     year = copyright_year.value
     if season := _find_printed_season(text, year):
         return _create_reading(season, 0.85 if year else 0.7)
     if year is None:
-        # A card is no older than the latest year that it mentions.
-        mentions = [int(digits) for line in text.lines for digits in _YEAR.findall(line.text)]
-        plausible_mentions = filter(is_plausible_year, mentions)
-        return _create_reading(max(statistics_years or plausible_mentions, default=None), 0.5)
+        return _infer_undated_year(text, year_by_row)
     if sum(value > year + 1 for value in statistics_years) > 1:
         # A card cannot list seasons after its printing, so the copyright year was misread.
         return _create_reading(max(statistics_years), 0.5)
@@ -55,7 +56,12 @@ def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
     if following_year == year + 1 and _is_printed_early(text, year):
         return _create_reading(year + 1, 0.8)
     if sport is Sport.BASEBALL:
-        is_consistent = following_year != year + 1 or year >= FIRST_LATE_PRINTING_YEAR
+        if following_year != year + 1:
+            return _create_reading(year, copyright_year.confidence)
+        # Topps lists the current season in its update sets. Others printed next year's set early.
+        if "topps" not in join_legal_text(text.lines):
+            return _create_reading(year + 1, 0.5)
+        is_consistent = year >= FIRST_LATE_PRINTING_YEAR
         return _create_reading(year, copyright_year.confidence if is_consistent else 0.5)
     if following_year == year - 1:
         return _create_reading(year - 1, 0.8 if sport else 0.5)
@@ -64,11 +70,34 @@ def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
         and year >= FIRST_LATE_PRINTING_YEAR
         and not following_year > year
     ):
-        return _create_reading(year - 1, 0.45)
+        # Topps issues its UEFA Chrome sets as the season ends. Other sets can precede the new year.
+        legal_text = join_legal_text(text.lines)
+        is_late_release = "toppschrome" in legal_text and "uefa" in legal_text
+        is_reliable = is_late_release and copyright_year.confidence > 0.5
+        return _create_reading(year - 1, 0.65 if is_reliable else 0.45)
     is_calendar_season = sport is Sport.FOOTBALL or year < FIRST_STAGGERED_RELEASE_YEAR
     return _create_reading(
         year, min(copyright_year.confidence, 0.65 if is_calendar_season else 0.5)
     )
+
+
+def _infer_undated_year(text: CardText, year_by_row: dict[TextLine, int]) -> Reading[int]:
+    """A card is no older than the latest year that it mentions."""
+    mentions = [int(digits) for line in text.lines for digits in _YEAR.findall(line.text)]
+    latest_mention = max(filter(is_plausible_year, mentions), default=None)
+    if not year_by_row:
+        return _create_reading(latest_mention, 0.5)
+    last_row = max(year_by_row, key=lambda row: year_by_row[row])
+    year = year_by_row[last_row]
+    # A modern card can show a retired player, and a row below the last may be a misread season.
+    is_vintage = year <= LAST_VINTAGE_YEAR and _VINTAGE_SMALL_PRINT.search(
+        join_legal_text(text.lines)
+    )
+    has_later_row = any(
+        _is_in_column(last_row, line) and line.text[:1].isdigit() for line in text.back.lines
+    )
+    is_certain = is_vintage and not has_later_row and (latest_mention or year) <= year
+    return _create_reading(year, 0.65 if is_certain and len(year_by_row) > 1 else 0.5)
 
 
 def parse_copyright_year(text: CardText) -> Reading[int]:
@@ -76,10 +105,12 @@ def parse_copyright_year(text: CardText) -> Reading[int]:
     votes: Counter[int] = Counter()
     is_reliable = False
     for line in filter(is_legal, text.lines):
-        repaired = _LETTER_O_IN_YEAR.sub(lambda match: match[0].replace("O", "0"), line.text)
+        repaired = _MISREAD_YEAR.sub(lambda match: match[0].translate(_DIGIT_BY_LETTER), line.text)
         years = [year for year in map(int, _YEAR.findall(repaired)) if is_plausible_year(year)]
         votes.update(years * (2 if line.score >= RELIABLE_SCORE else 1))
-        is_reliable |= bool(years) and line.score >= RELIABLE_SCORE
+        is_reliable |= (
+            any(str(year) in line.text for year in years) and line.score >= RELIABLE_SCORE
+        )
     if not votes:
         return Reading()
     year = max(votes, key=lambda value: (votes[value], value))
@@ -112,23 +143,23 @@ def _find_printed_season(text: CardText, copyright_year: int | None) -> int | No
     return None
 
 
-def _list_statistics_years(lines: list[TextLine], sport: Sport | None) -> list[int]:
-    """Return, for each season in the statistics, the year in which the next season starts."""
+def _parse_statistics_rows(lines: list[TextLine], sport: Sport | None) -> dict[TextLine, int]:
+    """Return, for each row of the statistics, the year in which the next season starts."""
     rows = [line for line in lines if not (is_legal(line) or is_vitals(line) or is_prose(line))]
     headings = [line for line in rows if line.words and line.words[0] in _YEAR_HEADINGS]
-    years = []
+    years = {}
     for line in rows:
         is_in_year_column = any(_is_in_column(heading, line) for heading in headings)
         if (match := _SPLIT_SEASON.match(line.text)) and (end := _parse_season_end(match)):
-            years.append(end)
+            years[line] = end
         elif sport in SPLIT_SEASON_SPORTS:
             continue
         elif match := _FULL_YEAR_ROW.match(line.text):
             if is_in_year_column or (not headings and _starts_row(line, rows)):
-                years.append(int(match[1]) + 1)
+                years[line] = int(match[1]) + 1
         elif is_in_year_column and (match := _SHORT_YEAR_ROW.match(line.text)):
-            years.append(_expand_year(match[1]) + 1)
-    return [year for year in years if is_plausible_year(year)]
+            years[line] = _expand_year(match[1]) + 1
+    return {line: year for line, year in years.items() if is_plausible_year(year)}
 
 
 def _starts_row(line: TextLine, lines: list[TextLine]) -> bool:

@@ -1,4 +1,8 @@
-"""Describes the border of a card's front, where parallels show their colour and foil."""
+"""Describes the colour and foil of a card's front, using its back as the reference.
+
+A parallel recolours the front and keeps the base card's back. So a colour that both sides have
+comes from the design, the holder or the light, and a colour of the front alone suggests a parallel.
+"""
 
 import cv2
 import numpy as np
@@ -9,13 +13,17 @@ from flipstack.identification.vision.geometry import Image
 # Each ring's start and end, as fractions of the card's short side from its edge.
 BORDER_RING = (0.012, 0.05)
 INNER_RINGS = ((0.06, 0.09), (0.09, 0.12))
-HOLDER_COLORS = ("Black", "Silver")
+TINT_RING = (0.012, 0.2)
 MIN_COLOR_SATURATION = 66
+MIN_TINT_SATURATION = 45
 MAX_BLACK_VALUE = 62
-MIN_WHITE_VALUE = 150
-# Foil has highlights and shadows, which white paper does not.
-MAX_WHITE_VALUE_SPREAD = 32
+# White paper is about as bright as anything on the card. Foil is that bright only in highlights.
+BRIGHTEST_PERCENTILE = 97
+MIN_PAPER_VALUE_RATIO = 0.9
+MIN_PAPER_SHARE = 0.4
 MIN_DOMINANT_SHARE = 0.5
+MIN_BACK_SHARE = 0.35
+MIN_TINT_SHARE = 0.28
 MIN_HUE_SHARE = 0.07
 MIN_IRIDESCENT_HUE_COUNT = 4
 
@@ -31,42 +39,77 @@ HUE_LIMITS = (
     (169, "Pink"),
     (180, "Red"),
 )
-HUE_NAMES = frozenset(name for _, name in HUE_LIMITS)
+HUE_NAMES = tuple(dict.fromkeys(name for _, name in HUE_LIMITS))
+
+ColorShares = dict[str, float]
 
 
-def describe_appearance(card: Image) -> Appearance:
-    """`card` is the straightened front."""
-    hsv = cv2.cvtColor(card, cv2.COLOR_BGR2HSV)
-    border = _describe_ring(_get_ring_pixels(hsv, *BORDER_RING))
-    if border.color not in HOLDER_COLORS:
-        return border
-    # The outline may be a clear holder's, with a coloured card just inside it.
-    inner_rings = (_describe_ring(_get_ring_pixels(hsv, *ring)) for ring in INNER_RINGS)
-    return next((ring for ring in inner_rings if ring.color in HUE_NAMES), border)
-
-
-def _describe_ring(pixels: Image) -> Appearance:
-    hue, saturation, value = pixels.T
-    limits, hue_names = zip(*HUE_LIMITS, strict=True)
-    colors = np.select(
-        [value < MAX_BLACK_VALUE, saturation >= MIN_COLOR_SATURATION, value >= MIN_WHITE_VALUE],
-        ["Black", np.array(hue_names)[np.searchsorted(limits, hue)], "White"],
-        "Silver",
+def describe_appearance(front_card: Image, back_card: Image) -> Appearance:
+    """Both images are straightened cards."""
+    front, back = (cv2.cvtColor(card, cv2.COLOR_BGR2HSV) for card in (front_card, back_card))
+    ring = _find_border_ring(front)
+    shares = _measure_color_shares(front, ring)
+    color = _find_dominant_color(shares)
+    back_share = _measure_color_shares(back, ring)[color] if color else 0
+    hue_count = sum(shares[name] >= MIN_HUE_SHARE for name in HUE_NAMES)
+    return Appearance(
+        color,
+        is_color_on_back=back_share >= MIN_BACK_SHARE,
+        tint=_find_tint(front, back),
+        back_hue=_find_hue(back),
+        is_iridescent=hue_count >= MIN_IRIDESCENT_HUE_COUNT,
     )
-    names, counts = np.unique(colors, return_counts=True)
-    shares = dict(zip(names.tolist(), (counts / len(colors)).tolist(), strict=True))
-    dominant = max(shares, key=lambda name: shares[name])
-    color = dominant if shares[dominant] >= MIN_DOMINANT_SHARE else None
-    if color == "White":
-        darkest, lightest = np.percentile(value[colors == "White"], [10, 90])
-        is_paper = lightest - darkest <= MAX_WHITE_VALUE_SPREAD
-        color = "White" if is_paper else "Silver"
-    hue_count = sum(shares.get(name, 0) >= MIN_HUE_SHARE for name in HUE_NAMES)
-    return Appearance(color, is_iridescent=hue_count >= MIN_IRIDESCENT_HUE_COUNT)
 
 
-def _get_ring_pixels(card: Image, *depths: float) -> Image:
-    start, end = (round(min(card.shape[:2]) * share) for share in depths)
+def _find_border_ring(card: Image) -> tuple[float, float]:
+    """The outline may be a clear holder's on a dark surface, with a coloured card inside it."""
+    if _find_dominant_color(_measure_color_shares(card, BORDER_RING)) == "Black":
+        for ring in INNER_RINGS:
+            if _find_dominant_color(_measure_color_shares(card, ring)) in HUE_NAMES:
+                return ring
+    return BORDER_RING
+
+
+def _find_tint(front: Image, back: Image) -> str | None:
+    front_shares, back_shares = (
+        _measure_color_shares(card, TINT_RING, MIN_TINT_SATURATION) for card in (front, back)
+    )
+    hue = max(HUE_NAMES, key=lambda name: front_shares[name])
+    is_front_only = front_shares[hue] >= max(MIN_TINT_SHARE, 2 * back_shares[hue])
+    return hue if is_front_only else None
+
+
+def _find_hue(card: Image) -> str | None:
+    shares = _measure_color_shares(card, TINT_RING)
+    return next((name for name in HUE_NAMES if shares[name] >= MIN_BACK_SHARE), None)
+
+
+def _find_dominant_color(shares: ColorShares) -> str | None:
+    color = max(shares, key=lambda name: shares[name])
+    return color if shares[color] >= MIN_DOMINANT_SHARE else None
+
+
+def _measure_color_shares(
+    card: Image, ring: tuple[float, float], min_saturation: int = MIN_COLOR_SATURATION
+) -> ColorShares:
+    """`card` is in HSV."""
+    hue, saturation, value = _get_ring_pixels(card, ring).T
+    is_black = value < MAX_BLACK_VALUE
+    is_colored = ~is_black & (saturation >= min_saturation)
+    is_neutral = ~(is_black | is_colored)
+    min_paper_value = MIN_PAPER_VALUE_RATIO * np.percentile(card[::4, ::4, 2], BRIGHTEST_PERCENTILE)
+    is_paper = (is_neutral & (value >= min_paper_value)).sum() >= MIN_PAPER_SHARE * is_neutral.sum()
+    shares = dict.fromkeys(("White", "Silver", *HUE_NAMES), 0.0)
+    shares["Black"] = float(is_black.mean())
+    shares["White" if is_paper else "Silver"] = float(is_neutral.mean())
+    hue_indexes = np.searchsorted([limit for limit, _ in HUE_LIMITS], hue[is_colored])
+    for (_, name), count in zip(HUE_LIMITS, np.bincount(hue_indexes), strict=False):
+        shares[name] += int(count) / len(hue)
+    return shares
+
+
+def _get_ring_pixels(card: Image, ring: tuple[float, float]) -> Image:
+    start, end = (round(min(card.shape[:2]) * share) for share in ring)
     is_in_ring = np.zeros(card.shape[:2], bool)
     is_in_ring[start:-start, start:-start] = True
     is_in_ring[end:-end, end:-end] = False

@@ -9,7 +9,7 @@ from flipstack.identification.interfaces import Identification
 from flipstack.identification.parsing.card_number import list_number_labels
 from flipstack.identification.parsing.line_kinds import is_legal
 from flipstack.identification.text import TextLine, compact_text
-from flipstack.identification.vision.geometry import get_subregion
+from flipstack.identification.vision.geometry import get_image_quad, get_subregion
 from flipstack.identification.vision.layout import get_elongation
 from flipstack.identification.vision.side_reader import SideReader
 
@@ -18,6 +18,7 @@ Step = Callable[[SideReader], None]
 # The long side, in pixels, at which text is detected.
 BACK_SIZE = 1088
 FRONT_SIZE = 960
+SLAB_SIZE = 1216
 CORNER_SIZE = 288
 FAINT_CORNER_SIZE = 160
 BOTTOM_SIZE = 1216
@@ -41,6 +42,8 @@ def read_front(front: SideReader) -> None:
     """Read the whole photo, since a slab's label lies outside the card."""
     front.locate_card([])
     front.read_boxes(front.survey_boxes)
+    front.read_inverted()
+    front.turn_to_lines()
 
 
 def read_back(back: SideReader) -> None:
@@ -52,7 +55,7 @@ def read_back(back: SideReader) -> None:
 def choose_closer_readings(identification: Identification) -> tuple[list[Step], list[Step]]:
     """Return the further steps for the front and for the back."""
     if identification.grade:
-        return [] if identification.confidence >= MIN_CONFIDENCE else [_reread_label], []
+        return [] if identification.confidence >= MIN_CONFIDENCE else [_read_label_closely], []
     back_steps: list[Step] = []
     if identification.card_number.confidence < MIN_CONFIDENCE:
         back_steps += [_reread_codes, _read_corners, _read_beside_number_labels]
@@ -74,7 +77,9 @@ def _read_front_closely(front: SideReader) -> None:
     front.read_region(front.get_text_region(), FRONT_SIZE)
 
 
-def _reread_label(front: SideReader) -> None:
+def _read_label_closely(front: SideReader) -> None:
+    """Detect again at a higher resolution, which finds a short number such as "#4"."""
+    front.read_region(get_image_quad(front.image), SLAB_SIZE)
     lines = [line for line in front.get_text().all_lines if line.y < 0]
     for line in sorted(lines, key=lambda line: line.score)[:MAX_REREAD_COUNT]:
         front.reread_line(line)

@@ -3,11 +3,13 @@
 import math
 from concurrent.futures import Executor
 from dataclasses import replace
+from itertools import repeat
 
 import cv2
 import numpy as np
 
-from flipstack.identification.text import SideText, TextLine, compact_text
+from flipstack.hobby.text import split_words
+from flipstack.identification.text import SideText, TextLine
 from flipstack.identification.vision.geometry import (
     Image,
     Quad,
@@ -27,6 +29,7 @@ SURVEY_SIZE = 704
 MIN_WORD_ELONGATION = 2.2
 RELIABLE_SCORE = 0.9
 MIN_SCORE = 0.5
+CLEAR_MAJORITY_RATIO = 2
 LONG_LINE_LENGTH = 0.45
 REGION_MARGIN = 0.03
 MAX_OUTLINE_ERROR = 0.22
@@ -57,6 +60,20 @@ class SideReader:
     def turn_upright(self) -> None:
         quarter_turns = find_quarter_turns(self._engine, self.image, self.survey_boxes)
         self.outline = rotate_quad(self.outline, quarter_turns)
+
+    def turn_to_lines(self) -> None:
+        """Turn the card to the direction of the lines read so far, for a side with little text."""
+        letter_counts = [0, 0, 0, 0]
+        for line in self._box_by_line:
+            if line.score >= RELIABLE_SCORE:
+                letter_counts[round(line.angle / (math.pi / 2)) % 4] += len(line.compact)
+        quarter_turns = letter_counts.index(max(letter_counts))
+        if letter_counts[quarter_turns] > CLEAR_MAJORITY_RATIO * letter_counts[0]:
+            self.outline = rotate_quad(self.outline, quarter_turns)
+            self._box_by_line = {
+                self._describe_box(box, line.text, line.score): box
+                for line, box in self._box_by_line.items()
+            }
 
     def get_text_region(self) -> Quad:
         """Return the outline, grown to include text just outside it that it may have cut off."""
@@ -95,6 +112,20 @@ class SideReader:
                     replace(line, score=line.score * score_factor, is_table_cell=is_table_cell), box
                 )
 
+    def read_inverted(self) -> None:
+        """Read the level survey boxes upside down, where they have no reliable reading."""
+        reliable_lines = [line for line in self._box_by_line if line.score >= RELIABLE_SCORE]
+        boxes = [
+            rotate_quad(box, 2)
+            for box in self.survey_boxes
+            if get_elongation(box) >= MIN_WORD_ELONGATION
+            and not is_vertical(box)
+            and not any(map(self._describe_box(box).has_same_box, reliable_lines))
+        ]
+        for line, box in self._executor.map(self._read_box, boxes, repeat(False)):
+            if line.score >= RELIABLE_SCORE:
+                self._add_line(line, box)
+
     def reread_line(self, line: TextLine) -> None:
         """Read `line` with other framings. A reliable reading that differs makes it unreliable."""
         box = self._box_by_line.pop(line)
@@ -106,7 +137,9 @@ class SideReader:
         readings = [self._engine.recognize_line(self.image, *variant) for variant in variants]
         readings.append((line.text, line.score))
         text, score = max(readings, key=lambda reading: reading[1])
-        if len({compact_text(other) for other, rating in readings if rating >= RELIABLE_SCORE}) > 1:
+        if any(
+            rating >= RELIABLE_SCORE and _is_different(text, other) for other, rating in readings
+        ):
             score = RELIABLE_SCORE
         self._box_by_line[replace(line, text=text, score=score)] = box
 
@@ -163,3 +196,9 @@ class SideReader:
             if score >= RELIABLE_SCORE and not is_word:
                 break
         return max(readings, key=lambda reading: reading[0].score)
+
+
+def _is_different(first: str, second: str) -> bool:
+    """A wider framing can add the end of a label, as in "o.283", which is the same reading."""
+    shorter, longer = sorted((split_words(first), split_words(second)), key=len)
+    return "".join(shorter) not in ("".join(longer), "".join(longer[1:]))
