@@ -142,6 +142,9 @@ test('price the rest', async ({app, api, page}) => {
   await page.goto(`/price/${cardIds.join(',')}`);
   await pressButton('Next');
   await app.capture('price-the-rest-error');
+  await app.setFontScale(2);
+  await app.capture('price-the-rest-error-large-text');
+  await app.setFontScale(1);
 
   await pressButton('4');
   await pressButton('Next');

@@ -17,10 +17,13 @@ export function CardHeading({
   thumbnailWidth = 56,
   children,
 }: CardHeadingProps) {
-  const {isLargeText} = useLayoutSize();
+  const {isLargeText, isShort} = useLayoutSize();
+  const hasThumbnail = !(isLargeText && isShort);
   return (
     <View style={styles.row}>
-      <CardThumbnail uri={card.frontThumbnailUrl} width={thumbnailWidth} />
+      {hasThumbnail && (
+        <CardThumbnail uri={card.frontThumbnailUrl} width={thumbnailWidth} />
+      )}
       <View style={styles.labels}>
         <Text
           role="heading"

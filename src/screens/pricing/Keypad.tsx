@@ -1,5 +1,5 @@
 import React from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Icon, Text, Touchable} from '../../components';
 import {createThemedStyles, radii, sizes, spacing} from '../../theme';
@@ -15,6 +15,7 @@ const KEY_LABELS: Record<string, string> = {
   '.': 'Decimal point',
   [DELETE_KEY]: 'Delete digit',
 };
+const KEY_HEIGHT_TO_WINDOW_RATIO = 0.07;
 const PARTIAL_AMOUNT_PATTERN = /^(0|[1-9]\d{0,5})(\.\d{0,2})?$/;
 
 /** Returns `text` after a press of `key`; a key that makes no amount is ignored. */
@@ -30,6 +31,7 @@ export function applyKey(text: string, key: string): string {
 /** Unlike the system keyboard, it stays in place from one card to the next. */
 export function Keypad({onPressKey}: {onPressKey: (key: string) => void}) {
   const styles = useStyles();
+  const keyHeight = useWindowDimensions().height * KEY_HEIGHT_TO_WINDOW_RATIO;
   return (
     <View style={styles.keypad}>
       {KEY_ROWS.map(keys => (
@@ -39,7 +41,7 @@ export function Keypad({onPressKey}: {onPressKey: (key: string) => void}) {
               key={key}
               aria-label={KEY_LABELS[key] ?? key}
               onPress={() => onPressKey(key)}
-              style={styles.key}>
+              style={[styles.key, {height: keyHeight}]}>
               {key === DELETE_KEY ? (
                 <Icon name="backspace-outline" />
               ) : (
@@ -56,8 +58,8 @@ export function Keypad({onPressKey}: {onPressKey: (key: string) => void}) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  keypad: {flexGrow: 1, maxHeight: 264, gap: 6},
-  row: {flexGrow: 1, flexDirection: 'row', gap: 6},
+  keypad: {gap: 6},
+  row: {flexDirection: 'row', gap: 6},
   key: {
     flex: 1,
     minHeight: sizes.touchTarget,

@@ -1,8 +1,14 @@
 import React from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Card} from '../../api/types';
-import {Button, Chip, Text, useAnnouncement} from '../../components';
+import {
+  Button,
+  Chip,
+  IconButton,
+  Text,
+  useAnnouncement,
+} from '../../components';
 import {useDeviceServices} from '../../services/DeviceServicesContext';
 import {spacing, useLayoutSize} from '../../theme';
 import {formatMoney} from '../../utils/money';
@@ -30,25 +36,33 @@ export function PriceEntry({
   onUsePrice,
 }: PriceEntryProps) {
   const {height} = useWindowDimensions();
-  const {isLargeText} = useLayoutSize();
+  const {isLargeText, isShort} = useLayoutSize();
+  const hasShortLabels = isLargeText && isShort;
   const isTall = height >= TALL_SCREEN_HEIGHT && !isLargeText;
   const {haptics} = useDeviceServices();
   const openSoldSearch = useSoldSearch();
   const label = card.format === 'auction' ? 'Starting bid' : 'Price';
   const amount = text ? `$${text}` : formatMoney(card.priceCents ?? 0);
+  const searchProps = {
+    label: 'Find sold listings',
+    icon: 'open-in-new',
+    onPress: () => openSoldSearch(card),
+  } as const;
   useAnnouncement(error ?? (text ? amount : undefined));
 
   return (
     <>
-      <CardHeading card={card} thumbnailWidth={isTall ? 112 : 64}>
-        <Button
-          label="Find sold listings"
-          icon="open-in-new"
-          variant="text"
-          onPress={() => openSoldSearch(card)}
-          style={styles.link}
-        />
-      </CardHeading>
+      {/* Only the heading scrolls, so the amount and the keypad stay visible. */}
+      <ScrollView
+        style={styles.headingArea}
+        contentContainerStyle={styles.headingRow}>
+        <View style={styles.heading}>
+          <CardHeading card={card} thumbnailWidth={isTall ? 112 : 64}>
+            {!hasShortLabels && <Button variant="text" {...searchProps} />}
+          </CardHeading>
+        </View>
+        {hasShortLabels && <IconButton color="primary" {...searchProps} />}
+      </ScrollView>
       <View style={[styles.amountArea, isTall && styles.tallAmountArea]}>
         <View accessible style={styles.amount}>
           <Text
@@ -69,7 +83,12 @@ export function PriceEntry({
         {previousPriceCents !== undefined && (
           <Chip
             icon="repeat"
-            label={`${formatMoney(previousPriceCents)} again`}
+            label={
+              hasShortLabels
+                ? formatMoney(previousPriceCents)
+                : `${formatMoney(previousPriceCents)} again`
+            }
+            accessibilityLabel={`${formatMoney(previousPriceCents)} again`}
             onPress={() => onUsePrice(previousPriceCents)}
           />
         )}
@@ -85,7 +104,9 @@ export function PriceEntry({
 }
 
 const styles = StyleSheet.create({
-  link: {paddingHorizontal: 0},
+  headingArea: {flexGrow: 0, marginRight: -10},
+  headingRow: {flexDirection: 'row', alignItems: 'flex-start'},
+  heading: {flex: 1},
   amountArea: {
     flexGrow: 1,
     flexDirection: 'row',

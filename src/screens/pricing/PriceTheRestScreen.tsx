@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api/errors';
 import {
-  ActionRow,
   Button,
   CardListSkeleton,
   EmptyState,
@@ -120,6 +119,7 @@ export function PriceTheRestScreen({
   return (
     <Screen
       title={`${index + 1} of ${cards.length}`}
+      isScrollable={false}
       contentStyle={styles.content}
       headerLeft={
         <IconButton icon="close" label="Close" onPress={navigation.goBack} />
@@ -132,26 +132,17 @@ export function PriceTheRestScreen({
         />
       }
       footer={
-        <ActionRow
-          secondary={
-            <View style={styles.secondaryActions}>
-              <IconButton
-                icon="chevron-left"
-                label="Previous card"
-                color="primary"
-                disabled={index === 0}
-                onPress={() => showCard(index - 1)}
-              />
-              <Button
-                label="Skip"
-                variant="secondary"
-                onPress={showNextCard}
-                style={styles.skip}
-              />
-            </View>
-          }
-          primary={<Button label="Next" onPress={submitPrice} />}
-        />
+        <View style={styles.actions}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous card"
+            color="primary"
+            disabled={index === 0}
+            onPress={() => showCard(index - 1)}
+          />
+          <Button label="Skip" variant="secondary" onPress={showNextCard} />
+          <Button label="Next" onPress={submitPrice} style={styles.next} />
+        </View>
       }>
       <ProgressBar
         label="Cards priced"
@@ -180,7 +171,12 @@ export function PriceTheRestScreen({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingBottom: spacing.md},
-  secondaryActions: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  skip: {flexGrow: 1},
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  next: {flex: 1},
 });
