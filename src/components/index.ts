@@ -1,4 +1,5 @@
 export * from './AmountRow';
+export * from './AmountRowSkeleton';
 export * from './BottomSheet';
 export * from './Button';
 export * from './CardStatusChip';

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import React, {type ComponentProps, type ReactNode} from 'react';
+import React, {type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Card} from '../../api/types';
 import {Button, Text, type IconName} from '../../components';
 import {spacing, useLayoutSize} from '../../theme';
 import {FlippableCard} from './FlippableCard';
@@ -8,12 +9,16 @@ import {FlippableCard} from './FlippableCard';
 const LONG_NAME_LENGTH = 24;
 
 type CardSummaryLayoutProps = {
-  card: ComponentProps<typeof FlippableCard>['card'];
+  card: Card;
   name: string;
   descriptionLines: string[];
   statusChip: ReactNode;
   action?: {icon: IconName; label: string; onPress: () => void};
 };
+
+export function useSummaryPhotoWidth(): number {
+  return useLayoutSize().isCompact ? 92 : 108;
+}
 
 /** A card's photo beside its labels, or above them under large text. */
 export function CardSummaryLayout({
@@ -24,12 +29,13 @@ export function CardSummaryLayout({
   action,
 }: CardSummaryLayoutProps) {
   const navigation = useNavigation();
-  const {isCompact, isLargeText} = useLayoutSize();
+  const {isLargeText} = useLayoutSize();
+  const photoWidth = useSummaryPhotoWidth();
   return (
     <View style={[styles.summary, !isLargeText && styles.row]}>
       <FlippableCard
         card={card}
-        width={isCompact ? 92 : 108}
+        width={photoWidth}
         onOpen={side =>
           navigation.navigate('CardPhotos', {cardId: card.id, side})
         }

@@ -3,7 +3,8 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState, LoadError, Panel, Screen, Skeleton} from '../../components';
 import type {LoadState} from '../../hooks/useCards';
-import {radii, spacing} from '../../theme';
+import {CARD_ASPECT_RATIO, radii, spacing} from '../../theme';
+import {useSummaryPhotoWidth} from './CardSummaryLayout';
 
 /** The states of a card that is loading, failed to load, or was deleted. */
 export function CardUnavailableScreen({
@@ -41,10 +42,11 @@ export function CardUnavailableScreen({
 }
 
 function CardSkeleton() {
+  const photoWidth = useSummaryPhotoWidth();
   return (
     <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
       <View style={styles.summary}>
-        <Skeleton width={108} height={151} />
+        <Skeleton width={photoWidth} height={photoWidth / CARD_ASPECT_RATIO} />
         <View style={styles.lines}>
           <Skeleton width="70%" height={22} />
           <Skeleton width="90%" />

@@ -4,13 +4,14 @@ import {View} from 'react-native';
 import type {ExportSummary} from '../../api/generated';
 import {api} from '../../api/tags';
 import {
+  AmountRowSkeleton,
   Button,
-  IconRowSkeleton,
   LoadErrorNotice,
   Notice,
   Panel,
   Screen,
   SectionLabel,
+  Skeleton,
   Text,
 } from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -78,8 +79,21 @@ export function ExportScreen({navigation, route}: RootScreenProps<'Export'>) {
         />
       )}
       {summary && <FileSummary summary={summary} />}
-      {!summary && isFetching && <IconRowSkeleton rowCount={3} />}
+      {!summary && isFetching && <FileSummarySkeleton />}
     </Screen>
+  );
+}
+
+function FileSummarySkeleton() {
+  return (
+    <>
+      <Skeleton width={88} height={16} />
+      <Panel>
+        <Skeleton width="35%" height={24} />
+        <Skeleton width="90%" />
+        <AmountRowSkeleton />
+      </Panel>
+    </>
   );
 }
 

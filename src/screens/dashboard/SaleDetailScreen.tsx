@@ -5,25 +5,25 @@ import type {SaleDetail, SaleOrder} from '../../api/generated';
 import {api} from '../../api/tags';
 import {
   AmountRow,
+  AmountRowSkeleton,
   Button,
-  CardListSkeleton,
   CardThumbnail,
   Divider,
   IconRow,
-  IconRowSkeleton,
   LoadError,
   Notice,
   Panel,
   RowGroup,
   Screen,
   SectionLabel,
+  Skeleton,
   StatusChip,
   Text,
 } from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import type {RootScreenProps} from '../../navigation/types';
-import {spacing, useLayoutSize} from '../../theme';
+import {CARD_ASPECT_RATIO, spacing, useLayoutSize} from '../../theme';
 import {SHIPPING_LABELS} from '../../utils/cardLabels';
 import {formatFullDate} from '../../utils/dates';
 import {formatMoney, formatSignedMoney} from '../../utils/money';
@@ -32,6 +32,8 @@ import {PostageSheet} from './PostageSheet';
 import {listBreakdownLines} from './saleBreakdown';
 import {getNetColor, SALE_STATUSES} from './saleLabels';
 import {describeShipBy} from './shipBy';
+
+const PHOTO_WIDTH = 76;
 
 function describeOrderItems({cardCount, otherItemCount}: SaleOrder): string {
   return joinParts(
@@ -60,10 +62,7 @@ export function SaleDetailScreen({route}: RootScreenProps<'SaleDetail'>) {
             onRetry={refetch}
           />
         ) : (
-          <>
-            <CardListSkeleton rowCount={1} />
-            <IconRowSkeleton rowCount={4} />
-          </>
+          <SaleSkeleton />
         )}
       </Screen>
     );
@@ -76,7 +75,7 @@ export function SaleDetailScreen({route}: RootScreenProps<'SaleDetail'>) {
       footer={
         order.isAwaitingShipment && (
           <Button
-            label="Buy label on eBay"
+            label={isOnline ? 'Buy label on eBay' : 'Go online to buy a label'}
             icon="open-in-new"
             disabled={!isOnline}
             onPress={() => openUrl(order.labelUrl)}
@@ -133,11 +132,33 @@ export function SaleDetailScreen({route}: RootScreenProps<'SaleDetail'>) {
   );
 }
 
+function SaleSkeleton() {
+  return (
+    <>
+      <View style={styles.heading}>
+        <Skeleton
+          width={PHOTO_WIDTH}
+          height={PHOTO_WIDTH / CARD_ASPECT_RATIO}
+        />
+        <View style={styles.skeletonLabels}>
+          <Skeleton width="60%" height={22} />
+          <Skeleton width="90%" />
+          <Skeleton width="45%" />
+        </View>
+      </View>
+      <Skeleton width={112} height={16} />
+      <Panel>
+        <AmountRowSkeleton />
+      </Panel>
+    </>
+  );
+}
+
 function SaleHeading({sale}: {sale: SaleDetail}) {
   const {isLargeText} = useLayoutSize();
   return (
     <View style={isLargeText ? styles.stackedHeading : styles.heading}>
-      <CardThumbnail uri={sale.thumbnailUrl} width={76} />
+      <CardThumbnail uri={sale.thumbnailUrl} width={PHOTO_WIDTH} />
       <View style={[styles.labels, !isLargeText && styles.flexible]}>
         {sale.player ? <Text variant="title">{sale.player}</Text> : null}
         <Text variant="caption" color="textSecondary">
@@ -190,6 +211,7 @@ const styles = StyleSheet.create({
   stackedHeading: {gap: spacing.md},
   labels: {gap: spacing.xs},
   flexible: {flex: 1},
+  skeletonLabels: {flex: 1, gap: spacing.md},
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

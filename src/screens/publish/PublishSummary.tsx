@@ -3,7 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import type {PublishPreview} from '../../api/listingQueries';
 import type {Card} from '../../api/types';
-import {AmountRow, Panel, Skeleton, Text} from '../../components';
+import {
+  AmountRow,
+  AmountRowSkeleton,
+  Panel,
+  Skeleton,
+  Text,
+} from '../../components';
 import {spacing, useLayoutSize} from '../../theme';
 import {formatMoney, formatSignedMoney} from '../../utils/money';
 import {pluralize} from '../../utils/text';
@@ -51,7 +57,7 @@ export function PublishSummary({
         </Text>
       </View>
       {preview && <NetBreakdown preview={preview} />}
-      {isLoading && <BreakdownSkeleton />}
+      {isLoading && <AmountRowSkeleton />}
     </Panel>
   );
 }
@@ -90,19 +96,6 @@ function NetBreakdown({preview}: {preview: PublishPreview}) {
   );
 }
 
-function BreakdownSkeleton() {
-  return (
-    <View accessible aria-label="Loading" aria-busy style={styles.amounts}>
-      {(['55%', '40%', '45%', '38%'] as const).map(width => (
-        <View key={width} style={styles.skeletonRow}>
-          <Skeleton width={width} />
-          <Skeleton width={56} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 function SummarySkeleton() {
   return (
     <Panel>
@@ -111,7 +104,7 @@ function SummarySkeleton() {
         <Skeleton width="60%" height={28} />
         <Skeleton width="70%" />
       </View>
-      <BreakdownSkeleton />
+      <AmountRowSkeleton />
     </Panel>
   );
 }
@@ -120,10 +113,4 @@ const styles = StyleSheet.create({
   heading: {gap: 2},
   amounts: {gap: spacing.sm},
   skeletonHeading: {alignItems: 'center', gap: spacing.md},
-  skeletonRow: {
-    height: 21,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });
