@@ -17,7 +17,11 @@ export function AmountRow({label, value, color, isTotal}: AmountRowProps) {
       <Text color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      <Text variant={isTotal ? 'heading' : 'bodyStrong'} color={color}>
+      <Text
+        variant={isTotal ? 'heading' : 'bodyStrong'}
+        color={color}
+        align="right"
+        style={styles.value}>
         {value}
       </Text>
     </View>
@@ -29,8 +33,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
   label: {flexShrink: 1},
+  value: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import React, {type ReactNode} from 'react';
+import React, {useState, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -33,6 +33,9 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - viewportHeight) > 0;
   return (
     <Modal
       visible={isVisible}
@@ -67,10 +70,22 @@ export function BottomSheet({
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+            onLayout={event =>
+              setViewportHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            contentContainerStyle={[
+              styles.content,
+              Boolean(footer) && styles.contentAboveFooter,
+            ]}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View
+              style={[styles.footer, isOverflowing && styles.dividedFooter]}>
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -98,5 +113,13 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   title: {flex: 1},
   content: {padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md},
-  footer: {padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.sm},
+  contentAboveFooter: {paddingBottom: spacing.sm},
+  footer: {
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
+  },
+  dividedFooter: {borderTopColor: colors.divider},
 }));

@@ -20,7 +20,7 @@ export function Checkbox({
   disabled,
   style,
 }: CheckboxProps) {
-  const uncheckedColor = disabled ? 'divider' : 'outline';
+  const uncheckedColor = disabled ? 'fieldBorder' : 'outline';
   return (
     <Touchable
       role="checkbox"

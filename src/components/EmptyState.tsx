@@ -82,6 +82,7 @@ function CardFanIllustration({icon, tone}: {icon: IconName; tone: Tone}) {
   const scale = useLayoutSize().isShort ? SHORT_SCREEN_SCALE : 1;
   const {foreground, background} = toneColors[tone];
   const accent = colors[foreground];
+  const backCardFill = tone === 'warning' ? colors.warningFill : accent;
   const tint = colors[background];
   const cardProps = {x: 57, y: 22, width: 66, height: 92, rx: 8};
   return (
@@ -91,7 +92,7 @@ function CardFanIllustration({icon, tone}: {icon: IconName; tone: Tone}) {
         {[-17, 17].map(angle => (
           <G key={angle} transform={`rotate(${angle} 90 160)`}>
             <Rect {...cardProps} fill={colors.surface} />
-            <Rect {...cardProps} fill={accent} opacity={0.28} />
+            <Rect {...cardProps} fill={backCardFill} opacity={0.28} />
           </G>
         ))}
         <Rect

@@ -34,7 +34,7 @@ export function IconRow({
   testID,
 }: IconRowProps) {
   const {isLargeText} = useLayoutSize();
-  const isDestructive = tone === 'error';
+  const titleColor = tone === 'error' ? 'error' : 'text';
   const valueText = value ? (
     <Text color="textSecondary" style={!isLargeText && styles.value}>
       {value}
@@ -42,11 +42,11 @@ export function IconRow({
   ) : null;
   const content = (
     <>
-      {icon && <IconBadge name={icon} tone={tone} />}
+      {icon && <IconBadge name={icon} tone={disabled ? 'neutral' : tone} />}
       <View style={styles.labels}>
         <Text
           variant={subtitle ? 'bodyStrong' : 'body'}
-          color={isDestructive ? 'error' : 'text'}>
+          color={disabled ? 'textSecondary' : titleColor}>
           {title}
         </Text>
         {subtitle ? (
@@ -58,7 +58,7 @@ export function IconRow({
       </View>
       {!isLargeText && valueText}
       {trailing ??
-        (onPress && hasChevron && (
+        (onPress && hasChevron && !disabled && (
           <View style={styles.chevron}>
             <Icon name="chevron-right" size={20} color="outline" />
           </View>
@@ -78,7 +78,7 @@ export function IconRow({
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.row, disabled && styles.disabled]}>
+      style={styles.row}>
       {content}
     </Touchable>
   );
@@ -96,5 +96,4 @@ const styles = StyleSheet.create({
   value: {maxWidth: '45%', textAlign: 'right'},
   // Takes back the glyph's own margins.
   chevron: {marginHorizontal: -6},
-  disabled: {opacity: 0.5},
 });

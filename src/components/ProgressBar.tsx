@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   track: {
     height: 8,
     borderRadius: radii.pill,
-    backgroundColor: colors.neutralContainer,
+    backgroundColor: colors.surfaceMuted,
   },
   fill: {height: 8, borderRadius: radii.pill},
 }));

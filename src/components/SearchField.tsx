@@ -44,6 +44,7 @@ export function SearchField({label, ...inputProps}: SearchFieldProps) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   field: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -54,7 +55,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.touchTarget,
+    alignSelf: 'stretch',
     padding: 0,
     fontSize: 15,
     color: colors.text,

@@ -16,7 +16,7 @@ const lightColors = {
   warningFill: '#E8920C',
   error: '#C62828',
   errorContainer: '#FDE8E7',
-  neutralContainer: '#EEF0F3',
+  neutralContainer: '#E8EBEF',
   divider: '#E4E7EC',
   /** Border of a text field. */
   fieldBorder: '#D5D9E0',
