@@ -187,7 +187,7 @@ describe('with blocked cards', () => {
       buildReadyCard({sport: null, title: 'Second'}),
     ]);
 
-    await pressEnabled('Fix all 2: First');
+    await pressEnabled('Fix both: First');
     await pressEnabled('Hockey', 'radio');
 
     expect(

@@ -68,7 +68,7 @@ test('publish confirm', async ({api, app, page}) => {
   await expect(page.getByText('2 cards will be left out.')).toBeVisible();
   await app.capture('publish-blocked');
   await app.holdRequests('PATCH /cards');
-  await getButton(page, /^Fix all 2/)
+  await getButton(page, /^Fix both/)
     .first()
     .click();
   await page.getByRole('radio', {name: 'Baseball'}).click();

@@ -12,6 +12,7 @@ import {
   Screen,
   Skeleton,
   StatusChip,
+  Text,
   TextField,
   useSnackbar,
   type ButtonProps,
@@ -163,6 +164,7 @@ export function ConnectAccountScreen(props: Props) {
     };
   const {state, message, detail, username} = connection;
   const {title, icon, tone} = CONNECTION_STATES[state];
+  const actions = actionsByState[state];
   const isIntroduction = state === 'disconnected';
 
   return (
@@ -179,7 +181,12 @@ export function ConnectAccountScreen(props: Props) {
               onSubmitEditing={submitPostalCode}
             />
           )}
-          {actionsByState[state].map((action, index) => (
+          {!isOnline && actions.some(action => action.disabled) && (
+            <Text variant="footnote" color="textSecondary" align="center">
+              Go online to continue.
+            </Text>
+          )}
+          {actions.map((action, index) => (
             <Button
               key={action.label}
               variant={index === 0 ? 'primary' : 'text'}

@@ -114,6 +114,7 @@ function NetLine({
   const getHeight = (cents: number) =>
     INSET + ((cents - minCents) / rangeCents) * (PLOT_HEIGHT - INSET);
   const zeroHeight = getHeight(0);
+  const isZeroLineRaised = zeroHeight > MIN_LABELLED_ZERO_HEIGHT;
   return (
     <View aria-hidden style={styles.plot}>
       <LineChart
@@ -135,7 +136,8 @@ function NetLine({
         areaChart
         startFillColor={color}
         endFillColor={color}
-        startOpacity={hasValues ? 0.3 : 0}
+        // The library fills down to the plot's bottom, not to the zero line.
+        startOpacity={hasValues && !isZeroLineRaised ? 0.3 : 0}
         endOpacity={0}
         // The zero line is a second series, so that it shares the plot's offsets.
         data2={Array.from({length: bucketCount}, () => ({value: zeroHeight}))}
@@ -156,7 +158,7 @@ function NetLine({
         // Its entry animation runs timers even when it is not shown.
         animationDuration={0}
       />
-      {zeroHeight > MIN_LABELLED_ZERO_HEIGHT && (
+      {isZeroLineRaised && (
         <Text
           variant="footnote"
           color="textSecondary"
@@ -226,7 +228,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: 1,
     backgroundColor: colors.outline,
   },
-  zeroLabel: {position: 'absolute', right: 0},
+  zeroLabel: {position: 'absolute', right: 0, marginTop: spacing.xs},
   axis: {height: 16, marginBottom: spacing.xs},
   tallAxis: {height: 24},
   axisLabel: {position: 'absolute', width: AXIS_LABEL_WIDTH},

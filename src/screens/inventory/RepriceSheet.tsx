@@ -66,7 +66,7 @@ export function RepriceSheet({cards, ...sheetProps}: RepriceSheetProps) {
       )}
       {mode === 'comps' && (
         <Text color="textSecondary">
-          Moves each price that is far from recent sales to their median.
+          A price that’s far from recent sales changes to the median.
         </Text>
       )}
       {mode === 'one' && (

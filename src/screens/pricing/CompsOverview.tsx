@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     marginTop: -spacing.sm,
   },
-  trend: {alignSelf: 'center'},
+  trend: {alignSelf: 'flex-end', marginBottom: 6},
 });

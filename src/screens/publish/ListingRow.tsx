@@ -53,10 +53,12 @@ type RowActionsProps = {
 };
 
 export function RowActions({title, actions, leading}: RowActionsProps) {
+  const {isLargeText} = useLayoutSize();
+  const hasNarrowGap = Boolean(leading) && !isLargeText;
   return (
     <View style={[styles.wrappingRow, styles.actions]}>
       {leading && <View style={styles.leading}>{leading}</View>}
-      <View style={[styles.wrappingRow, Boolean(leading) && styles.narrowGap]}>
+      <View style={[styles.wrappingRow, hasNarrowGap && styles.narrowGap]}>
         {actions.map(action => (
           <Button
             key={action.label}
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.xl,
   },
   actions: {columnGap: 0, marginVertical: -spacing.sm},
   narrowGap: {columnGap: spacing.xs},

@@ -56,7 +56,10 @@ export function useBlockerFixes(items: PreviewItem[]) {
       .map(item => item.card);
     const fixOne = {label, onPress: () => fix([card])};
     const fixAll = {
-      label: `Fix all ${formatCount(blockedCards.length)}`,
+      label:
+        blockedCards.length === 2
+          ? 'Fix both'
+          : `Fix all ${formatCount(blockedCards.length)}`,
       onPress: () => fix(blockedCards),
     };
     return blockedCards.length > 1 ? [fixOne, fixAll] : [fixOne];

@@ -123,7 +123,7 @@ export function BatchReview({batchId, cards, refetch}: BatchReviewProps) {
                   unpricedIds.length,
                   'card has',
                   'cards have',
-                )} no price yet.`}
+                )} no price.`}
                 action={{
                   label: 'Price the rest',
                   onPress: () =>

@@ -99,6 +99,7 @@ export const ReviewRow = memo(function ReviewRowContent({
             isChecked={isSelected}
             disabled={!isSelectable}
             onPress={() => onToggle(card.id)}
+            style={styles.checkbox}
           />
         )}
         <Touchable
@@ -191,6 +192,8 @@ function PhotoPair({card, width}: {card: CardView; width: number}) {
 const styles = StyleSheet.create({
   panel: {padding: 0, gap: 0, marginBottom: spacing.sm},
   row: {flexDirection: 'row'},
+  // The target spans the row's height, with its mark beside the photo.
+  checkbox: {justifyContent: 'flex-start', paddingTop: 34},
   inset: {paddingLeft: spacing.md},
   content: {
     flex: 1,

@@ -101,6 +101,10 @@ const styles = StyleSheet.create({
     backgroundColor: overlayColors.textSecondary,
   },
   counter: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  stackedCounter: {alignItems: 'center', paddingHorizontal: spacing.sm},
+  stackedCounter: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   disabled: {opacity: 0.4},
 });

@@ -152,7 +152,7 @@ export function Viewfinder({
         )}
       </View>
       <OverlayText align="center" numberOfLines={1} style={styles.hint}>
-        {hint}
+        {hasCameraFailed ? 'Restart the camera to continue' : hint}
       </OverlayText>
       {renderStrip?.(layout?.guide)}
 

@@ -60,7 +60,7 @@ export function ConnectionPanel({
 }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {isLargeText} = useLayoutSize();
+  const {isCompact, isLargeText} = useLayoutSize();
   const {confirmDisconnect, isDisconnecting} = useDisconnect();
   const {state, username, message, detail} = connection;
   const {chipLabel, icon, tone} = CONNECTION_STATES[state];
@@ -80,10 +80,10 @@ export function ConnectionPanel({
   return (
     <Panel>
       <View style={styles.account}>
-        <IconBadge name="storefront-outline" size={44} />
+        {!isLargeText && <IconBadge name="storefront-outline" size={44} />}
         <View style={styles.labels}>
-          <Text variant="heading" numberOfLines={isLargeText ? undefined : 1}>
-            {joinParts(['eBay', username])}
+          <Text variant="heading">
+            {joinParts(['eBay', username], isCompact ? '\n' : ' · ')}
           </Text>
           <View style={styles.status}>
             <StatusChip label={chipLabel} icon={icon} tone={tone} />
@@ -106,7 +106,9 @@ export function ConnectionPanel({
         />
       )}
       {!isDisconnectInline && disconnectButton && (
-        <View style={styles.lastAction}>{disconnectButton}</View>
+        <View style={[styles.lastAction, !hasNextStep && styles.leadingAction]}>
+          {disconnectButton}
+        </View>
       )}
     </Panel>
   );
@@ -118,4 +120,5 @@ const styles = StyleSheet.create({
   status: {flexDirection: 'row', justifyContent: 'space-between'},
   inlineAction: {marginVertical: -11},
   lastAction: {marginVertical: -spacing.sm},
+  leadingAction: {alignSelf: 'flex-start'},
 });

@@ -78,7 +78,6 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
   return (
     <Screen
       title=""
-      contentStyle={styles.content}
       footer={
         <Button
           label="Sign in"
@@ -117,7 +116,6 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.xl},
   instructions: {marginBottom: spacing.sm},
   resend: {alignSelf: 'flex-start'},
 });

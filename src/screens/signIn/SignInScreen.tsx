@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import {useHasSessionExpired} from '../../hooks/useSession';
 import type {RootScreenProps} from '../../navigation/types';
-import {spacing, useLayoutSize} from '../../theme';
+import {spacing, useLayoutSize, useTheme} from '../../theme';
 import {useIsKeyboardVisible} from '../../utils/useIsKeyboardVisible';
 
 const EMAIL_FORMAT_MESSAGE = 'Enter an email address like you@example.com.';
@@ -25,6 +25,7 @@ const FORM_HEIGHT = 460;
 
 export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
   const {height} = useWindowDimensions();
+  const {colors} = useTheme();
   const {isLargeText} = useLayoutSize();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasSessionExpired = useHasSessionExpired();
@@ -62,7 +63,12 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
       )}
       <View style={styles.introduction}>
         <View style={styles.brand}>
-          <Image aria-hidden source={logoMark} style={styles.logo} />
+          <Image
+            aria-hidden
+            source={logoMark}
+            tintColor={colors.primary}
+            style={styles.logo}
+          />
           <Text variant="title" color="primary">
             Flipstack
           </Text>

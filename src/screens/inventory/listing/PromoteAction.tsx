@@ -21,7 +21,7 @@ export function PromoteAction({card, listing}: PromoteActionProps) {
             title={card.promote ? 'Retry promotion' : 'Promote'}
             subtitle={
               isOnline
-                ? `Reach more buyers at ${card.promoteRate}%`
+                ? `Reach more buyers for a ${card.promoteRate}% fee`
                 : 'Go online to promote'
             }
             disabled={!isOnline}

@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import {useDeviceServices} from '../../../services/DeviceServicesContext';
 import {DocumentTooLargeError} from '../../../services/errors';
-import {useTheme} from '../../../theme';
+import {useLayoutSize, useTheme} from '../../../theme';
 import {toOptions} from '../../../utils/cardLabels';
 import {formatFullDate} from '../../../utils/dates';
 import {MAX_IMPORT_MEGABYTES, type SaleForm} from './useSaleInput';
@@ -42,6 +42,7 @@ export function SaleInputPanel({form}: {form: SaleForm}) {
 }
 
 function PageFields({input, errors, changeInput}: SaleForm) {
+  const {isShort} = useLayoutSize();
   return (
     <>
       <TextField
@@ -53,12 +54,14 @@ function PageFields({input, errors, changeInput}: SaleForm) {
         value={input.pageText}
         error={errors.pageText}
         onChangeText={pageText => changeInput({pageText})}
-        inputStyle={styles.pageText}
+        inputStyle={isShort ? styles.shortPageText : styles.pageText}
       />
-      <Hint>
-        On an eBay or 130point results page, select all and copy. We pick out
-        the sales and ignore the rest.
-      </Hint>
+      {!errors.pageText && (
+        <Hint>
+          On an eBay or 130point results page, select all and copy. We pick out
+          the sales and ignore the rest.
+        </Hint>
+      )}
     </>
   );
 }
@@ -116,7 +119,7 @@ function TypedSaleFields({input, errors, changeInput}: SaleForm) {
         error={errors.title}
         onChangeText={title => changeInput({title})}
       />
-      <FieldRow>
+      <FieldRow hasWideFields>
         <MoneyField
           label="Sold for"
           value={input.priceText}
@@ -156,4 +159,7 @@ function Hint({children}: {children: React.ReactNode}) {
   );
 }
 
-const styles = StyleSheet.create({pageText: {height: 120}});
+const styles = StyleSheet.create({
+  pageText: {height: 120},
+  shortPageText: {height: 64},
+});
