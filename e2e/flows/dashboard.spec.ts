@@ -3,6 +3,7 @@ import {readFile} from 'node:fs/promises';
 import type {CardRead, OrdersToShip} from '../../src/api/generated';
 import {formatMoney} from '../../src/utils/money';
 import {EBAY_URL, expect, test} from '../support';
+import {expectText, pressButton} from '../support/page';
 
 test.beforeEach(({app}) => app.signIn('demo'));
 
@@ -15,14 +16,16 @@ test('exports a file whose net values add up to the Dashboard', async ({
   const netText = await page.getByTestId('net-total').textContent();
 
   await page.getByRole('button', {name: 'Export CSV'}).click();
+  await expectText(page, 'In the file');
   const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', {name: 'Export anyway'}).click();
+  // Early on January 1, the sales with pending costs belong to the year before.
+  await pressButton(page, /^Export (anyway|CSV)$/);
 
   const csv = await readFile(await (await downloadPromise).path(), 'utf8');
   const [header, ...rows] = csv.trimEnd().split('\r\n');
   const netCents = rows
     .map(row => Math.round(Number(row.split(',').pop()) * 100))
-    .reduce((sum, cents) => sum + cents);
+    .reduce((sum, cents) => sum + cents, 0);
   expect(header).toBe(
     '\ufeffdate,orderId,title,sale,fees,shipping,promo fee,net',
   );

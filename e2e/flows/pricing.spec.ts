@@ -1,4 +1,4 @@
-import type {Card} from '../../src/api/generated';
+import type {Card, User} from '../../src/api/generated';
 import {expect, test} from '../support';
 import {findDraftCard, SOLD_PAGE_TEXT} from '../support/pricing';
 
@@ -38,6 +38,10 @@ test('remembers the grading fee', async ({api, page}) => {
 
   await page.getByRole('textbox', {name: 'Grading fee'}).fill('15');
   await expect(page.getByText('$80.00')).toBeVisible();
+  // The comparison and the save are separate requests; a reload aborts the save.
+  await expect
+    .poll(async () => (await api.get<User>('/me')).gradingFeeCents)
+    .toBe(1500);
   await page.reload();
 
   await expect(page.getByText('Worth grading')).toBeVisible();
@@ -56,4 +60,21 @@ test('uses the median in an unsaved Card Detail form', async ({api, page}) => {
 
   await expect(priceInput).toHaveValue('18.50');
   await expect(titleInput).toHaveValue('Vargas Silver rookie');
+});
+
+test('shows the whole keypad on a small phone with 200% text', async ({
+  api,
+  app,
+  page,
+}) => {
+  const card = await findDraftCard(api, 'Derek Sato');
+  await page.setViewportSize({width: 320, height: 568});
+  await page.goto(`/price/${card.id}`);
+
+  await app.setFontScale(2);
+
+  await expect(page.getByText('$0.00')).toBeInViewport({ratio: 1});
+  await expect(page.getByRole('button', {name: 'Delete digit'})).toBeInViewport(
+    {ratio: 1},
+  );
 });

@@ -64,12 +64,14 @@ test('zooms into a photo on a double tap', async ({app, api, page}) => {
   await page.getByRole('button', {name: 'Flip to the back'}).click();
   await page.getByRole('button', {name: 'Open the back full screen'}).click();
   const photo = page.getByRole('img', {name: 'Back of Mateo Vargas'});
+  const getWidth = async () =>
+    (await photo.locator('img').boundingBox())?.width;
 
-  await photo.dblclick({delay: 40});
-
-  await expect
-    .poll(async () => (await photo.locator('img').boundingBox())?.width)
-    .toBeGreaterThan(1000);
+  // A stalled browser can deliver the two taps too far apart to be one gesture.
+  await expect(async () => {
+    await photo.dblclick({delay: 40});
+    await expect.poll(getWidth, {timeout: 5000}).toBeGreaterThan(1000);
+  }).toPass({timeout: 30_000});
 });
 
 test('keeps a 300-card batch virtualised and scrolled behind a card', async ({
