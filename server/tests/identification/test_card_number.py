@@ -14,6 +14,7 @@ from tests.identification.card_text import create_line, create_statistics, parse
         ("BCP-71", "BCP-71"),
         ("44T", "44T"),
         ("7 of 20", "7"),
+        ("RA-MV0", "RA-MVO"),
     ],
 )
 def test_number_in_a_corner_is_read(printed, expected):
@@ -22,7 +23,7 @@ def test_number_in_a_corner_is_read(printed, expected):
     assert (number.value, number.confidence >= MIN_CONFIDENCE) == (expected, True)
 
 
-@pytest.mark.parametrize("printed", ["3B", "2023", "07/99", "ALL-STAR", "WT 210"])
+@pytest.mark.parametrize("printed", ["3B", "2023", "07/99", "ALL-STAR", "WT 210", "OF 22"])
 def test_other_text_in_a_corner_is_not_a_number(printed):
     assert parse_lines(back=[create_line(printed, 0.08, 0.06)]).card_number.value is None
 

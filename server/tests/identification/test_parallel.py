@@ -122,6 +122,19 @@ def test_gold_back_of_a_recent_topps_card_needs_review(back_hue, is_confident):
     assert (parallel.confidence >= MIN_CONFIDENCE) == is_confident
 
 
+def test_print_run_that_agrees_with_the_colour_gives_the_full_name():
+    result = parse_lines([create_line("012/499")], TOPPS, Appearance("Green"))
+
+    assert_confident_parallel(result, "Green Foil")
+
+
+@pytest.mark.parametrize(("height", "expected"), [(0.05, 50), (0.02, None)])
+def test_slash_read_as_a_digit_is_restored_only_in_a_large_stamp(height, expected):
+    back = [create_line("07150", height=height), *TOPPS_CHROME]
+
+    assert parse_lines(back=back).print_run.value == expected
+
+
 @pytest.mark.parametrize("printed", ["2023/2024", "10/5/65", "3 of 20", "99/25"])
 def test_dates_and_checklist_numbers_are_not_print_runs(printed):
     assert parse_lines(back=[create_line(printed), *PRIZM]).print_run.value is None

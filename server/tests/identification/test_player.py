@@ -72,3 +72,16 @@ def test_position_below_a_surname_is_not_joined_to_it():
     back = [create_line("JAMES", y=0.1), create_line("Guard-Forward", y=0.135)]
 
     assert parse_lines(back=back).player.value != "James Guard"
+
+
+def test_name_inside_the_biography_is_not_a_candidate():
+    back = [
+        create_line("in the footsteps of the great centers", y=0.5),
+        create_line("(2017-18), Derek Sato (2016-17)", y=0.53),
+    ]
+
+    assert parse_lines(back=back).player.value is None
+
+
+def test_space_lost_after_an_abbreviation_is_restored():
+    assert parse_lines([create_line("OWEN ST.CLAIR")]).player.value == "Owen St. Clair"

@@ -73,3 +73,9 @@ def test_chrome_variety_belongs_to_the_set():
     result = parse_lines(label)
 
     assert (result.set_name.value, result.parallel.value) == ("Bowman Chrome", "Refractor")
+
+
+def test_abbreviation_with_a_slash_is_expanded():
+    label = create_label(["2023-24 SELECT P/L", "NADIA KESSLER"], PSA_RIGHT_COLUMN)
+
+    assert parse_lines(label).set_name.value == "Panini Select Premier League"

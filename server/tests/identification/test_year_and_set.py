@@ -164,3 +164,20 @@ def test_subset_name_means_its_own_product_only_in_later_years(year, expected):
 
 def test_future_year_is_not_read():
     assert parse_lines(back=create_small_print("© 2099 Topps Company, Inc.")).year.value is None
+
+
+def test_digits_of_a_product_code_are_not_a_year():
+    year = parse_lines(back=create_small_print(TOPPS_COPYRIGHT, "WWW.TOPPS.COM CMP0S1992 MLB")).year
+
+    assert (year.value, year.confidence >= MIN_CONFIDENCE) == (2021, True)
+
+
+@pytest.mark.parametrize(("back_logo", "is_confident"), [("CHROME", True), ("MLB", False)])
+def test_insert_needs_its_product_named_on_the_back(back_logo, is_confident):
+    back = [
+        create_line("RA-MV", 0.08, 0.06),
+        create_line(back_logo),
+        *create_small_print(TOPPS_COPYRIGHT, "TOPPS CHROME IS A REGISTERED TRADEMARK"),
+    ]
+
+    assert (parse_lines(back=back).set_name.confidence >= MIN_CONFIDENCE) == is_confident

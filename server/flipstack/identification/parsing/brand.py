@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import cached_property
 
 from flipstack.hobby import vocabulary
 from flipstack.hobby.vocabulary import Brand
@@ -27,7 +28,11 @@ class BrandEvidence:
 
     legal_text: str
     front_logos: frozenset[str]
-    logos: frozenset[str]
+    back_logos: frozenset[str]
+
+    @cached_property
+    def logos(self) -> frozenset[str]:
+        return self.front_logos | self.back_logos
 
     def has_logo(self, name: str) -> bool:
         """Stylised lettering can lose or change one letter of a long name."""
@@ -45,9 +50,8 @@ class BrandEvidence:
 
 
 def collect_brand_evidence(text: CardText) -> BrandEvidence:
-    front_logos = _list_logos(text.front.lines)
-    logos = front_logos | _list_logos(text.back.lines)
-    return BrandEvidence(join_legal_text(text.lines), front_logos, logos)
+    logos = (_list_logos(side.lines) for side in (text.front, text.back))
+    return BrandEvidence(join_legal_text(text.lines), *logos)
 
 
 def _list_logos(all_lines: list[TextLine]) -> frozenset[str]:

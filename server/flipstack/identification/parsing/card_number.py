@@ -36,6 +36,7 @@ MIN_WEIGHT = 0.0
 CONFIDENT_WEIGHT = 2.2
 CONFIDENT_UNRIVALLED_WEIGHT = 1.2
 CLEAR_MARGIN = 1.0
+SINGLE_CHARACTER_MARGIN = 2.0
 RELIABLE_SCORE = 0.93
 MAX_ALTERNATIVE_COUNT = 3
 
@@ -52,8 +53,8 @@ _ALONE = re.compile(rf"{_CODE}{_TOTAL}")
 _BEFORE_WORDS = re.compile(rf"(?P<code>{_NUMBER})\s+(?P<words>\D{{6,}})")
 _AFTER_WORDS = re.compile(rf"(?P<words>\D{{6,}})[\s#-](?P<code>{_NUMBER})")
 _STATISTIC = re.compile(r"[\d\s.,+-]+")
-# Prefixes of measurements and headings, such as "Wt 210" and "Top 10".
-_NON_CODE_PREFIXES = {"ht", "wt", "age", "top", "round", "pick", "week", "game"}
+# Prefixes of measurements and headings, such as "Wt 210", "Top 10" and "of 22".
+_NON_CODE_PREFIXES = {"ht", "wt", "age", "top", "round", "pick", "week", "game", "of"}
 
 
 @dataclass(frozen=True)
@@ -75,7 +76,8 @@ def parse_card_number(text: CardText, player: str | None) -> Reading[str]:
     best = ranking[0]
     key = normalize_card_number(best.code)
     rivals = [item for item in ranking if normalize_card_number(item.code) != key]
-    has_clear_margin = not rivals or best.weight - rivals[0].weight >= CLEAR_MARGIN
+    margin = SINGLE_CHARACTER_MARGIN if len(key) == 1 else CLEAR_MARGIN
+    has_clear_margin = not rivals or best.weight - rivals[0].weight >= margin
     min_weight = CONFIDENT_WEIGHT if rivals or len(key) == 1 else CONFIDENT_UNRIVALLED_WEIGHT
     if best.weight < min_weight or not has_clear_margin or best.line.score < RELIABLE_SCORE:
         confidence = 0.45
@@ -113,7 +115,9 @@ def _list_candidates(text: CardText, player_key: str) -> Iterator[_Candidate]:
 
 
 def _clean_code(code: str) -> str:
-    return re.sub(r"\s*[.·-][ .·-]*", "-", code)
+    hyphenated = re.sub(r"\s*[.·-][ .·-]*", "-", code)
+    # A player's initials, as in "RA-BWO", have no digit.
+    return re.sub(r"(-[A-Z]+)0$", r"\1O", hyphenated)
 
 
 def _is_plausible(code: str) -> bool:

@@ -33,10 +33,15 @@ def is_prose(line: TextLine) -> bool:
 
 def list_display_lines(lines: list[TextLine]) -> list[TextLine]:
     """Return names, numbers, logos and headings."""
+    prose_lines = list(filter(is_prose, lines))
     return [
         line
         for line in lines
-        if not (line.is_table_cell or is_legal(line) or is_vitals(line) or is_prose(line))
+        if not (line.is_table_cell or is_legal(line) or is_vitals(line) or line in prose_lines)
+        and not (
+            line.text != line.text.upper()
+            and any(_continues_paragraph(prose, line) for prose in prose_lines)
+        )
     ]
 
 

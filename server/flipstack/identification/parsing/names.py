@@ -19,6 +19,7 @@ _SEPARATOR = re.compile(r"[•·/|~*+®™©()\[\]]|\s[-–]|[-–]\s|\s{3,}")
 _NICKNAME = re.compile(r'"[^"]*"')
 _NAME_WORD = re.compile(r"[^\W\d_](?:[^\W\d_]|['’.-])*")
 _DIGIT_BESIDE_LETTERS = re.compile(r"(?<=[A-Z]{2})[015]|[015](?=[A-Z]{3})")
+_PERIOD_BEFORE_WORD = re.compile(r"(?<=[A-Za-z]{2})\.(?=[A-Z][A-Za-z]{2})")
 _INITIALS = re.compile(r"[A-Z]\.[A-Z]\.?|[A-Z]J|[^AEIOUY]{2}")
 _LETTER_BY_DIGIT = {"0": "O", "1": "I", "5": "S"}
 
@@ -74,6 +75,7 @@ def list_name_candidates(side: SideText) -> list[NameCandidate]:
 def split_name_runs(text: str) -> list[tuple[str, ...]]:
     """Split a line at separators, and drop the numbers, positions and brands beside a name."""
     text = _DIGIT_BESIDE_LETTERS.sub(lambda match: _LETTER_BY_DIGIT[match[0]], text)
+    text = _PERIOD_BEFORE_WORD.sub(". ", text)
     runs = []
     for part in _SEPARATOR.split(_NICKNAME.sub(" ", text)):
         words = [_strip_position(word).strip(",") for word in part.split()]

@@ -92,7 +92,10 @@ def _name_numbered_parallel(
     plain_name: str,
 ) -> Reading[str]:
     """Be confident when the print run or the border gives a name and the other allows it."""
-    if usual_name and usual_name in (*family.first_year_by_parallel, color_name or tint_name):
+    seen_name = color_name or tint_name or ""
+    if usual_name and (
+        usual_name in family.first_year_by_parallel or (seen_name and seen_name in usual_name)
+    ):
         return _create_reading(0.8, usual_name, color_name)
     if usual_name and not color_name and not _names_color(usual_name):
         return _create_reading(0.65, usual_name, plain_name)

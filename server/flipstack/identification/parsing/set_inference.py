@@ -80,7 +80,12 @@ def _list_brand_sets(
         Reading(brand.term.name, _rate_flagship(brand, evidence, year)),
     ]
     # A lettered number marks an insert, which can carry another product's trademark.
-    if not by_number and re.search("[A-Za-z]", card_number):
+    is_named_on_back = any(
+        get_set_name(line) == readings[0].value
+        and compact_text(line.term.name) in evidence.back_logos
+        for line in brand.lines
+    )
+    if not (by_number or is_named_on_back) and re.search("[A-Za-z]", card_number):
         readings[0] = replace(readings[0], confidence=min(readings[0].confidence, 0.55))
     return readings
 

@@ -127,7 +127,9 @@ def _create_reading(value: str | None, line: TextLine | None) -> Reading[str]:
 
 def _expand_abbreviations(text: str) -> str:
     abbreviations = lexicon.get_replacements("label_abbreviations")
-    words = re.sub("[A-Za-z]+", lambda word: abbreviations.get(word[0].lower(), word[0]), text)
+    words = re.sub(
+        r"[A-Za-z]+(/[A-Za-z]\b)?", lambda word: abbreviations.get(word[0].lower(), word[0]), text
+    )
     return " ".join(words.replace(".", " ").split())
 
 

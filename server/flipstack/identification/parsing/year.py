@@ -25,6 +25,7 @@ RELIABLE_SCORE = 0.88
 
 _YEAR = re.compile(r"(?<![\d/#])(?:19|20)\d\d(?![\d/])")
 _MISREAD_YEAR = re.compile(r"(?<![A-Za-z\d])(?=.{0,3}\d)(?:[1Iltr]9|[2Z][0O])[\dOIlZSB]{2}\b")
+_PRODUCT_CODE = re.compile(r"CMP\w+")
 _DIGIT_BY_LETTER = str.maketrans("OIltrZSB", "01111258")
 _VINTAGE_SMALL_PRINT = re.compile("tcg|chewinggum|opeechee")
 _SPLIT_SEASON = re.compile(r"'?((?:19|20)?\d\d)\s?[-–./]\s?'?((?:19|20)?\d\d)(?![\d./-])")
@@ -56,13 +57,11 @@ def infer_year(text: CardText, sport: Sport | None) -> Reading[int]:
     if following_year == year + 1 and _is_printed_early(text, year):
         return _create_reading(year + 1, 0.8)
     if sport is Sport.BASEBALL:
-        if following_year != year + 1:
-            return _create_reading(year, copyright_year.confidence)
-        # Topps lists the current season in its update sets. Others printed next year's set early.
-        if "topps" not in join_legal_text(text.lines):
+        # Topps's recent update sets list the current season. Other such sets were printed early.
+        is_update = year >= FIRST_LATE_PRINTING_YEAR and "topps" in join_legal_text(text.lines)
+        if following_year == year + 1 and not is_update:
             return _create_reading(year + 1, 0.5)
-        is_consistent = year >= FIRST_LATE_PRINTING_YEAR
-        return _create_reading(year, copyright_year.confidence if is_consistent else 0.5)
+        return _create_reading(year, copyright_year.confidence)
     if following_year == year - 1:
         return _create_reading(year - 1, 0.8 if sport else 0.5)
     if (
@@ -105,7 +104,9 @@ def parse_copyright_year(text: CardText) -> Reading[int]:
     votes: Counter[int] = Counter()
     is_reliable = False
     for line in filter(is_legal, text.lines):
-        repaired = _MISREAD_YEAR.sub(lambda match: match[0].translate(_DIGIT_BY_LETTER), line.text)
+        repaired = _MISREAD_YEAR.sub(
+            lambda match: match[0].translate(_DIGIT_BY_LETTER), _PRODUCT_CODE.sub("", line.text)
+        )
         years = [year for year in map(int, _YEAR.findall(repaired)) if is_plausible_year(year)]
         votes.update(years * (2 if line.score >= RELIABLE_SCORE else 1))
         is_reliable |= (

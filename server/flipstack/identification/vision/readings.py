@@ -9,7 +9,7 @@ from flipstack.identification.interfaces import Identification
 from flipstack.identification.parsing.card_number import list_number_labels
 from flipstack.identification.parsing.line_kinds import is_legal
 from flipstack.identification.text import TextLine, compact_text
-from flipstack.identification.vision.geometry import get_image_quad, get_subregion
+from flipstack.identification.vision.geometry import get_subregion, rotate_quad
 from flipstack.identification.vision.layout import get_elongation
 from flipstack.identification.vision.side_reader import SideReader
 
@@ -79,7 +79,7 @@ def _read_front_closely(front: SideReader) -> None:
 
 def _read_label_closely(front: SideReader) -> None:
     """Detect again at a higher resolution, which finds a short number such as "#4"."""
-    front.read_region(get_image_quad(front.image), SLAB_SIZE)
+    front.read_region(front.photo_region, SLAB_SIZE)
     lines = [line for line in front.get_text().all_lines if line.y < 0]
     for line in sorted(lines, key=lambda line: line.score)[:MAX_REREAD_COUNT]:
         front.reread_line(line)
@@ -97,6 +97,8 @@ def _read_corners(back: SideReader) -> None:
         corner = get_subregion(region, left, top, left + CORNER_SHARE, top + CORNER_SHARE)
         back.read_region(corner, CORNER_SIZE)
         back.read_faint_text(corner, FAINT_CORNER_SIZE)
+        # The detector splits a short sideways number into its digits.
+        back.read_region(rotate_quad(corner, 3), CORNER_SIZE)
 
 
 def _verify_code(code: str, back: SideReader) -> None:

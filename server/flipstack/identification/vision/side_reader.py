@@ -28,6 +28,7 @@ from flipstack.identification.vision.outline import find_card_outline
 SURVEY_SIZE = 704
 MIN_WORD_ELONGATION = 2.2
 RELIABLE_SCORE = 0.9
+RIVAL_SCORE_MARGIN = 0.03
 MIN_SCORE = 0.5
 CLEAR_MAJORITY_RATIO = 2
 LONG_LINE_LENGTH = 0.45
@@ -48,7 +49,8 @@ class SideReader:
         self._box_by_line: dict[TextLine, Quad] = {}
         self._detection_image = image
         self.image = image
-        self.outline = get_image_quad(image)
+        self.photo_region = get_image_quad(image)
+        self.outline = self.photo_region
         self.has_outline = False
         self.survey_boxes = engine.detect_lines(image, self.outline, SURVEY_SIZE)
 
@@ -70,10 +72,10 @@ class SideReader:
         quarter_turns = letter_counts.index(max(letter_counts))
         if letter_counts[quarter_turns] > CLEAR_MAJORITY_RATIO * letter_counts[0]:
             self.outline = rotate_quad(self.outline, quarter_turns)
-            self._box_by_line = {
-                self._describe_box(box, line.text, line.score): box
-                for line, box in self._box_by_line.items()
-            }
+            self.photo_region = rotate_quad(self.photo_region, quarter_turns)
+            # Short text such as "#96" is equally legible upside down, so it is all read again.
+            self._box_by_line.clear()
+            self.read_region(self.photo_region, SURVEY_SIZE)
 
     def get_text_region(self) -> Quad:
         """Return the outline, grown to include text just outside it that it may have cut off."""
@@ -127,7 +129,7 @@ class SideReader:
                 self._add_line(line, box)
 
     def reread_line(self, line: TextLine) -> None:
-        """Read `line` with other framings. A reliable reading that differs makes it unreliable."""
+        """Read `line` with other framings. A different reading as good makes it unreliable."""
         box = self._box_by_line.pop(line)
         margin = line.height / line.length / 2
         variants = [
@@ -137,8 +139,9 @@ class SideReader:
         readings = [self._engine.recognize_line(self.image, *variant) for variant in variants]
         readings.append((line.text, line.score))
         text, score = max(readings, key=lambda reading: reading[1])
+        min_rival_score = max(RELIABLE_SCORE, score - RIVAL_SCORE_MARGIN)
         if any(
-            rating >= RELIABLE_SCORE and _is_different(text, other) for other, rating in readings
+            rating >= min_rival_score and _is_different(text, other) for other, rating in readings
         ):
             score = RELIABLE_SCORE
         self._box_by_line[replace(line, text=text, score=score)] = box
@@ -199,6 +202,8 @@ class SideReader:
 
 
 def _is_different(first: str, second: str) -> bool:
-    """A wider framing can add the end of a label, as in "o.283", which is the same reading."""
-    shorter, longer = sorted((split_words(first), split_words(second)), key=len)
+    """Ignore O for 0, and the end of a label that a wider framing adds, as in "o.283"."""
+    shorter, longer = sorted(
+        (split_words(text.replace("0", "O")) for text in (first, second)), key=len
+    )
     return "".join(shorter) not in ("".join(longer), "".join(longer[1:]))
