@@ -85,3 +85,9 @@ def test_name_inside_the_biography_is_not_a_candidate():
 
 def test_space_lost_after_an_abbreviation_is_restored():
     assert parse_lines([create_line("OWEN ST.CLAIR")]).player.value == "Owen St. Clair"
+
+
+def test_cut_name_that_happens_to_be_a_given_name_loses_to_the_whole_one():
+    result = parse_lines([create_line("OMAR VARGAS")], [create_line("NOMAR VARGAS")])
+
+    assert result.player.value == "Nomar Vargas"

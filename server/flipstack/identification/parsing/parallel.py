@@ -43,6 +43,18 @@ class Appearance:
         return None if self.is_color_on_back or self.color in NEUTRAL_COLORS else self.color
 
 
+@dataclass(frozen=True)
+class _Naming:
+    """How a card's parallels are named: `plain` without a colour, else a colour and `finish`."""
+
+    plain: str
+    finish: str
+    is_printed: bool
+
+    def name_color(self, color: str | None) -> str | None:
+        return f"{color} {self.finish}".strip() if color else None
+
+
 def parse_parallel(
     text: CardText, appearance: Appearance, set_name: str, year: int | None, print_run: int | None
 ) -> Reading[str]:
@@ -55,56 +67,54 @@ def parse_parallel(
     finish = (
         printed_name or family.finish or (DEFAULT_MARKER if is_marked and not family.marker else "")
     )
-    plain_name = printed_name or family.plain or finish
-    # A numbered card is a parallel, so its border's hue counts even if the back shares it.
-    has_hue = appearance.color not in (None, "Black", *NEUTRAL_COLORS)
-    color = appearance.color if print_run and has_hue else appearance.parallel_color
-    color_name, tint_name = (
-        f"{name} {finish}".strip() if name else None for name in (color, appearance.tint)
-    )
+    naming = _Naming(printed_name or family.plain or finish, finish, bool(printed_name))
     if print_run:
-        if printed_name and color_name:
-            return _create_reading(0.65, color_name, printed_name)
         usual_name = None if printed_name else _get_usual_name(family, year, print_run)
-        return _name_numbered_parallel(family, usual_name, color_name, tint_name, plain_name)
+        return _name_numbered_parallel(appearance, naming, family, usual_name)
     if is_marked:
-        if appearance.color == "Black" and not color:
-            return _create_reading(UNCERTAIN_CONFIDENCE, plain_name, f"Black {finish}".strip())
-        # Prizm's unnumbered colours come in many patterns, but a refractor's colour is its name.
-        is_named = bool(finish) if color else bool(appearance.color) and not tint_name
-        confidence = 0.6 if is_named else UNCERTAIN_CONFIDENCE
-        return _create_reading(confidence, color_name, plain_name, tint_name)
-    if not foil_names and (
-        _predates_colored_borders(set_name, year) or _looks_like_base(appearance, family)
-    ):
+        return _name_marked_parallel(appearance, naming)
+    is_base = _predates_colored_borders(set_name, year) or _looks_like_base(appearance, family)
+    if is_base and not foil_names:
         return Reading(None, 0.8)
-    choices = _list_choices(*foil_names, color_name, tint_name, plain_name, *PLAIN_FOIL_NAMES)
-    if color_name and _is_parallel_color(color, family, year):
+    color_name, tint_name = map(naming.name_color, (appearance.parallel_color, appearance.tint))
+    choices = _list_choices(*foil_names, color_name, tint_name, naming.plain, *PLAIN_FOIL_NAMES)
+    if color_name and _is_parallel_color(appearance.parallel_color, family, year):
         return _create_reading(UNCERTAIN_CONFIDENCE, color_name, *choices)
     return Reading(None, UNCERTAIN_CONFIDENCE, choices)
 
 
 def _name_numbered_parallel(
-    family: ParallelFamily,
-    usual_name: str | None,
-    color_name: str | None,
-    tint_name: str | None,
-    plain_name: str,
+    appearance: Appearance, naming: _Naming, family: ParallelFamily, usual_name: str | None
 ) -> Reading[str]:
     """Be confident when the print run or the border gives a name and the other allows it."""
-    seen_name = color_name or tint_name or ""
-    if usual_name and (
-        usual_name in family.first_year_by_parallel or (seen_name and seen_name in usual_name)
-    ):
-        return _create_reading(0.8, usual_name, color_name)
-    if usual_name and not color_name and not _names_color(usual_name):
-        return _create_reading(0.65, usual_name, plain_name)
-    if color_name and not usual_name and not color_name.startswith("Black"):
-        # Black is excluded because a dark holder or background looks the same.
-        return _create_reading(0.6, color_name, plain_name)
-    common_names = (f"{color} {family.finish}".strip() for color in COMMON_COLORS)
-    names = (color_name, tint_name, usual_name, plain_name, *common_names)
+    # A numbered card is a parallel, so its border's hue counts even if the back shares it.
+    has_hue = appearance.color not in (None, "Black", *NEUTRAL_COLORS)
+    color_name = naming.name_color(appearance.color if has_hue else appearance.parallel_color)
+    tint_name = naming.name_color(appearance.tint)
+    if naming.is_printed and color_name:
+        return _create_reading(0.65, color_name, naming.plain)
+    if usual_name:
+        seen_name = color_name or tint_name
+        if usual_name in family.first_year_by_parallel or (seen_name and seen_name in usual_name):
+            return _create_reading(0.8, usual_name, color_name)
+        if not color_name and not _names_color(usual_name):
+            return _create_reading(0.65, usual_name, naming.plain)
+    elif has_hue:
+        # Black does not count, because a dark holder or background looks the same.
+        return _create_reading(0.6, color_name, naming.plain)
+    common_names = map(naming.name_color, COMMON_COLORS)
+    names = (color_name, tint_name, usual_name, naming.plain, *common_names)
     return _create_reading(UNCERTAIN_CONFIDENCE, *names)
+
+
+def _name_marked_parallel(appearance: Appearance, naming: _Naming) -> Reading[str]:
+    if color_name := naming.name_color(appearance.parallel_color):
+        # Prizm's unnumbered colours come in many patterns, but a refractor's colour is its name.
+        confidence = 0.6 if naming.finish else UNCERTAIN_CONFIDENCE
+        return _create_reading(confidence, color_name, naming.plain)
+    possible_color = "Black" if appearance.color == "Black" else appearance.tint
+    confidence = 0.6 if appearance.color and not possible_color else UNCERTAIN_CONFIDENCE
+    return _create_reading(confidence, naming.plain, naming.name_color(possible_color))
 
 
 def _predates_colored_borders(set_name: str, year: int | None) -> bool:
