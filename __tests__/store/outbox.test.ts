@@ -206,6 +206,25 @@ describe('rejections', () => {
     expect(app.server.getPhotoPairs()).toEqual([['retake', 'back']]);
   });
 
+  it('keeps a retake that follows a swap of a rejected capture', async () => {
+    const app = await launchApp();
+    app.server.on(
+      'PUT /cards/:id',
+      createErrorResponse(409, 'batch_full', 'Full'),
+    );
+    const cardId = await app.scanCard();
+    await advanceTime();
+    const server = new FakeCardServer();
+    app.setOnline(false);
+    await app.store.dispatch(queueSideSwap(app.getCard(cardId)!));
+
+    await app.store.dispatch(queuePhoto(cardId, 'back', {uri: 'retake'}));
+    await relaunchApp({...app, server});
+    await advanceTime();
+
+    expect(server.getPhotoPairs()).toEqual([['back', 'retake']]);
+  });
+
   it('deletes the incomplete card when a capture is discarded', async () => {
     const app = await launchApp();
     await app.scanCard(INVALID_PHOTO, 'back');

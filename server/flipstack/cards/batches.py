@@ -39,10 +39,11 @@ def lock_or_create_batch(user: User, batch_id: UUID) -> Batch:
 def save_batch(
     user: User, batch_id: UUID, update: BatchUpdate, idempotency_key: str
 ) -> BatchResponse:
+    if not claim_idempotency_key(user, idempotency_key):
+        return get_batch(user, batch_id)
     batch = lock_or_create_batch(user, batch_id)
-    if claim_idempotency_key(user, idempotency_key):
-        for name in update.model_fields_set:
-            setattr(batch, name, getattr(update, name))
+    for name in update.model_fields_set:
+        setattr(batch, name, getattr(update, name))
     db.session.commit()
     return _summarize_batches([batch])[0]
 

@@ -42,9 +42,9 @@ CUSTOM_FLAG_BY_FIELD = {
 
 
 def edit_card(user: User, card_id: UUID, edit: CardEdit, idempotency_key: str) -> Card:
-    card = get_card(user, card_id, for_update=True)
     if not claim_idempotency_key(user, idempotency_key):
-        return card
+        return get_card(user, card_id)
+    card = get_card(user, card_id, for_update=True)
     require_editable(card)
     changes = {
         name: getattr(edit, name)

@@ -1,6 +1,6 @@
 """Applies a write once, however often and however late its request arrives.
 
-A request that the phone gave up on can still arrive after the phone's later writes, and would
+A request that timed out on the phone can still arrive after the phone's later writes, and would
 then overwrite them.
 """
 
@@ -17,7 +17,10 @@ KEY_LIFETIME = timedelta(days=1)
 
 
 def claim_idempotency_key(user: User, key: str) -> bool:
-    """Store a non-empty `key` in the current transaction. Return False if a write has used it."""
+    """Store a non-empty `key` in the current transaction. Return False if a write has used it.
+
+    Call this before locking a card or batch. It locks the user, which account deletion locks first.
+    """
     if not key:
         return True
     statement = insert(IdempotencyKey).values(

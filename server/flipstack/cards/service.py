@@ -88,9 +88,9 @@ def create_card(user: User, card_id: UUID, creation: CardCreation) -> Card:
 
 
 def identify_card(user: User, card_id: UUID, idempotency_key: str) -> Card:
-    card = get_card(user, card_id, for_update=True)
     if not claim_idempotency_key(user, idempotency_key):
-        return card
+        return get_card(user, card_id)
+    card = get_card(user, card_id, for_update=True)
     if card.status not in UNREVIEWED_STATUSES:
         raise ApiError(409, "card_locked", "You've already reviewed this card.")
     if not (card.front_image_key and card.back_image_key):

@@ -31,12 +31,13 @@ def save_card_image(
     db.session.commit()
     photo = encode_photo(upload)
 
-    card = get_card(user, card_id, for_update=True)
     if not claim_idempotency_key(user, idempotency_key):
-        return card
+        return get_card(user, card_id)
+    card = get_card(user, card_id, for_update=True)
     image_key = build_image_key(user.id, card_id, photo)
     previous_key = card.front_image_key if side is ImageSide.FRONT else card.back_image_key
     if image_key == previous_key:
+        # Only the idempotency key is new.
         db.session.commit()
         return card
     require_editable(card)

@@ -43,6 +43,7 @@ export function changeOutbox(
       const addedItems = add.map((entry, index) => ({
         ...entry,
         sequenceNumber: lastSequenceNumber + index + 1,
+        idempotencyKey: createUuid(),
         queuedAt: new Date().toISOString(),
         rejection: null,
       }));
@@ -50,8 +51,7 @@ export function changeOutbox(
       const savedItems: OutboxItem[] = [];
       const removedItems: OutboxItem[] = [];
       try {
-        for (const fields of [...update, ...addedItems]) {
-          const item = {...fields, idempotencyKey: createUuid()};
+        for (const item of [...update, ...addedItems]) {
           await storage.setItem(getKey(item), JSON.stringify(item));
           savedItems.push(item);
         }

@@ -1,3 +1,5 @@
+import {v4 as createUuid} from 'uuid';
+
 import type {Card, CardSide} from '../../api/types';
 import type {TemporaryPhoto} from '../../services/types';
 import type {AppThunk} from '../types';
@@ -69,11 +71,13 @@ export function queuePhoto(
 ): AppThunk<Promise<string>> {
   return storePhoto(photo, (fileName, itemsByResourceId) => {
     // Neither kind of item can be in flight, so it is safe to rewrite.
-    const unsentItem = (itemsByResourceId[cardId] ?? [])
-      .filter(isUploadItem)
-      .find(item => item.rejection || item.operation.isAwaitingBack);
+    const uploadItems = (itemsByResourceId[cardId] ?? []).filter(isUploadItem);
+    const unsentItem = uploadItems.find(
+      item => item.rejection || item.operation.isAwaitingBack,
+    );
+    const entry = createUploadEntry(cardId, {photos: {[side]: fileName}});
     if (!unsentItem) {
-      return {add: [createUploadEntry(cardId, {photos: {[side]: fileName}})]};
+      return {add: [entry]};
     }
     const {operation} = unsentItem;
     const updatedOperation = {
@@ -81,9 +85,15 @@ export function queuePhoto(
       photos: {...operation.photos, [side]: fileName},
       isAwaitingBack: operation.isAwaitingBack && side !== 'back',
     };
-    return {
-      update: [{...unsentItem, operation: updatedOperation, rejection: null}],
+    const updatedItem = {
+      ...unsentItem,
+      operation: updatedOperation,
+      idempotencyKey: createUuid(),
+      rejection: null,
     };
+    // A later upload, such as a swap, would overwrite the new photo.
+    const isLastUpload = unsentItem === uploadItems[uploadItems.length - 1];
+    return {update: [updatedItem], add: isLastUpload ? [] : [entry]};
   });
 }
 

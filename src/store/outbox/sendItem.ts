@@ -31,7 +31,10 @@ interface ItemContext extends SendContext {
   item: OutboxItem;
 }
 
-/** The key stops an abandoned attempt that arrives late from undoing later items. */
+/**
+ * The key stops a timed-out attempt that arrives late from undoing later items.
+ * It includes the URL, because one item can send several requests.
+ */
 function sendItemRequest<Response>(
   {dispatch, signal, item}: ItemContext,
   request: FetchArgs,

@@ -55,7 +55,7 @@ export interface OutboxEntry<Operation = OutboxOperation> {
 export interface OutboxItem<Operation = OutboxOperation>
   extends OutboxEntry<Operation> {
   sequenceNumber: number;
-  /** The same for every attempt, and new whenever the item is rewritten. */
+  /** The same for every attempt, and new only when `operation` changes. */
   idempotencyKey: string;
   queuedAt: string;
   /** Set when the server has refused the operation permanently. */
