@@ -25,7 +25,7 @@ logger = structlog.get_logger()
 _settings = IdentificationSettings()
 
 LEASE_DURATION = timedelta(seconds=_settings.timeout_seconds + 30)
-# A lease expires only when the worker dies, so a card is claimed again only in that case.
+# A card is claimed again only when its lease expires: the worker died or could not save.
 MAX_ATTEMPT_COUNT = 3
 
 TIMEOUT_PROBLEM = "Reading this card took too long. Try again, or enter its details."

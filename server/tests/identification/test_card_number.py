@@ -56,7 +56,7 @@ def test_single_digit_centred_at_the_top_is_confident():
     assert (number.value, number.confidence >= MIN_CONFIDENCE) == ("7", True)
 
 
-def test_tiny_production_code_is_no_rival():
+def test_tiny_production_code_leaves_the_number_confident():
     back = [create_line("31", 0.08, 0.06), create_line("408", 0.66, 0.04, height=0.01)]
 
     number = parse_lines(back=back).card_number

@@ -67,3 +67,30 @@ def test_uncertain_number_gains_the_catalogs_as_an_alternative():
 
 def test_another_sports_checklist_is_ignored():
     assert correct(player=Reading(), sport=Reading(Sport.HOCKEY, 0.9)).player.value is None
+
+
+def test_uncertain_set_stays_uncertain_when_the_catalog_agrees():
+    set_name = correct(set_name=Reading("Apex", 0.5, ("Apex Chrome",))).set_name
+
+    assert set_name == Reading("Apex Chrome", 0.5, ("Apex",))
+
+
+def test_print_run_that_contradicts_the_colour_needs_review():
+    result = correct(parallel=Reading("Red Refractor", 0.45), print_run=Reading(175, 0.99))
+
+    assert result.parallel.confidence < MIN_CONFIDENCE
+
+
+def test_print_run_that_agrees_with_the_colour_is_confident():
+    result = correct(parallel=Reading("Teal Refractor", 0.45), print_run=Reading(175, 0.99))
+
+    assert result.parallel.confidence >= MIN_CONFIDENCE
+
+
+def test_checklist_of_one_series_matches_the_set():
+    release = Release(2023, "Apex Series 2", Sport.BASEBALL)
+    import_checklists([Checklist(release, True, [ChecklistCard("427", "Mateo Vargas")])])
+
+    result = correct(set_name=Reading("Apex", 0.8), card_number=Reading("427", 0.45))
+
+    assert (result.set_name.value, result.confidence >= MIN_CONFIDENCE) == ("Apex", True)

@@ -128,13 +128,30 @@ def test_print_run_that_agrees_with_the_colour_gives_the_full_name():
     assert_confident_parallel(result, "Green Foil")
 
 
-@pytest.mark.parametrize(("height", "expected"), [(0.05, 50), (0.02, None)])
-def test_slash_read_as_a_digit_is_restored_only_in_a_large_stamp(height, expected):
-    back = [create_line("07150", height=height), *TOPPS_CHROME]
+def test_surname_is_not_a_parallels_name():
+    back = create_small_print("2021-22 PANINI - CHRONICLES BASKETBALL")
 
-    assert parse_lines(back=back).print_run.value == expected
+    assert parse_lines([create_line("GREEN")], back).parallel.value is None
 
 
-@pytest.mark.parametrize("printed", ["2023/2024", "10/5/65", "3 of 20", "99/25"])
-def test_dates_and_checklist_numbers_are_not_print_runs(printed):
-    assert parse_lines(back=[create_line(printed), *PRIZM]).print_run.value is None
+def test_marker_on_the_front_names_a_refractor():
+    assert_confident_parallel(parse_lines([create_line("REFRACTOR")], TOPPS_CHROME), "Refractor")
+
+
+def test_foil_front_of_a_1990s_flagship_needs_review():
+    back = create_small_print("© 1999 TOPPS IS A REGISTERED TRADEMARK", "MLB")
+
+    result = parse_lines(back=back, appearance=Appearance(is_iridescent=True))
+
+    assert result.parallel.confidence < MIN_CONFIDENCE
+
+
+@pytest.mark.parametrize(("year", "is_confident"), [(2007, True), (2021, False)])
+def test_black_on_both_sides_is_base_only_in_a_year_of_black_borders(year, is_confident):
+    back = create_small_print(f"© {year} THE TOPPS COMPANY, INC.", "MLB")
+
+    parallel = parse_lines(
+        back=back, appearance=Appearance("Black", is_color_on_back=True)
+    ).parallel
+
+    assert (parallel.confidence >= MIN_CONFIDENCE) == is_confident

@@ -79,3 +79,11 @@ def test_abbreviation_with_a_slash_is_expanded():
     label = create_label(["2023-24 SELECT P/L", "NADIA KESSLER"], PSA_RIGHT_COLUMN)
 
     assert parse_lines(label).set_name.value == "Panini Select Premier League"
+
+
+def test_label_without_a_variety_needs_review_when_the_card_is_marked():
+    label = create_label(["2021 TOPPS CHROME", "MATEO VARGAS"], PSA_RIGHT_COLUMN)
+
+    parallel = parse_lines(label, [create_line("REFRACTOR")]).parallel
+
+    assert (parallel.confidence < MIN_CONFIDENCE, parallel.alternatives) == (True, ("Refractor",))

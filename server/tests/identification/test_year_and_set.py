@@ -181,3 +181,9 @@ def test_insert_needs_its_product_named_on_the_back(back_logo, is_confident):
     ]
 
     assert (parse_lines(back=back).set_name.confidence >= MIN_CONFIDENCE) == is_confident
+
+
+def test_reprint_is_dated_by_its_copyright():
+    back = create_small_print("1987 TOPPS BASEBALL", TOPPS_COPYRIGHT)
+
+    assert parse_lines(back=back).year.value == 2021

@@ -16,7 +16,7 @@ _BASE_SUBSET = re.compile(r"(base( set| cards)?|(base set )?series (\d|one|two))
 
 
 class ChecklistError(Exception):
-    """The file is not a valid checklist. The message names the place and the fix."""
+    """The file is not a valid checklist. The message names the location and the fix."""
 
 
 @dataclass(frozen=True)

@@ -3,6 +3,7 @@
 Checklists have errors and gaps, so text that was read with confidence outranks them.
 """
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, replace
 from typing import Any
@@ -22,6 +23,7 @@ MAX_ALTERNATIVE_COUNT = 4
 # Words that checklists and card backs add or omit freely.
 IGNORED_PLAYER_WORDS = {"jr", "sr", "ii", "iii", "iv"}
 IGNORED_SET_WORDS = {"panini", "collection", "series"}
+_SERIES = re.compile(r"\bseries (\d|one|two)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -50,7 +52,10 @@ def _is_same_player(first: str, second: str) -> bool:
 
 
 def _is_same_set(first: str, second: str) -> bool:
-    return set(split_words(first)) ^ set(split_words(second)) <= IGNORED_SET_WORDS
+    first_words, second_words = (
+        set(split_words(_SERIES.sub("", name))) for name in (first, second)
+    )
+    return first_words ^ second_words <= IGNORED_SET_WORDS
 
 
 def _is_same_number(first: str, second: str) -> bool:
@@ -109,7 +114,18 @@ def _confirm_entry(identification: Identification, matches: list[CatalogEntry]) 
         value = getattr(best, name)
         if all(is_same(value, getattr(entry, name)) for entry in matches):
             changes[name] = Reading(value, CONFIRMED_CONFIDENCE)
+    if "set_name" in changes:
+        changes["set_name"] = _confirm_set_name(identification.set_name, best.set_name)
     return _add_details(replace(identification, **changes), best)
+
+
+def _confirm_set_name(reading: Reading[str], catalog_name: str) -> Reading[str]:
+    """A set that the catalog lacks can share this checklist, so an uncertain set stays so."""
+    name = _SERIES.sub("", catalog_name).strip()
+    if reading.confidence >= MIN_CONFIDENCE:
+        return Reading(name, CONFIRMED_CONFIDENCE)
+    others = (value for value in list_values(reading) if not _is_same_set(value, name))
+    return Reading(name, reading.confidence, tuple(others))
 
 
 def _suggest_field(
@@ -160,5 +176,7 @@ def _match_parallel(identification: Identification, entry: CatalogEntry) -> Read
     if print_run is None:
         alternatives = [name for name in names if name != reading.value]
         return replace(reading, alternatives=tuple(alternatives[:MAX_ALTERNATIVE_COUNT]))
-    confidence = COMPLETED_CONFIDENCE if len(names) == 1 else UNCERTAIN_CONFIDENCE
+    # The guess can come from the border's colour, which must not contradict the checklist.
+    is_consistent = set(split_words(guess)[:1]) <= set(split_words(names[0]))
+    confidence = COMPLETED_CONFIDENCE if len(names) == 1 and is_consistent else UNCERTAIN_CONFIDENCE
     return Reading(names[0], confidence, tuple(names[1:][:MAX_ALTERNATIVE_COUNT]))

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from flipstack.cards.states import MIN_CONFIDENCE
 from flipstack.identification.interfaces import Identification, Reading, Value
 from flipstack.identification.parsing.card_number import parse_card_number
 from flipstack.identification.parsing.details import parse_rookie_mark, parse_sport, parse_team
@@ -19,12 +20,12 @@ def parse_card(text: CardText, appearance: Appearance) -> Identification:
     sport = parse_sport(text)
     player = parse_player(text)
     card_number = parse_card_number(text, player.value)
-    if product := find_printed_product(text.back):
+    if product := find_printed_product(text):
         year, set_name = product.year, product.set_name
     else:
         year = infer_year(text, sport.value)
         set_name = infer_set_name(text, year.value, sport.value, card_number.value)
-    print_run = parse_print_run(text)
+    print_run = parse_print_run(text, year.value)
     identification = Identification(
         player=player,
         year=year,
@@ -43,17 +44,24 @@ def parse_card(text: CardText, appearance: Appearance) -> Identification:
 
 
 def _apply_label(identification: Identification, label: SlabLabel) -> Identification:
-    is_parallel_unnamed = label.parallel.value is None and identification.print_run.value
     return replace(
         identification,
         player=_prefer_label(label.player, identification.player),
         year=_prefer_label(label.year, identification.year),
         set_name=_prefer_label(label.set_name, identification.set_name),
         card_number=_prefer_label(label.card_number, identification.card_number),
-        parallel=replace(label.parallel, confidence=0.5) if is_parallel_unnamed else label.parallel,
+        parallel=_check_label_parallel(label.parallel, identification),
         is_rookie=Reading(True, 0.95) if label.is_rookie else identification.is_rookie,
         grade=label.grade,
     )
+
+
+def _check_label_parallel(on_label: Reading[str], card: Identification) -> Reading[str]:
+    """A label's variety row may be unread, so doubt its absence when the card shows a parallel."""
+    on_card = card.parallel.value if card.parallel.confidence >= MIN_CONFIDENCE else None
+    if on_label.value or not (on_card or card.print_run.value):
+        return on_label
+    return Reading(None, 0.5, (on_card,) if on_card else ())
 
 
 def _prefer_label(on_label: Reading[Value], on_card: Reading[Value]) -> Reading[Value]:

@@ -34,7 +34,7 @@ MIN_HEIGHT = 0.015
 MAX_HEIGHT = 0.11
 MIN_WEIGHT = 0.0
 CONFIDENT_WEIGHT = 2.2
-CONFIDENT_UNRIVALLED_WEIGHT = 1.2
+CONFIDENT_SOLE_WEIGHT = 1.2
 CLEAR_MARGIN = 1.0
 SINGLE_CHARACTER_MARGIN = 2.0
 RELIABLE_SCORE = 0.93
@@ -75,15 +75,15 @@ def parse_card_number(text: CardText, player: str | None) -> Reading[str]:
         return Reading()
     best = ranking[0]
     key = normalize_card_number(best.code)
-    rivals = [item for item in ranking if normalize_card_number(item.code) != key]
+    other_candidates = [item for item in ranking if normalize_card_number(item.code) != key]
     margin = SINGLE_CHARACTER_MARGIN if len(key) == 1 else CLEAR_MARGIN
-    has_clear_margin = not rivals or best.weight - rivals[0].weight >= margin
-    min_weight = CONFIDENT_WEIGHT if rivals or len(key) == 1 else CONFIDENT_UNRIVALLED_WEIGHT
+    has_clear_margin = not other_candidates or best.weight - other_candidates[0].weight >= margin
+    min_weight = CONFIDENT_WEIGHT if other_candidates or len(key) == 1 else CONFIDENT_SOLE_WEIGHT
     if best.weight < min_weight or not has_clear_margin or best.line.score < RELIABLE_SCORE:
         confidence = 0.45
     else:
         confidence = 0.97 if best.is_labelled else 0.8
-    alternatives = tuple(dict.fromkeys(rival.code for rival in rivals))
+    alternatives = tuple(dict.fromkeys(other.code for other in other_candidates))
     return Reading(best.code, confidence, alternatives[:MAX_ALTERNATIVE_COUNT])
 
 

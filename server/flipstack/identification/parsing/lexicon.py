@@ -48,6 +48,7 @@ class ParallelFamily:
     finish: str = ""
     parallel_by_print_run: dict[str, str] = field(default_factory=dict)
     first_year_by_parallel: dict[str, int] = field(default_factory=dict)
+    base_color_by_year: dict[str, str] = field(default_factory=dict)
 
 
 def get_phrases(key: str) -> list[str]:

@@ -21,6 +21,8 @@ from flipstack.identification.text import CardText
 FIRST_PARALLEL_YEAR = 1992
 FIRST_COLORED_BORDER_YEAR = 2001
 MAX_ALTERNATIVE_COUNT = 4
+HIGH_CONFIDENCE = 0.8
+MODERATE_CONFIDENCE = 0.65
 UNCERTAIN_CONFIDENCE = 0.45
 NEUTRAL_COLORS = ("White", "Silver")
 PLAIN_FOIL_NAMES = ("Silver", "Foil", "Holo")
@@ -44,14 +46,14 @@ class Appearance:
 
 
 @dataclass(frozen=True)
-class _Naming:
+class _NameFormat:
     """How a card's parallels are named: `plain` without a colour, else a colour and `finish`."""
 
     plain: str
     finish: str
     is_printed: bool
 
-    def name_color(self, color: str | None) -> str | None:
+    def format_color(self, color: str | None) -> str | None:
         return f"{color} {self.finish}".strip() if color else None
 
 
@@ -62,76 +64,93 @@ def parse_parallel(
     foil_names = lexicon.list_foil_parallels(set_name, year, appearance.back_hue)
     printed_name = find_printed_name(text, set_name, foil_names)
     if printed_name and not printed_name.lower().endswith("fractor"):
-        return Reading(printed_name, 0.75)
+        return Reading(printed_name, HIGH_CONFIDENCE)
     is_marked = bool(printed_name) or has_marker(text, family.marker or DEFAULT_MARKER)
     finish = (
         printed_name or family.finish or (DEFAULT_MARKER if is_marked and not family.marker else "")
     )
-    naming = _Naming(printed_name or family.plain or finish, finish, bool(printed_name))
+    name_format = _NameFormat(printed_name or family.plain or finish, finish, bool(printed_name))
     if print_run:
-        usual_name = None if printed_name else _get_usual_name(family, year, print_run)
-        return _name_numbered_parallel(appearance, naming, family, usual_name)
+        expected_name = None if printed_name else _get_name_by_print_run(family, year, print_run)
+        return _name_numbered_parallel(appearance, name_format, family, expected_name)
     if is_marked:
-        return _name_marked_parallel(appearance, naming)
-    is_base = _predates_colored_borders(set_name, year) or _looks_like_base(appearance, family)
-    if is_base and not foil_names:
-        return Reading(None, 0.8)
-    color_name, tint_name = map(naming.name_color, (appearance.parallel_color, appearance.tint))
-    choices = _list_choices(*foil_names, color_name, tint_name, naming.plain, *PLAIN_FOIL_NAMES)
+        return _name_marked_parallel(appearance, name_format)
+    if not foil_names and _has_base_appearance(appearance, family, set_name, year):
+        return Reading(None, HIGH_CONFIDENCE)
+    color_name, tint_name = map(
+        name_format.format_color, (appearance.parallel_color, appearance.tint)
+    )
+    choices = _list_choices(
+        *foil_names, color_name, tint_name, name_format.plain, *PLAIN_FOIL_NAMES
+    )
     if color_name and _is_parallel_color(appearance.parallel_color, family, year):
         return _create_reading(UNCERTAIN_CONFIDENCE, color_name, *choices)
     return Reading(None, UNCERTAIN_CONFIDENCE, choices)
 
 
 def _name_numbered_parallel(
-    appearance: Appearance, naming: _Naming, family: ParallelFamily, usual_name: str | None
+    appearance: Appearance,
+    name_format: _NameFormat,
+    family: ParallelFamily,
+    expected_name: str | None,
 ) -> Reading[str]:
     """Be confident when the print run or the border gives a name and the other allows it."""
     # A numbered card is a parallel, so its border's hue counts even if the back shares it.
     has_hue = appearance.color not in (None, "Black", *NEUTRAL_COLORS)
-    color_name = naming.name_color(appearance.color if has_hue else appearance.parallel_color)
-    tint_name = naming.name_color(appearance.tint)
-    if naming.is_printed and color_name:
-        return _create_reading(0.65, color_name, naming.plain)
-    if usual_name:
-        seen_name = color_name or tint_name
-        if usual_name in family.first_year_by_parallel or (seen_name and seen_name in usual_name):
-            return _create_reading(0.8, usual_name, color_name)
-        if not color_name and not _names_color(usual_name):
-            return _create_reading(0.65, usual_name, naming.plain)
+    color_name = name_format.format_color(
+        appearance.color if has_hue else appearance.parallel_color
+    )
+    tint_name = name_format.format_color(appearance.tint)
+    if name_format.is_printed and color_name:
+        return _create_reading(MODERATE_CONFIDENCE, color_name, name_format.plain)
+    if expected_name:
+        observed_name = color_name or tint_name
+        if expected_name in family.first_year_by_parallel or (
+            observed_name and observed_name in expected_name
+        ):
+            return _create_reading(HIGH_CONFIDENCE, expected_name, color_name)
+        if not color_name and not _starts_with_color(expected_name):
+            return _create_reading(MODERATE_CONFIDENCE, expected_name, name_format.plain)
     elif has_hue:
         # Black does not count, because a dark holder or background looks the same.
-        return _create_reading(0.6, color_name, naming.plain)
-    common_names = map(naming.name_color, COMMON_COLORS)
-    names = (color_name, tint_name, usual_name, naming.plain, *common_names)
+        return _create_reading(MODERATE_CONFIDENCE, color_name, name_format.plain)
+    common_names = map(name_format.format_color, COMMON_COLORS)
+    names = (color_name, tint_name, expected_name, name_format.plain, *common_names)
     return _create_reading(UNCERTAIN_CONFIDENCE, *names)
 
 
-def _name_marked_parallel(appearance: Appearance, naming: _Naming) -> Reading[str]:
-    if color_name := naming.name_color(appearance.parallel_color):
+def _name_marked_parallel(appearance: Appearance, name_format: _NameFormat) -> Reading[str]:
+    if color_name := name_format.format_color(appearance.parallel_color):
         # Prizm's unnumbered colours come in many patterns, but a refractor's colour is its name.
-        confidence = 0.6 if naming.finish else UNCERTAIN_CONFIDENCE
-        return _create_reading(confidence, color_name, naming.plain)
+        confidence = MODERATE_CONFIDENCE if name_format.finish else UNCERTAIN_CONFIDENCE
+        return _create_reading(confidence, color_name, name_format.plain)
     possible_color = "Black" if appearance.color == "Black" else appearance.tint
-    confidence = 0.6 if appearance.color and not possible_color else UNCERTAIN_CONFIDENCE
-    return _create_reading(confidence, naming.plain, naming.name_color(possible_color))
+    confidence = (
+        MODERATE_CONFIDENCE if appearance.color and not possible_color else UNCERTAIN_CONFIDENCE
+    )
+    return _create_reading(confidence, name_format.plain, name_format.format_color(possible_color))
 
 
-def _predates_colored_borders(set_name: str, year: int | None) -> bool:
-    is_flagship = any(brand.term.name == set_name for brand in vocabulary.get_brands())
-    first_year = FIRST_COLORED_BORDER_YEAR if is_flagship else FIRST_PARALLEL_YEAR
-    return year is not None and year < first_year
-
-
-def _looks_like_base(appearance: Appearance, family: ParallelFamily) -> bool:
+def _has_base_appearance(
+    appearance: Appearance, family: ParallelFamily, set_name: str, year: int | None
+) -> bool:
     """Judge a card that has no serial number and no printed marker."""
-    if appearance.is_iridescent or appearance.parallel_color:
+    if year and year < FIRST_PARALLEL_YEAR:
+        return True
+    if appearance.is_iridescent:
+        return False
+    is_flagship = any(brand.term.name == set_name for brand in vocabulary.get_brands())
+    if is_flagship and year and year < FIRST_COLORED_BORDER_YEAR:
+        return True
+    if appearance.parallel_color:
         return False
     if appearance.color == "White" or (appearance.color and family.is_always_marked):
         return True
     if family.is_always_marked or not family.sets:
         return not appearance.tint
     # These families' parallels have a coloured or foil border, so the base card's must be seen.
+    if appearance.color in family.first_year_by_parallel:
+        return appearance.color == family.base_color_by_year.get(str(year))
     return appearance.color not in (None, "Silver") and not family.marker
 
 
@@ -142,14 +161,14 @@ def _is_parallel_color(color: str | None, family: ParallelFamily, year: int | No
     return color in family.first_year_by_parallel or bool(family.marker and color != "Black")
 
 
-def _get_usual_name(family: ParallelFamily, year: int | None, print_run: int) -> str | None:
+def _get_name_by_print_run(family: ParallelFamily, year: int | None, print_run: int) -> str | None:
     for name, first_year in family.first_year_by_parallel.items():
         if year == first_year + print_run:
             return name
     return family.parallel_by_print_run.get(str(print_run))
 
 
-def _names_color(name: str) -> bool:
+def _starts_with_color(name: str) -> bool:
     return any(name.startswith(term.name) for term in vocabulary.get_parallels().colors)
 
 

@@ -153,13 +153,15 @@ def _drop_middle_names(candidate: NameCandidate) -> str:
 
 def _rate_confidence(best: _Evidence, ranking: list[_Evidence]) -> float:
     candidate = best.candidate
-    rivals = [
+    other_candidates = [
         item
         for item in ranking
         if item.is_personal >= best.is_personal
         and not set(item.candidate.keys) & set(candidate.keys)
     ]
-    has_clear_margin = not rivals or best.weight - rivals[0].weight >= CLEAR_MARGIN
+    has_clear_margin = (
+        not other_candidates or best.weight - other_candidates[0].weight >= CLEAR_MARGIN
+    )
     has_given_name = candidate.keys[0] in lexicon.get_given_names()
     if len(candidate.keys) == 1 or not has_clear_margin:
         return 0.4

@@ -17,11 +17,15 @@ def find_printed_name(text: CardText, set_name: str, expected_names: list[str]) 
     """Return a parallel's name that is printed as a line of its own.
 
     Foil lettering is hard to read, so a poor reading suffices for the set's `expected_names`.
+    Those of one word are excluded, since "Green" is more often a surname or a city.
     """
     keys = [line.compact.rstrip(digits) for line in list_display_lines(text.lines)]
     searches = (
         (_get_name_by_key(), MIN_NAME_SIMILARITY),
-        ({compact_text(name): name for name in expected_names}, MIN_EXPECTED_NAME_SIMILARITY),
+        (
+            {compact_text(name): name for name in expected_names if " " in name},
+            MIN_EXPECTED_NAME_SIMILARITY,
+        ),
     )
     for name_by_key, min_similarity in searches:
         for key in keys:
@@ -46,5 +50,7 @@ def _get_name_by_key() -> dict[str, str]:
 
 
 def has_marker(text: CardText, marker: str) -> bool:
-    keys = [line.compact for line in text.back.lines]
+    # On the front, "Prizm" is the product's logo.
+    lines = text.lines if marker == DEFAULT_MARKER else text.back.lines
+    keys = [line.compact for line in lines]
     return lexicon.find_similar(marker.lower(), keys) is not None

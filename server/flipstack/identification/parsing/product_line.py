@@ -11,11 +11,13 @@ from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.line_kinds import is_legal, is_prose, join_legal_text
 from flipstack.identification.parsing.set_names import resolve_label_set_name
-from flipstack.identification.parsing.year import is_plausible_year
-from flipstack.identification.text import SideText, TextLine
+from flipstack.identification.parsing.year import is_plausible_year, parse_copyright_year
+from flipstack.identification.text import CardText, TextLine
 
 RELIABLE_SCORE = 0.9
 MIN_SPORT_SIMILARITY = 75
+# Large enough that a misread last digit of the copyright year does not discard the product line.
+MAX_COPYRIGHT_DELAY_YEARS = 9
 
 _SPORTS = "|".join(sport.replace("o", "[o0]") for sport in Sport)
 _YEAR_AND_NAME = (
@@ -34,9 +36,15 @@ class PrintedProduct:
     set_name: Reading[str]
 
 
-def find_printed_product(back: SideText) -> PrintedProduct | None:
-    legal_text = join_legal_text(back.lines)
-    products = filter(None, (_parse_line(line, legal_text) for line in back.lines))
+def find_printed_product(text: CardText) -> PrintedProduct | None:
+    legal_text = join_legal_text(text.back.lines)
+    # A reprint or a throwback design names a product much older than its copyright.
+    min_year = (parse_copyright_year(text).value or 0) - MAX_COPYRIGHT_DELAY_YEARS
+    products = [
+        product
+        for line in text.back.lines
+        if (product := _parse_line(line, legal_text)) and (product.year.value or 0) >= min_year
+    ]
     return max(products, key=lambda product: product.set_name.confidence, default=None)
 
 

@@ -28,7 +28,7 @@ from flipstack.identification.vision.outline import find_card_outline
 SURVEY_SIZE = 704
 MIN_WORD_ELONGATION = 2.2
 RELIABLE_SCORE = 0.9
-RIVAL_SCORE_MARGIN = 0.03
+CONFLICT_SCORE_MARGIN = 0.03
 MIN_SCORE = 0.5
 CLEAR_MAJORITY_RATIO = 2
 LONG_LINE_LENGTH = 0.45
@@ -139,9 +139,10 @@ class SideReader:
         readings = [self._engine.recognize_line(self.image, *variant) for variant in variants]
         readings.append((line.text, line.score))
         text, score = max(readings, key=lambda reading: reading[1])
-        min_rival_score = max(RELIABLE_SCORE, score - RIVAL_SCORE_MARGIN)
+        min_conflict_score = max(RELIABLE_SCORE, score - CONFLICT_SCORE_MARGIN)
         if any(
-            rating >= min_rival_score and _is_different(text, other) for other, rating in readings
+            rating >= min_conflict_score and _is_different(text, other)
+            for other, rating in readings
         ):
             score = RELIABLE_SCORE
         self._box_by_line[replace(line, text=text, score=score)] = box
