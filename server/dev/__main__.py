@@ -67,6 +67,7 @@ def main() -> None:
         database_url, directory = open_storage(stack, arguments.temporary_database)
         identifier = FakeIdentifier() if arguments.identifier == "fake" else OcrIdentifier()
         app = create_dev_app(database_url, directory, arguments.port, identifier)
+        stack.callback(app.extensions["live_updates"].close)
         prepare_database(app, arguments.temporary_database)
         api_server = make_server(arguments.host, arguments.port, app, threaded=True)
         fake_ebay_app = app.extensions["fake_ebay"].app

@@ -91,6 +91,8 @@ class LiveUpdates:
                 for notification in connection.notifies():
                     self._forward_event(notification.payload)
             except Exception as error:
+                if self._is_closed:
+                    return
                 # This thread must outlive any error, and reconnecting makes every phone refetch.
                 logger.warning("event_listener_disconnected", error=repr(error))
                 connection.close()
