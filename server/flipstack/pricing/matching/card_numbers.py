@@ -27,11 +27,14 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
         return "absent"
     if title.card_numbers == [card.printed_number] and not title.has_conjunction:
         return "same" if expected.isdigit() else "lettered"
+    if expected.isdigit() and not title.card_numbers and not title.number_indexes:
+        return "absent"
     marked = _normalize_marked_numbers(title, expected)
     unmarked = _find_unmarked_numbers(title, expected)
     is_lettered = not expected.isdigit()
 
-    if expected in marked or (expected in unmarked and _can_stand_unmarked(expected, marked)):
+    has_unmarked_match = expected in unmarked and _is_unmarked_number_reliable(expected, marked)
+    if expected in marked or has_unmarked_match:
         if _has_second_number(title, expected, marked, unmarked):
             return "several"
         return "lettered" if is_lettered else "same"
@@ -47,9 +50,14 @@ def compare_card_numbers(title: ParsedTitle, card: CardProfile) -> NumberMatch:
 
 
 def has_first_name_and_number(title: ParsedTitle, card: CardProfile) -> bool:
-    """Tell whether the title identifies the card well enough to excuse one other mistake."""
+    """Tell whether `title` has the player's first name and the card's number marked with "#"."""
     marked_numbers = map(normalize_card_number, title.card_numbers)
     return card.player.first_name in title.terms and card.card_number in marked_numbers
+
+
+def count_marked_numbers(title: ParsedTitle, card: CardProfile) -> int:
+    """Return the count of distinct numbers marked with "#", without hashtags and stock codes."""
+    return len(set(_normalize_marked_numbers(title, card.card_number)))
 
 
 def _find_number_before_name(title: ParsedTitle, card: CardProfile) -> str | None:
@@ -82,8 +90,8 @@ def _find_unmarked_numbers(title: ParsedTitle, expected: str) -> list[str]:
     return numbers
 
 
-def _can_stand_unmarked(expected: str, marked: list[str]) -> bool:
-    """Beside a marked number, an unmarked one wins only when it is the longer: "451 ... #2"."""
+def _is_unmarked_number_reliable(expected: str, marked: list[str]) -> bool:
+    """Tell whether `expected`, without "#", is longer than every marked number: "451 ... #2"."""
     return len(expected) >= _MIN_UNMARKED_LENGTH and all(len(n) < len(expected) for n in marked)
 
 

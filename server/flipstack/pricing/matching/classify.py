@@ -9,6 +9,7 @@ from flipstack.pricing.matching.card_numbers import (
 from flipstack.pricing.matching.evidence import Evidence, collect_evidence
 from flipstack.pricing.matching.identity import CardIdentity
 from flipstack.pricing.matching.lexicon import Kind
+from flipstack.pricing.matching.other_players import has_other_given_name, has_second_players_card
 from flipstack.pricing.matching.parallels import has_chromium_parallel, is_same_parallel
 from flipstack.pricing.matching.profile import CardProfile
 from flipstack.pricing.matching.title import ParsedTitle
@@ -23,6 +24,11 @@ _LISTING_REASONS = (
     ExclusionReason.SEALED_PRODUCT,
     ExclusionReason.LOT,
 )
+_COPY_REASONS = (
+    ExclusionReason.AUTOGRAPH_OR_RELIC,
+    ExclusionReason.DAMAGED,
+    ExclusionReason.UNCLEAR,
+)
 _GRADE_BY_PSA_VALUE: dict[float | None, CompGrade] = {9: CompGrade.G9, 10: CompGrade.G10}
 _SPECIAL_KINDS: tuple[Kind, ...] = ("autograph", "relic")
 # Sellers put "Panini" before any of its brands, whereas "Topps" alone names a set.
@@ -31,6 +37,8 @@ _OMITTED_LINE_WORDS = frozenset({"chrome", "mosaic", "optic", "prizm", "select"}
 _HIGH_GRADES = ("7", "8", "9", "10")
 # Shorter unknown words are mostly sellers' stock codes and initials.
 _MIN_NAME_LENGTH = 4
+# A throwback set copies a design that is at least this many years old.
+_MIN_THROWBACK_AGE = 10
 
 
 def classify_title(title: ParsedTitle, card: CardIdentity) -> CompGrade | ExclusionReason:
@@ -39,7 +47,7 @@ def classify_title(title: ParsedTitle, card: CardIdentity) -> CompGrade | Exclus
     evidence = collect_evidence(title, profile)
     number_match = compare_card_numbers(title, profile)
     return (
-        _check_listing(title, evidence, number_match)
+        _check_listing(title, evidence, profile, number_match)
         or _check_player(title, evidence, profile, number_match)
         or _check_year(title, profile, number_match)
         or _check_set(title, evidence, profile, number_match)
@@ -51,20 +59,27 @@ def classify_title(title: ParsedTitle, card: CardIdentity) -> CompGrade | Exclus
 
 
 def _check_listing(
-    title: ParsedTitle, evidence: Evidence, number_match: NumberMatch
+    title: ParsedTitle, evidence: Evidence, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
     """Exclude anything other than one real card."""
-    if evidence.reasons:
-        for reason in _LISTING_REASONS:
-            if reason in evidence.reasons:
-                return reason
+    if evidence.reasons and (reason := _find_reason(evidence, _LISTING_REASONS)):
+        return reason
     if title.has_quantity or number_match == "several":
+        return ExclusionReason.LOT
+    if evidence.unknown_indexes and has_second_players_card(title, evidence, card):
         return ExclusionReason.LOT
     # A parallel or a grade shows that "Mega Box" only says where a single card came from.
     is_single_card = number_match != "absent" or title.grades or evidence.parallel_keys
     if "packaging" in evidence.kinds and not is_single_card:
         return ExclusionReason.SEALED_PRODUCT
     return None
+
+
+def _find_reason(
+    evidence: Evidence, reasons: tuple[ExclusionReason, ...]
+) -> ExclusionReason | None:
+    """Return the first of `reasons` that a phrase in the title gives."""
+    return next((reason for reason in reasons if reason in evidence.reasons), None)
 
 
 def _check_player(
@@ -78,14 +93,10 @@ def _check_player(
             and player.has_misspelt_surname(title.words)
         )
         return None if is_misspelt else ExclusionReason.OTHER_PLAYER
-    if number_match in _NUMBER_MATCHES:
-        return None
-    has_other_given_name = player.given_names.isdisjoint(title.terms) and any(
-        title.words[index + 1] == player.surname and not player.is_name(title.words[index])
-        for index in evidence.unknown_indexes
-    )
-    generations = player.suffixes | title.terms
-    if has_other_given_name or ("jr" in generations and "sr" in generations):
+    is_senior = "sr" in title.terms or "sr" in player.suffixes
+    if is_senior and ("jr" in title.terms or "jr" in player.suffixes):
+        return ExclusionReason.OTHER_PLAYER
+    if has_other_given_name(title, evidence, card, has_card_number=number_match in _NUMBER_MATCHES):
         return ExclusionReason.OTHER_PLAYER
     return None
 
@@ -93,11 +104,16 @@ def _check_player(
 def _check_year(
     title: ParsedTitle, card: CardProfile, number_match: NumberMatch
 ) -> ExclusionReason | None:
-    if card.year is None or not title.years or title.years[0] == card.year:
+    if card.year is None or not title.years:
+        return None
+    # A reissue names both sets: "1952 Topps #311 1996 Topps". A season's second year is no reissue.
+    if title.latest_set_year and title.latest_set_year > card.year + 1:
+        return ExclusionReason.OTHER_YEAR
+    if title.years[0] == card.year:
         return None
     if number_match in _NUMBER_MATCHES:
         # A throwback design's year can come first: "1989 Design 2024 Topps".
-        if max(title.years) == card.year:
+        if max(title.years) == card.year and card.year - title.years[0] >= _MIN_THROWBACK_AGE:
             return None
         # Sellers also name a season by its second year.
         if card.has_seasons and title.years == [card.year + 1] and not title.has_season:
@@ -180,8 +196,7 @@ def _check_version(
             return reason
     if not is_same_parallel(title, evidence, card):
         return ExclusionReason.OTHER_PARALLEL
-    # By now only AUTOGRAPH_OR_RELIC, DAMAGED and UNCLEAR can remain.
-    return evidence.reasons[0] if evidence.reasons else None
+    return _find_reason(evidence, _COPY_REASONS) if evidence.reasons else None
 
 
 def _check_autograph_and_relic(

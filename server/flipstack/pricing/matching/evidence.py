@@ -1,4 +1,4 @@
-"""A title's phrases, read in the light of one card."""
+"""Group a title's phrases by kind, omitting those that name the card's player or set."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass

@@ -20,16 +20,19 @@ _COMMON_WORD_CODES = {grader.code for grader in get_graders() if grader.is_commo
 _LABEL = r"(?:graded?|gem|mint|mt|mnt|nm|nr|near|ex|vg|good|pr|fr|pristine|card|rookie|rc)"
 _VALUE = r"(?:10|[1-9](?:\.[05])?)(?![\d%]|\.\d|(?:st|nd|rd|th|x)\b)"
 _BEFORE_VALUE = rf"(?:[-\s:+/(]*+{_LABEL})*?[-\s:.+(]*+"
+# "St" abbreviates "Saint" before a full stop or one of these names.
+_SAINT_SUFFIX = rf"\.\s?[a-z]|\s(?:{'|'.join(get_listing_words('saint_names'))})\b"
 _AFTER_GRADER = (
     rf"(?:{_BEFORE_VALUE}(?P<value>{_VALUE})"
     # "PSA 9/10" and "PSA 9 or 10" are guesses, unless the 10 is an autograph's grade.
     r"(?P<range>(?:/|\s/\s|\s?(?:-|or)\s?)(?:9|10)\b)?"
     rf"(?:[-\s]*+{_LABEL}\b)*"
     # PSA's qualifiers: off-centre, marks, miscut, stain, print defect.
-    r"(?P<qualifier>[\s(]*+(?:oc|o/c|mk|mc|st(?!\.? [a-z])|pd)\b)?)?"
+    rf"(?P<qualifier>[\s(]*+(?:oc|o/c|mk|mc|st(?!{_SAINT_SUFFIX})|pd)\b)?)?"
     rf"(?P<guess>[\s!)]*+(?:\?|(?:{'|'.join(get_listing_words('guess_suffixes'))})\b))?"
 )
-# One pattern for each company: a literal prefix is searched many times faster than a choice.
+# One pattern for each company: a literal prefix is searched many times faster than a choice or
+# an assertion. For that reason the check that no letter precedes `name` comes after it.
 _PATTERN_BY_WORD = {
     name.split()[0]: re.compile(
         rf"(?P<name>{name})(?<![a-z]{name})(?![a-z])"
@@ -41,9 +44,10 @@ _PATTERN_BY_WORD = {
 }
 _KEEP_LETTERS = build_ascii_filter(ascii_lowercase)
 _GUESS_PREFIXES = tuple(f" {phrase}" for phrase in get_listing_words("guess_prefixes"))
+_SIGNATURE_LABELS = (" auto", " autograph", " auto grade", " signature")
 # "GEM MINT 10", "NM-MT 8", "9.5".
 _ANONYMOUS_GRADE = re.compile(
-    r"(?:(?:gem|mint|mt|nm|pristine|grade)[-\s+]*(?:10|[6-9])|\.5(?<=[1-9]..)(?<![\w$.]...))"
+    r"(?:(?:gem|mint|mt|nm|pristine|grade)[-\s+]*(?:10|[6-9])|(?<![\w$.])[1-9]\.5)"
     r"(?![\d./]|\s?\?|[a-z])"
 )
 
@@ -89,6 +93,12 @@ def _read_grade(match: re.Match[str], before: str) -> Grade | None:
         return None
     if value_range and grader == "PSA" and "auto" not in match.string:
         return None
-    if not value and before.endswith((" 9", " 10")):
-        value = before[-2:]
+    value = value or _read_leading_value(before, after=match.string[match.end() :])
     return Grade(grader, float(value) if value else None, bool(qualifier))
+
+
+def _read_leading_value(before: str, after: str) -> str | None:
+    """Return the 10 of "Gem Mint 10 PSA". In "Auto 10 PSA Authentic" it grades the signature."""
+    text, _, last_word = before.rpartition(" ")
+    is_signature_grade = text.endswith(_SIGNATURE_LABELS) or after.lstrip().startswith("auth")
+    return last_word if last_word in ("9", "10") and not is_signature_grade else None

@@ -2,12 +2,18 @@
 
 import re
 from dataclasses import dataclass
+from functools import cache
 from operator import add
 
 from rapidfuzz.distance import OSA
 
 from flipstack.hobby import vocabulary
-from flipstack.pricing.matching.lexicon import collect_words, get_significant_words, split_phrase
+from flipstack.pricing.matching.lexicon import (
+    collect_words,
+    get_phrase_trie,
+    get_significant_words,
+    split_phrase,
+)
 
 _PLAYER_SEPARATOR = re.compile(r"/|&| and ")
 _SUFFIXES = collect_words(vocabulary.get_name_suffixes())
@@ -32,6 +38,11 @@ class PlayerProfile:
         """Tell whether `word` is one of the player's names, an initial or a misspelt name."""
         return len(word) == 1 or any(_is_similar_name(word, name) for name in self.words)
 
+    def resembles_first_name(self, word: str) -> bool:
+        """Tell whether `word` is one edit from the first name, or either starts with the other."""
+        name = self.first_name
+        return OSA.distance(word, name) <= 1 or word.startswith(name) or name.startswith(word)
+
     def has_misspelt_surname(self, words: list[str]) -> bool:
         """Allow for a wrong letter, and for a space more or fewer: "O Neal", "DeVries"."""
         return any(
@@ -44,6 +55,22 @@ def _is_similar_name(word: str, name: str) -> bool:
     """Tell whether `word` is `name`, allowing a long name one changed or transposed letter."""
     max_distance = 1 if max(len(word), len(name)) >= _MIN_MISSPELT_LENGTH else 0
     return OSA.distance(word, name) <= max_distance
+
+
+@cache
+def get_known_given_names() -> frozenset[str]:
+    """Return common given names, without those that have another meaning: Ace, Dallas, Will."""
+    names = {
+        *vocabulary.load_data_file("given_names")["names"].split(),
+        *collect_words(vocabulary.get_given_names()),
+        *(split_phrase(player.name)[0] for player in vocabulary.get_player_nicknames()),
+    }
+    other_words = {
+        word
+        for word, node in get_phrase_trie().items()
+        if node.phrase and node.phrase.kind != "nickname"
+    }
+    return frozenset(names - other_words)
 
 
 def split_names(player: str) -> list[str]:

@@ -27,6 +27,10 @@ _NON_PRODUCT_KINDS = ("insert", "subset", "sport", "autograph", "relic")
 _BASE_FINISHES = tuple(
     map(vocabulary.parse_term, vocabulary.load_data_file("brands")["base_finishes"])
 )
+_UNNUMBERED_PARALLELS = tuple(
+    map(vocabulary.parse_term, vocabulary.get_listing_words("unnumbered_parallels"))
+)
+REGIONAL_EDITIONS = frozenset(vocabulary.get_listing_words("regional_editions"))
 _BRANDS = {brand.term.name: brand for brand in vocabulary.get_brands()}
 
 
@@ -60,9 +64,11 @@ class CardProfile:
     number_digits: str
     has_high_number: bool
     parallel_keys: frozenset[str]
-    # Words of the parallel's name that are in no vocabulary.
+    # Words of the parallel's name that are in no vocabulary or name a regional edition.
     parallel_words: frozenset[str]
     print_run: int | None
+    # True for a parallel that its product sells without a serial number, such as Prizm's Green.
+    is_unnumbered_parallel: bool
     sport: str | None
     has_seasons: bool
     competitions: frozenset[str]
@@ -81,6 +87,7 @@ def build_card_profile(card: "CardIdentity") -> CardProfile:
     player = build_player_profile(card.player)
     card_set = _build_set_profile(set_text, parallel_text, card_number, card.year)
     phrases = set_text.phrases + parallel_text.phrases
+    parallel_keys = _get_parallel_keys(parallel_text)
     sport = (card.sport or "").lower()
     known_words = player.words | player.given_names | card_set.words | parallel_text.terms
     if card_set.is_insert:
@@ -93,9 +100,11 @@ def build_card_profile(card: "CardIdentity") -> CardProfile:
         printed_number=printed_number,
         number_digits="-".join(re.findall(r"\d+", card_number)),
         has_high_number=card_number.isdigit() and int(card_number) > _MAX_INSERT_NUMBER,
-        parallel_keys=_get_parallel_keys(parallel_text),
-        parallel_words=_get_unknown_words(parallel_text),
+        parallel_keys=parallel_keys,
+        parallel_words=_get_unknown_words(parallel_text)
+        | (REGIONAL_EDITIONS & parallel_text.terms),
         print_run=card.print_run or parallel_text.print_run,
+        is_unnumbered_parallel=_is_unnumbered_parallel(parallel_keys, card_set),
         sport=sport if sport in vocabulary.get_sport_markers() else None,
         has_seasons=sport in _SEASON_SPORTS,
         competitions=_collect_keys(phrases, "sport").difference(vocabulary.get_sport_markers()),
@@ -185,6 +194,19 @@ def _get_base_finish_keys(set_words: frozenset[str]) -> frozenset[str]:
         if set_words.issuperset(split_phrase(entry.name))
         for finish in entry.aliases
         for key in _get_parallel_keys(parse_title(finish))
+    )
+
+
+def _is_unnumbered_parallel(parallel_keys: frozenset[str], card_set: SetProfile) -> bool:
+    # An insert's parallels are numbered differently from the base set's.
+    if not parallel_keys or card_set.is_insert:
+        return False
+    specific_keys = parallel_keys - card_set.words - {"prizm", "prizms", "refractor"}
+    return any(
+        specific_keys == _get_parallel_keys(parse_title(parallel))
+        for entry in _UNNUMBERED_PARALLELS
+        if card_set.words.issuperset(split_phrase(entry.name))
+        for parallel in entry.aliases
     )
 
 

@@ -23,11 +23,15 @@ class ParsedTitle:
 
     years: list[int]
     has_season: bool
+    # Set only when the title has several years.
+    latest_set_year: int | None
     card_numbers: list[str]
     print_run: int | None
     grades: list[Grade]
     has_quantity: bool
     has_conjunction: bool
+    # `words` with their punctuation.
+    text: str
     words: list[str]
     phrases: list[Phrase]
     # Indexes of the words in no vocabulary: those of letters only, and those with a digit.
@@ -37,8 +41,8 @@ class ParsedTitle:
 
 
 def parse_title(title: str) -> ParsedTitle:
-    text = fold_text(title.replace("🔟", "10")).replace(" and ", " & ").replace(SEPARATOR, " ")
-    years, has_season, text = numbers.extract_years(text)
+    folded = fold_text(title.replace("🔟", "10")).replace(" and ", " & ").replace(SEPARATOR, " ")
+    years, has_season, text = numbers.extract_years(folded)
     grades, names_grader, text = extract_grades(text)
     print_run, text = numbers.extract_print_run(text)
     card_numbers, text = numbers.extract_card_numbers(text)
@@ -61,16 +65,18 @@ def parse_title(title: str) -> ParsedTitle:
     if "refractor" in terms:
         terms.add("chrome")
     return ParsedTitle(
-        years,
-        has_season,
-        card_numbers,
-        print_run,
-        grades,
-        has_quantity,
-        has_conjunction,
-        words,
-        phrases,
-        unknown_indexes,
-        number_indexes,
-        terms,
+        years=years,
+        has_season=has_season,
+        latest_set_year=numbers.find_latest_set_year(folded) if len(years) > 1 else None,
+        card_numbers=card_numbers,
+        print_run=print_run,
+        grades=grades,
+        has_quantity=has_quantity,
+        has_conjunction=has_conjunction,
+        text=text,
+        words=words,
+        phrases=phrases,
+        unknown_indexes=unknown_indexes,
+        number_indexes=number_indexes,
+        terms=terms,
     )

@@ -313,3 +313,49 @@ def test_title_without_number_may_describe_player_and_photo(words):
 
 def test_reads_two_digit_year_before_chromium_product():
     assert get_verdict("20 Optic Justin Herbert Rated Rookie", HERBERT) is CompGrade.RAW
+
+
+@pytest.mark.parametrize(
+    ("player", "other_player"),
+    [
+        ("Ken Griffey Jr.", "Ken Griffey Sr"),
+        ("LeBron James", "Bronny James"),
+        ("Bronny James", "LeBron James"),
+        ("Peyton Manning", "Eli Manning"),
+    ],
+)
+def test_excludes_other_player_with_same_surname_and_number(player, other_player):
+    card = replace(MORANT, player=player)
+
+    assert get_verdict(f"2019 Prizm {other_player} #249", card) is ExclusionReason.OTHER_PLAYER
+
+
+@pytest.mark.parametrize("name", ["Luca Doncic", "Dallas Doncic", "Wunderkind Doncic"])
+def test_word_before_surname_need_not_be_first_name_beside_card_number(name):
+    card = replace(MORANT, player="Luka Doncic")
+
+    assert get_verdict(f"2019 Prizm {name} #249", card) is CompGrade.RAW
+
+
+def test_excludes_previous_years_card_that_mentions_cards_year():
+    card = CardIdentity("Mike Trout", 2020, "Topps", "1")
+
+    assert get_verdict("2019 Topps Mike Trout #1 2020 Angels", card) is ExclusionReason.OTHER_YEAR
+
+
+def test_throwback_designs_year_may_precede_cards_year():
+    card = CardIdentity("Mike Trout", 2024, "Topps", "89B-1")
+
+    assert get_verdict("1989 Design 2024 Topps Mike Trout #89B-1", card) is CompGrade.RAW
+
+
+def test_excludes_reissue_in_later_set():
+    assert get_verdict("1986 Fleer Jordan #57 1996 Fleer", JORDAN) is ExclusionReason.OTHER_YEAR
+
+
+def test_later_year_without_product_is_not_reissue():
+    assert get_verdict("1986 Fleer Jordan #57 HOF 2009", JORDAN) is CompGrade.RAW
+
+
+def test_seasons_second_year_before_product_is_not_reissue():
+    assert get_verdict("2019 2020 Panini Prizm Ja Morant #249", MORANT) is CompGrade.RAW

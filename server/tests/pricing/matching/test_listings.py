@@ -32,12 +32,14 @@ def classify_listing(title, card=CARD):
         ("PSA 9 MINT", CompGrade.G9),
         ("psa 9.0", CompGrade.G9),
         ("PSA 9 St. Louis", CompGrade.G9),
+        ("PSA 9 St Louis", CompGrade.G9),
         ("PSA 9 looks like a 10", CompGrade.G9),
         ("PSA 8", ExclusionReason.OTHER_GRADE),
         ("PSA 8.5", ExclusionReason.OTHER_GRADE),
         ("PSA 1", ExclusionReason.OTHER_GRADE),
         ("PSA 9 (OC)", ExclusionReason.OTHER_GRADE),
         ("PSA 9 (ST)", ExclusionReason.OTHER_GRADE),
+        ("PSA 9 ST Bengals", ExclusionReason.OTHER_GRADE),
         ("PSA Authentic", ExclusionReason.OTHER_GRADE),
         ("BGS 9.5", ExclusionReason.OTHER_GRADER),
         ("Beckett 9", ExclusionReason.OTHER_GRADER),
@@ -88,6 +90,7 @@ def test_guess_at_grade_is_raw(text):
         (f"Joe Burrow (2) {TITLE}", ExclusionReason.LOT),
         (f"{TITLE} READ", ExclusionReason.UNCLEAR),
         (f"{TITLE} Raw PSA 10", ExclusionReason.UNCLEAR),
+        (f"{TITLE} x 2", ExclusionReason.LOT),
         (f"{TITLE} x2", ExclusionReason.LOT),
         (f"{TITLE} 5 cards", ExclusionReason.LOT),
         (f"{TITLE} Qty 3", ExclusionReason.LOT),
@@ -169,3 +172,39 @@ def test_patch_autograph_needs_only_its_autograph_named(description, expected):
     card = CardIdentity("Sam Ortega", 2023, "Panini Origins Rookie Patch Autographs", "120")
 
     assert classify_listing(f"2023 Origins Sam Ortega #120 {description}", card) is expected
+
+
+@pytest.mark.parametrize("separator", [" ", ", "])
+def test_second_player_with_card_number_is_lot(separator):
+    title = f"2020 Prizm Joe Burrow #307{separator}Justin Herbert #325 PSA 10"
+
+    assert classify_listing(title) is ExclusionReason.LOT
+
+
+@pytest.mark.parametrize("conjunction", ["&", "and", "w/", "with", "plus"])
+@pytest.mark.parametrize("player", ["Justin Herbert", "Tee Higgins", "Tua Tagovailoa"])
+def test_second_player_after_conjunction_is_lot(conjunction, player):
+    assert classify_listing(f"{TITLE} {conjunction} {player} RC") is ExclusionReason.LOT
+
+
+@pytest.mark.parametrize("text", ["Bengals QB #9", "w/ Top Loader", "Sharp & Centered"])
+def test_second_number_or_conjunction_without_player_is_not_lot(text):
+    assert classify_listing(f"{TITLE} {text}") is CompGrade.RAW
+
+
+def test_directly_joined_names_share_one_card():
+    card = CardIdentity("Nolan Ryan", 1968, "Topps", "177")
+
+    assert classify_listing("1968 Topps #177 Nolan Ryan & Jerry Koosman", card) is CompGrade.RAW
+
+
+@pytest.mark.parametrize("text", ["Auto 10 PSA Authentic", "Auto 10 PSA", "Auto Gem 10 PSA Auth"])
+def test_signature_grade_is_not_card_grade(text):
+    card = CardIdentity("Joe Burrow", 2020, "Panini Prizm", "307", "Rookie Autographs")
+
+    assert classify_listing(f"{TITLE} {text}", card) is ExclusionReason.OTHER_GRADE
+
+
+@pytest.mark.parametrize("text", ["READ creased", "creased READ"])
+def test_reason_does_not_depend_on_word_order(text):
+    assert classify_listing(f"{TITLE} {text}") is ExclusionReason.DAMAGED

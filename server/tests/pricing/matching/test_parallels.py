@@ -48,6 +48,14 @@ def test_base_card_matches_words_that_name_no_parallel(description):
         "#'d /199",
         "1/1",
         "1 of 1",
+        "SN25",
+        "SN 99",
+        "07/99. Spurs",
+        "/99.",
+        "50/50 Club /99",
+        "Image SP",
+        "SP Photo",
+        "China",
         "Tundra Prizm",
         "Cactusfractor",
     ],
@@ -228,3 +236,80 @@ def test_insert_named_like_numbered_product_is_not_numbered():
     verdict = classify_description("Panini Prizm Instant Impact", None, "/25")
 
     assert verdict is ExclusionReason.OTHER_PARALLEL
+
+
+@pytest.mark.parametrize(
+    ("set_name", "parallel", "description"),
+    [
+        ("Bowman Chrome", "Auto", "Auto 1/1"),
+        ("Bowman Chrome", "Auto", "Auto 3/5"),
+        ("Bowman Chrome Prospect Autographs", None, "Auto 23/50"),
+        ("Panini Contenders", "Auto", "Auto /5"),
+        ("Panini National Treasures", None, "1/1"),
+        ("Panini Prizm", "Green", "Green /5"),
+        ("Panini Prizm", "Green Prizm", "Green 1/1"),
+        ("Topps Chrome", "Gold Refractor", "Gold Refractor 1/1"),
+        ("Topps Chrome", "Refractor", "Refractor 50/50"),
+    ],
+)
+def test_excludes_unlikely_print_run_when_cards_is_unknown(set_name, parallel, description):
+    assert classify_description(set_name, parallel, description) is ExclusionReason.OTHER_PARALLEL
+
+
+@pytest.mark.parametrize(
+    ("set_name", "parallel", "description"),
+    [
+        ("Topps Chrome", "Gold Refractor", "Gold Refractor /50"),
+        ("Topps Chrome", "Gold Refractor", "Gold Refractor 50/50"),
+        ("Topps Chrome", "Red Refractor", "Red Refractor 3/5"),
+        ("Topps Chrome", "Superfractor", "Superfractor 1/1"),
+        ("Panini Select", "Green", "Green /5"),
+        ("Panini Contenders", "Auto", "Auto /99"),
+        ("Topps", "Gold", "Gold /1,999"),
+    ],
+)
+def test_matches_likely_print_run_when_cards_is_unknown(set_name, parallel, description):
+    assert classify_description(set_name, parallel, description) is CompGrade.RAW
+
+
+def test_cards_print_run_overrides_list_of_unnumbered_parallels():
+    assert classify_description("Panini Prizm", "Green", "Green /5", print_run=5) is CompGrade.RAW
+
+
+@pytest.mark.parametrize("description", ["Refractor 50/50 Club", "50/50 Refractor"])
+def test_baseball_feat_is_not_serial_number(description):
+    assert classify_description("Topps Chrome", "Refractor", description) is CompGrade.RAW
+
+
+def test_scarcity_claim_does_not_change_parallel():
+    assert classify_description("Topps Chrome", "Refractor", "Refractor SSP") is CompGrade.RAW
+
+
+@pytest.mark.parametrize("description", ["Last Name in White", "Green Portrait", "Gray Back"])
+def test_vintage_base_card_excludes_color_variation(description):
+    card = CardIdentity("Sam Ortega", 1969, "Topps", "88")
+    title = f"1969 Topps Sam Ortega #88 {description}"
+
+    assert get_verdict(title, card) is ExclusionReason.OTHER_PARALLEL
+
+
+@pytest.mark.parametrize(
+    ("color", "expected_verdict"),
+    [("Green", CompGrade.RAW), ("Red", ExclusionReason.OTHER_PARALLEL)],
+)
+def test_vintage_variation_matches_only_its_color(color, expected_verdict):
+    card = CardIdentity("Ty Cobb", 1909, "T206", parallel="Green Portrait")
+
+    assert get_verdict(f"1909 T206 Ty Cobb {color} Portrait", card) is expected_verdict
+
+
+@pytest.mark.parametrize(
+    ("description", "expected_verdict"),
+    [("China", CompGrade.RAW), ("RC", ExclusionReason.OTHER_PARALLEL)],
+)
+def test_regional_edition_matches_only_title_that_names_it(description, expected_verdict):
+    assert classify_description("Panini Prizm", "China", description) is expected_verdict
+
+
+def test_country_is_not_regional_edition_outside_panini():
+    assert classify_description("Topps Chrome", None, "China") is CompGrade.RAW
