@@ -10,6 +10,7 @@ import numpy as np
 from flipstack.cards.states import MIN_CONFIDENCE
 from flipstack.identification.interfaces import Identification
 from flipstack.identification.parsing.card import parse_card
+from flipstack.identification.parsing.parallel import Appearance
 from flipstack.identification.settings import count_usable_cores
 from flipstack.identification.text import CardText
 from flipstack.identification.vision import readings
@@ -25,8 +26,6 @@ MAX_LINE_THREAD_COUNT = 4
 
 
 class Pipeline:
-    """Uses several threads, so that a single card is quick while other cores are idle."""
-
     def __init__(self, engine: OcrEngine, side_executor: Executor, line_executor: Executor) -> None:
         self._engine = engine
         self._side_executor = side_executor
@@ -36,14 +35,15 @@ class Pipeline:
         front, back = self._side_executor.map(self._open_side, (front_image, back_image))
         if readings.are_sides_swapped(front, back):
             front, back = back, front
-        identification = self._read_card(front, back)
-        front_card = _straighten_card(front)
+        self._run_steps([readings.read_front], [readings.read_back], front, back)
+        front_card, back_card = _straighten_card(front), _straighten_card(back)
+        identification = self._read_card(front, back, describe_appearance(front_card, back_card))
         if identification.grade is None:
             measurable_card = front_card if front.has_outline else None
             condition = estimate_condition(measurable_card, identification.year.value)
             identification = replace(identification, condition=condition)
         if min(reading.confidence for reading in identification.identity) < MIN_CONFIDENCE:
-            problem = find_photo_problem(identification, front_card, _straighten_card(back))
+            problem = find_photo_problem(identification, front_card, back_card)
             identification = replace(identification, problem=problem)
         return identification
 
@@ -53,9 +53,9 @@ class Pipeline:
             raise ValueError("encoded_image is not a decodable image")
         return SideReader(self._engine, self._line_executor, image)
 
-    def _read_card(self, front: SideReader, back: SideReader) -> Identification:
-        self._run_steps([readings.read_front], [readings.read_back], front, back)
-        appearance = describe_appearance(_straighten_card(front), _straighten_card(back))
+    def _read_card(
+        self, front: SideReader, back: SideReader, appearance: Appearance
+    ) -> Identification:
         identification = parse_card(CardText(front.get_text(), back.get_text()), appearance)
         self._run_steps(*readings.choose_closer_readings(identification), front, back)
         return parse_card(CardText(front.get_text(), back.get_text()), appearance)
@@ -81,8 +81,16 @@ def _straighten_card(side: SideReader) -> Image:
 
 
 @cache
-def get_pipeline() -> Pipeline:
+def get_pipeline(is_batch: bool) -> Pipeline:
+    """In a batch every core is busy, and further threads would only evict each other's caches."""
+    line_thread_count = 1 if is_batch else min(count_usable_cores(), MAX_LINE_THREAD_COUNT)
+    side_thread_count = 1 if is_batch else 2
+    executors = map(ThreadPoolExecutor, (side_thread_count, line_thread_count))
+    return Pipeline(_get_engine(), *executors)
+
+
+@cache
+def _get_engine() -> OcrEngine:
     """Load the models once a process."""
     cv2.setNumThreads(1)
-    line_thread_count = min(count_usable_cores(), MAX_LINE_THREAD_COUNT)
-    return Pipeline(OcrEngine(), ThreadPoolExecutor(2), ThreadPoolExecutor(line_thread_count))
+    return OcrEngine()

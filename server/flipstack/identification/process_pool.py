@@ -77,6 +77,9 @@ class ProcessPool:
         finally:
             self._idle_processes.put(process)
 
+    def count_busy_processes(self) -> int:
+        return self._process_count - self._idle_processes.qsize()
+
     def close(self) -> None:
         """Wait for the calls in progress, then stop every process."""
         for process in [self._idle_processes.get() for _ in range(self._process_count)]:

@@ -109,7 +109,7 @@ def _name_numbered_parallel(
             observed_name and observed_name in expected_name
         ):
             return _create_reading(HIGH_CONFIDENCE, expected_name, color_name)
-        if not color_name and not _starts_with_color(expected_name):
+        if not color_name and not _contains_color(expected_name):
             return _create_reading(MODERATE_CONFIDENCE, expected_name, name_format.plain)
     elif has_hue:
         # Black does not count, because a dark holder or background looks the same.
@@ -168,8 +168,8 @@ def _get_name_by_print_run(family: ParallelFamily, year: int | None, print_run: 
     return family.parallel_by_print_run.get(str(print_run))
 
 
-def _starts_with_color(name: str) -> bool:
-    return any(name.startswith(term.name) for term in vocabulary.get_parallels().colors)
+def _contains_color(name: str) -> bool:
+    return any(term.name in name.split() for term in vocabulary.get_parallels().colors)
 
 
 def _list_choices(*names: str | None) -> tuple[str, ...]:

@@ -10,7 +10,7 @@ from flipstack.identification.parsing.names import format_name, split_name_runs
 from flipstack.identification.parsing.set_names import find_set_name, resolve_label_set_name
 from flipstack.identification.parsing.slab_grade import CERT_NUMBER, is_grade_word, parse_grade
 from flipstack.identification.parsing.year import is_plausible_year
-from flipstack.identification.text import CardText, TextLine, compact_text
+from flipstack.identification.text import CardText, SideText, TextLine, compact_text
 
 # The label's extent around its product row, in that row's heights.
 ROWS_ABOVE = 3.0
@@ -37,8 +37,18 @@ class SlabLabel:
     grade: Grade
 
 
+def has_slab_label(front: SideText) -> bool:
+    return _find_label(front) is not None
+
+
 def parse_slab_label(text: CardText) -> SlabLabel | None:
-    lines = _join_split_rows(text.front.all_lines)
+    label = _find_label(text.front)
+    return _parse_rows(text, *label) if label else None
+
+
+def _find_label(front: SideText) -> tuple[TextLine, re.Match[str], list[TextLine]] | None:
+    """Return the label's product row, that row's match and all of the label's lines."""
+    lines = _join_split_rows(front.all_lines)
     for line in lines:
         match = _PRODUCT_ROW.fullmatch(line.text)
         if match is None or not is_plausible_year(int(match[1])):
@@ -48,7 +58,7 @@ def parse_slab_label(text: CardText) -> SlabLabel | None:
         has_grade_word = any(is_grade_word(other) for other in label_lines)
         has_number = any(_NUMBER.search(other.text) for other in label_lines)
         if has_cert_number + has_grade_word + has_number >= 2:
-            return _parse_rows(text, line, match, label_lines)
+            return line, match, label_lines
     return None
 
 

@@ -1,5 +1,6 @@
 """Quadrilaterals. Corners are ordered top-left, top-right, bottom-right, bottom-left."""
 
+import math
 from typing import Any
 
 import cv2
@@ -23,8 +24,9 @@ def get_image_quad(image: Image) -> Quad:
 
 def measure_quad(quad: Quad) -> tuple[float, float]:
     """Return the mean width and the mean height."""
-    top, right, bottom, left = np.linalg.norm(np.roll(quad, -1, axis=0) - quad, axis=1)
-    return float(top + bottom) / 2, float(left + right) / 2
+    corners = quad.tolist()
+    top, right, bottom, left = map(math.dist, corners, corners[1:] + corners[:1])
+    return (top + bottom) / 2, (left + right) / 2
 
 
 def rotate_quad(quad: Quad, quarter_turns: int) -> Quad:

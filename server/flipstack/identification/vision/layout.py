@@ -1,5 +1,7 @@
 """What the shapes of detected boxes show before any of them is recognised."""
 
+from itertools import combinations
+
 import numpy as np
 
 from flipstack.identification.text import TextLine
@@ -8,6 +10,8 @@ from flipstack.identification.vision.geometry import Quad, measure_quad
 MIN_VERTICAL_ASPECT_RATIO = 1.5
 MIN_TABLE_COLUMN_COUNT = 4
 MAX_CELL_ELONGATION = 7
+MIN_PROSE_ELONGATION = 8
+MAX_SIZE_DEVIATION = 0.25
 # The columns that hold the season and the team.
 LEADING_COLUMN_COUNT = 2
 
@@ -41,3 +45,17 @@ def find_table_cells(lines: list[TextLine]) -> tuple[list[bool], list[bool]]:
     has_table_above = (is_in_column & is_cell & (dy < 0) & (dy > -2 * size)).any(axis=1)
     is_figure = is_cell & has_table_above & (column_index >= LEADING_COLUMN_COUNT)
     return is_cell.tolist(), is_figure.tolist()
+
+
+def find_paragraph_starts(lines: list[TextLine]) -> list[int]:
+    """Return, for each line, the index of the first line of its paragraph."""
+    start_indexes = list(range(len(lines)))
+    long_indexes = sorted(
+        (i for i, line in enumerate(lines) if line.length > MIN_PROSE_ELONGATION * line.height),
+        key=lambda index: lines[index].y,
+    )
+    for above, below in combinations(long_indexes, 2):
+        has_same_size = abs(np.log(lines[above].height / lines[below].height)) < MAX_SIZE_DEVIATION
+        if has_same_size and lines[above].is_followed_by(lines[below]):
+            start_indexes[below] = start_indexes[above]
+    return start_indexes

@@ -6,6 +6,7 @@ from flipstack.identification.vision.ocr_engine import OcrEngine
 
 MIN_LINE_ELONGATION = 2.5
 CLASSIFIER_SAMPLE_SIZE = 9
+MIN_CLEAR_VOTE = 0.3
 RECOGNIZER_SAMPLE_SIZE = 5
 RECOGNIZER_SAMPLE_ELONGATION = 6
 CLEAR_MAJORITY_RATIO = 4
@@ -21,25 +22,33 @@ def find_quarter_turns(engine: OcrEngine, image: Image, text_boxes: list[Quad]) 
         [rotate_quad(box, 1) for box in boxes if is_vertical(box)],
     ]
     lengths = [sum(map(get_elongation, lines)) for lines in lines_by_axis]
-    half_turns = [2 * _is_inverted(engine, image, lines) for lines in lines_by_axis]
     has_paragraph = any(get_elongation(box) >= MIN_PARAGRAPH_ELONGATION for box in boxes)
-    if not has_paragraph or max(lengths) < CLEAR_MAJORITY_RATIO * min(lengths):
-        # At low resolution a table's columns are detected as lines, which are then illegible.
-        lengths = [
-            _measure_legibility(engine, image, [rotate_quad(box, turns) for box in lines])
-            for lines, turns in zip(lines_by_axis, half_turns, strict=True)
-        ]
-    axis = int(lengths[1] > lengths[0])
+    if has_paragraph and max(lengths) >= CLEAR_MAJORITY_RATIO * min(lengths):
+        axis = int(lengths[1] > lengths[0])
+        return axis + 2 * _is_inverted(engine, image, lines_by_axis[axis])
+    # At low resolution a table's columns are detected as lines, which are then illegible.
+    half_turns = [2 * _is_inverted(engine, image, lines) for lines in lines_by_axis]
+    letter_counts = [
+        _measure_legibility(engine, image, [rotate_quad(box, turns) for box in lines])
+        for lines, turns in zip(lines_by_axis, half_turns, strict=True)
+    ]
+    axis = int(letter_counts[1] > letter_counts[0])
     return axis + half_turns[axis]
 
 
 def _is_inverted(engine: OcrEngine, image: Image, lines: list[Quad]) -> bool:
-    votes = (
-        engine.estimate_inversion(image, box)
-        - engine.estimate_inversion(image, rotate_quad(box, 2))
-        for box in lines[:CLASSIFIER_SAMPLE_SIZE]
+    inverted_lines = [rotate_quad(box, 2) for box in lines]
+    votes = [
+        engine.estimate_inversion(image, box) - engine.estimate_inversion(image, inverted_box)
+        for box, inverted_box in zip(lines[:CLASSIFIER_SAMPLE_SIZE], inverted_lines, strict=False)
+    ]
+    if abs(sum(votes)) >= MIN_CLEAR_VOTE * len(votes):
+        return sum(votes) > 0
+    # The classifier is unsure of capitals and small print. Recognition is slower but decisive.
+    inverted, upright = (
+        _measure_legibility(engine, image, boxes) for boxes in (inverted_lines, lines)
     )
-    return sum(votes) > 0
+    return inverted > upright
 
 
 def _measure_legibility(engine: OcrEngine, image: Image, lines: list[Quad]) -> float:

@@ -8,6 +8,7 @@ from flipstack.cards.states import MIN_CONFIDENCE
 from flipstack.identification.interfaces import Identification
 from flipstack.identification.parsing.card_number import list_number_labels
 from flipstack.identification.parsing.line_kinds import is_legal
+from flipstack.identification.parsing.slab_label import has_slab_label
 from flipstack.identification.text import TextLine, compact_text
 from flipstack.identification.vision.geometry import get_subregion, rotate_quad
 from flipstack.identification.vision.layout import get_elongation
@@ -24,6 +25,8 @@ FAINT_CORNER_SIZE = 160
 BOTTOM_SIZE = 1216
 FOIL_STAMP_SIZE = 768
 CORNER_SHARE = 0.26
+# Below this, the surname has been read only once, and the biography can correct it.
+CONFIRMED_NAME_CONFIDENCE = 0.85
 CLEAR_SCORE = 0.95
 MAX_CODE_LENGTH = 12
 MIN_SWAPPED_TEXT_LENGTH = 150
@@ -44,12 +47,14 @@ def read_front(front: SideReader) -> None:
     front.read_boxes(front.survey_boxes)
     front.read_inverted()
     front.turn_to_lines()
+    if not has_slab_label(front.get_text()):
+        _read_front_closely(front)
 
 
 def read_back(back: SideReader) -> None:
     back.locate_card(back.survey_boxes)
     back.turn_upright()
-    back.read_region(back.get_text_region(), BACK_SIZE)
+    back.read_region_except_biography(back.get_text_region(), BACK_SIZE)
 
 
 def choose_closer_readings(identification: Identification) -> tuple[list[Step], list[Step]]:
@@ -68,7 +73,10 @@ def choose_closer_readings(identification: Identification) -> tuple[list[Step], 
     if back_steps:
         back_steps.insert(0, SideReader.enhance_contrast)
     verify_number = partial(_verify_code, identification.card_number.value or "")
-    return [_read_front_closely], [verify_number, *back_steps]
+    is_read = all(reading.confidence >= MIN_CONFIDENCE for reading in identification.identity)
+    if not is_read or identification.player.confidence < CONFIRMED_NAME_CONFIDENCE:
+        back_steps.insert(0, SideReader.read_biography)
+    return [], [verify_number, *back_steps]
 
 
 def _read_front_closely(front: SideReader) -> None:

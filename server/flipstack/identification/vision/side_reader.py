@@ -9,6 +9,7 @@ import cv2
 import numpy as np
 
 from flipstack.hobby.text import split_words
+from flipstack.identification.parsing.line_kinds import is_prose
 from flipstack.identification.text import SideText, TextLine
 from flipstack.identification.vision.geometry import (
     Image,
@@ -20,7 +21,12 @@ from flipstack.identification.vision.geometry import (
     rotate_quad,
     transform_points,
 )
-from flipstack.identification.vision.layout import find_table_cells, get_elongation, is_vertical
+from flipstack.identification.vision.layout import (
+    find_paragraph_starts,
+    find_table_cells,
+    get_elongation,
+    is_vertical,
+)
 from flipstack.identification.vision.ocr_engine import OcrEngine
 from flipstack.identification.vision.orientation import find_quarter_turns
 from flipstack.identification.vision.outline import find_card_outline
@@ -47,6 +53,7 @@ class SideReader:
         self._engine = engine
         self._executor = executor
         self._box_by_line: dict[TextLine, Quad] = {}
+        self._deferred_box_by_shape: dict[TextLine, Quad] = {}
         self._detection_image = image
         self.image = image
         self.photo_region = get_image_quad(image)
@@ -96,6 +103,27 @@ class SideReader:
         """Detect and read the lines in `region`, except those already read reliably."""
         boxes = self._engine.detect_lines(self._detection_image, region, long_side)
         self.read_boxes([box for box in boxes if not self._is_known(self._describe_box(box))])
+
+    def read_region_except_biography(self, region: Quad, long_side: int) -> None:
+        """Defer all but the first line of a biography, which takes a third of the recognition."""
+        boxes = self._engine.detect_lines(self.image, region, long_side)
+        shapes = [self._describe_box(box) for box in boxes]
+        start_indexes = find_paragraph_starts(shapes)
+        self.read_boxes([box for index, box in enumerate(boxes) if start_indexes[index] == index])
+        prose_lines = list(filter(is_prose, self._box_by_line))
+        other_boxes = []
+        for index, start_index in enumerate(start_indexes):
+            if start_index == index:
+                continue
+            if any(map(shapes[start_index].has_same_box, prose_lines)):
+                self._deferred_box_by_shape[shapes[index]] = boxes[index]
+            else:
+                other_boxes.append(boxes[index])
+        self.read_boxes(other_boxes)
+
+    def read_biography(self) -> None:
+        self.read_boxes(list(self._deferred_box_by_shape.values()))
+        self._deferred_box_by_shape.clear()
 
     def read_faint_text(self, region: Quad, long_side: int) -> None:
         """Read marks that barely resemble text, such as a lone "1". They are never reliable."""
@@ -177,6 +205,8 @@ class SideReader:
         return TextLine(text, score, x, y, *measure_quad(corners), math.atan2(dy, dx))
 
     def _is_known(self, shape: TextLine) -> bool:
+        if any(deferred.contains(shape) for deferred in self._deferred_box_by_shape):
+            return True
         size = max(shape.length, shape.height)
         return any(
             (line.is_table_cell or line.score >= RELIABLE_SCORE or size > LONG_LINE_LENGTH)
