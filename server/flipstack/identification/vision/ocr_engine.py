@@ -90,7 +90,7 @@ def _load_model(file_name: str) -> InferenceSession:
     options.intra_op_num_threads = 1
     # Memory patterns are cached for each input shape, and almost every input has a new shape.
     options.enable_mem_pattern = False
-    # The detector has denormal weights, which make it three times slower on x86. ONNX Runtime
+    # The detector has denormal weights, which make it three times slower on Intel. ONNX Runtime
     # applies this option once a process, to the calling thread and the threads it starts later.
     options.add_session_config_entry("session.set_denormal_as_zero", "1")
     model = files("rapidocr").joinpath("models", file_name).read_bytes()
