@@ -9,11 +9,10 @@ import type {RootScreenProps} from '../../navigation/types';
 import {isCardEditable} from '../../store/cardView';
 import {overlayColors, spacing, ThemeProvider} from '../../theme';
 import {getCardName, toOptions} from '../../utils/cardLabels';
+import {SIDE_LABELS} from '../scan/SideIndicator';
 import {CardUnavailableScreen} from './CardUnavailableScreen';
 import {usePhotoActions} from './usePhotoActions';
 import {ZoomablePhoto} from './ZoomablePhoto';
-
-const SIDE_LABELS: Record<CardSide, string> = {front: 'Front', back: 'Back'};
 
 /** Both sides of a card at full size, always on a dark background. */
 export function CardPhotosScreen({

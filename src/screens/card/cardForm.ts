@@ -47,6 +47,7 @@ export function parseNumber(text: string): number | null {
 
 export const MIN_PROMOTE_RATE = 2;
 export const MAX_PROMOTE_RATE = 15;
+export const PROMOTE_RATE_ERROR = `Enter a rate from ${MIN_PROMOTE_RATE}% to ${MAX_PROMOTE_RATE}%.`;
 
 /** Returns null for a rate that eBay would refuse. */
 export function parsePromoteRate(text: string): number | null {

@@ -1,10 +1,9 @@
 import {MAX_TITLE_LENGTH} from '../../utils/draftRules';
 import {isValidPrice, PRICE_ERROR} from '../pricing/priceInput';
 import {
-  MAX_PROMOTE_RATE,
-  MIN_PROMOTE_RATE,
   parseNumber,
   parsePromoteRate,
+  PROMOTE_RATE_ERROR,
   type CardFormValues,
   type Draft,
 } from './cardForm';
@@ -44,9 +43,7 @@ export function findYearError(text: string): string | undefined {
 }
 
 function findPromoteRateError(text: string): string | undefined {
-  return parsePromoteRate(text) !== null
-    ? undefined
-    : `Enter a rate from ${MIN_PROMOTE_RATE}% to ${MAX_PROMOTE_RATE}%.`;
+  return parsePromoteRate(text) !== null ? undefined : PROMOTE_RATE_ERROR;
 }
 
 function findPriceError(cents: number | null): string | undefined {

@@ -22,7 +22,8 @@ import {MIN_PRICE_CENTS} from '../../utils/draftRules';
 import {formatMoney} from '../../utils/money';
 import {joinParts, pluralize} from '../../utils/text';
 import {MAX_PROMOTE_RATE, MIN_PROMOTE_RATE} from '../card/cardForm';
-import {buildBulkEdits, buildUndoEdit, isCardPriceable} from './bulkEdits';
+import {isBulkEditable} from '../review/batchRules';
+import {buildBulkEdits, buildUndoEdit} from './bulkEdits';
 import {parsePrice, PRICE_ERROR} from './priceInput';
 import {Stepper} from './Stepper';
 import {useBulkPrices} from './useBulkPrices';
@@ -50,7 +51,7 @@ function BulkPriceForm({
   cardIds,
   onDismiss,
 }: Omit<BulkPriceSheetProps, 'isVisible'>) {
-  const cards = useCards(cardIds).cards.filter(isCardPriceable);
+  const cards = useCards(cardIds).cards.filter(isBulkEditable);
   const defaultPromoteRate = useCurrentUser()?.defaultPromoteRate;
   const {editCards} = useCardActions();
   const showSnackbar = useSnackbar();

@@ -17,7 +17,7 @@ import {useCards} from '../../hooks/useCards';
 import type {RootScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {pluralize} from '../../utils/text';
-import {isCardPriceable} from './bulkEdits';
+import {isBulkEditable} from '../review/batchRules';
 import {OnePriceSheet} from './OnePriceSheet';
 import {PriceEntry} from './PriceEntry';
 import {parsePrice, PRICE_ERROR} from './priceInput';
@@ -36,7 +36,7 @@ export function PriceTheRestScreen({
   const [previousPriceCents, setPreviousPriceCents] = useState<number>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const cards = allCards.filter(isCardPriceable);
+  const cards = allCards.filter(isBulkEditable);
   const unpricedCards = cards.filter(({priceCents}) => priceCents === null);
   const card = cards.at(index);
 

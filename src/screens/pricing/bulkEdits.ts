@@ -1,12 +1,6 @@
 import type {BulkPrice} from '../../api/generated';
 import type {Card, CardChanges} from '../../api/types';
-import {isCardEditable} from '../../store/cardView';
 import type {CardEditRequest} from '../../store/outbox/cardActions';
-
-/** A scanning card is excluded because an edit would stop its identification. */
-export function isCardPriceable(card: Card): boolean {
-  return isCardEditable(card) && card.status !== 'scanning';
-}
 
 /** An undefined option leaves each card as it is. */
 export type BulkOptions = {

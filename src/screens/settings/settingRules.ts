@@ -1,11 +1,7 @@
 import type {UserUpdate} from '../../api/generated';
 import {ENVELOPE_CAP_CENTS} from '../../utils/draftRules';
 import {formatMoney, parseMoney} from '../../utils/money';
-import {
-  MAX_PROMOTE_RATE,
-  MIN_PROMOTE_RATE,
-  parsePromoteRate,
-} from '../card/cardForm';
+import {parsePromoteRate, PROMOTE_RATE_ERROR} from '../card/cardForm';
 import {parsePostalCode, POSTAL_CODE_ERROR} from '../connect/postalCode';
 
 const MAX_CHARGE_CENTS = 10_000;
@@ -42,7 +38,7 @@ export function parseCharge(field: ChargeField, text: string): ParsedSetting {
 export function parsePromoteRateSetting(text: string): ParsedSetting {
   const rate = parsePromoteRate(text);
   return rate === null
-    ? {error: `Enter a rate from ${MIN_PROMOTE_RATE}% to ${MAX_PROMOTE_RATE}%.`}
+    ? {error: PROMOTE_RATE_ERROR}
     : {update: {defaultPromoteRate: rate}};
 }
 
