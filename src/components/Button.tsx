@@ -42,7 +42,6 @@ export type ButtonProps = {
   accessibilityHint?: string;
   maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function Button({

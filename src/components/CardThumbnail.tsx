@@ -9,7 +9,6 @@ type CardThumbnailProps = {
   /** Omit where neighbouring text already names the card. */
   label?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 /** A card photo at 5:7, or a placeholder when it is missing or fails to load. */
@@ -18,7 +17,6 @@ export function CardThumbnail({
   width = 52,
   label,
   style,
-  testID,
 }: CardThumbnailProps) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
@@ -29,7 +27,6 @@ export function CardThumbnail({
   };
   return (
     <View
-      testID={testID}
       accessible={Boolean(label)}
       role={label ? 'img' : undefined}
       aria-label={label}

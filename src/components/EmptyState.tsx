@@ -1,6 +1,7 @@
 import React, {type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import {OFFLINE_MESSAGE} from '../api/errors';
 import {
   spacing,
   toneColors,
@@ -70,7 +71,7 @@ export function ErrorState({
     <EmptyState
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'neutral' : 'error'}
-      title={isOffline ? "You're offline" : title}
+      title={isOffline ? OFFLINE_MESSAGE : title}
       message={message}
       action={{label: 'Retry', onPress: onRetry}}
     />

@@ -14,7 +14,6 @@ type IconButtonProps = {
   variant?: 'plain' | 'overlay';
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function IconButton({

@@ -18,7 +18,6 @@ type IconRowProps = {
   hasChevron?: boolean;
   onPress?: () => void;
   disabled?: boolean;
-  testID?: string;
 };
 
 export function IconRow({
@@ -31,7 +30,6 @@ export function IconRow({
   hasChevron = tone !== 'error',
   onPress,
   disabled,
-  testID,
 }: IconRowProps) {
   const {isLargeText} = useLayoutSize();
   const titleColor = tone === 'error' ? 'error' : 'text';
@@ -66,15 +64,10 @@ export function IconRow({
     </>
   );
   if (!onPress) {
-    return (
-      <View testID={testID} style={styles.row}>
-        {content}
-      </View>
-    );
+    return <View style={styles.row}>{content}</View>;
   }
   return (
     <Touchable
-      testID={testID}
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
       disabled={disabled}

@@ -29,7 +29,6 @@ type NoticeProps = {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
-  secondaryAction?: Action;
   /** Puts `action` beside a short message, except under large text. */
   hasInlineAction?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -42,7 +41,6 @@ export function Notice({
   tone = 'primary',
   icon = TONE_ICONS[tone],
   action,
-  secondaryAction,
   hasInlineAction,
   style,
 }: NoticeProps) {
@@ -70,15 +68,8 @@ export function Notice({
           {message}
         </Text>
         {action && !isInline && (
-          <View style={styles.actions}>
+          <View style={styles.actionRow}>
             <Button {...action} variant="text" style={styles.action} />
-            {secondaryAction && (
-              <Button
-                {...secondaryAction}
-                variant="text"
-                style={styles.action}
-              />
-            )}
           </View>
         )}
       </View>
@@ -99,10 +90,9 @@ const styles = StyleSheet.create({
   content: {flex: 1},
   message: {marginVertical: 2},
   action: {justifyContent: 'flex-start'},
-  actions: {
+  actionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
     marginTop: -spacing.xs,
     marginBottom: -10,
   },

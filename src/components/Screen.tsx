@@ -28,7 +28,6 @@ type ScreenProps = {
   isRefreshing?: boolean;
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 };
 
@@ -43,7 +42,6 @@ export function Screen({
   isRefreshing = false,
   scrollRef,
   contentStyle,
-  testID,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -56,7 +54,6 @@ export function Screen({
   const contentInset = footer ? 0 : bottomInset;
   return (
     <KeyboardAvoidingView
-      testID={testID}
       behavior="padding"
       style={[styles.screen, {paddingTop: insets.top}]}>
       {title !== undefined && (
