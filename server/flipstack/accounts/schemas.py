@@ -26,6 +26,7 @@ def validate_time_zone(name: str) -> str:
 
 Email = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
+GradingCostCents = Annotated[int, Field(ge=0, le=1_000_000)]
 
 
 class CodeRequest(ApiModel):

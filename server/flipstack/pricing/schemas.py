@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Base64Bytes, ConfigDict, Field
 
+from flipstack.accounts.schemas import GradingCostCents
 from flipstack.api import ApiModel
 from flipstack.cards.field_types import clean_listing_text
 from flipstack.cards.schemas import MAX_BATCH_CARD_COUNT
@@ -18,12 +19,10 @@ from flipstack.listing_options import (
 from flipstack.pricing.bulk_prices import PriceBasis
 from flipstack.pricing.grading import GradingVerdict
 from flipstack.pricing.importing import DateOrder
-from flipstack.pricing.importing.types import MAX_TITLE_LENGTH
+from flipstack.pricing.importing.types import EARLIEST_SALE_DATE, MAX_TITLE_LENGTH
 from flipstack.pricing.interfaces import SaleFormat
 from flipstack.pricing.matching import CompGrade, ExclusionReason
 from flipstack.pricing.source_cache import SourceStatus
-
-GradingCostCents = Annotated[int, Field(ge=0, le=1_000_000)]
 
 
 class CardQuery(ApiModel):
@@ -199,7 +198,7 @@ class TypedSale(ApiModel):
         AfterValidator(_validate_sale_title),
     ]
     sold_price_cents: int = Field(ge=1, le=MAX_PRICE_CENTS)
-    sold_at: date = Field(ge=date(1995, 1, 1))
+    sold_at: date = Field(ge=EARLIEST_SALE_DATE)
 
 
 ImportContent = PastedText | ImportFile | TypedSale

@@ -4,12 +4,11 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
-from flipstack.accounts.schemas import TimeZoneName
+from flipstack.accounts.schemas import GradingCostCents, TimeZoneName
 from flipstack.api import ApiModel
 from flipstack.listing_options import ENVELOPE_CAP_CENTS, ListingFormat, PromoteRate
 
 ShippingChargeCents = Annotated[int, Field(ge=0, le=10_000)]
-GradingCostCents = Annotated[int, Field(ge=0, le=1_000_000)]
 
 
 class PolicyIds(ApiModel):

@@ -8,7 +8,12 @@ from functools import lru_cache
 from dateutil import parser
 
 from flipstack.pricing.importing.records import RowError, SaleRecord, quote_value
-from flipstack.pricing.importing.types import DateOrder, ImportErrorCode, SaleImportError
+from flipstack.pricing.importing.types import (
+    EARLIEST_SALE_DATE,
+    DateOrder,
+    ImportErrorCode,
+    SaleImportError,
+)
 
 # Day and month as numbers before the year, as in 01/02/2025 or "Mon 1.2.25 14:30".
 _NUMERIC_DATE = re.compile(
@@ -16,7 +21,6 @@ _NUMERIC_DATE = re.compile(
 )
 _SPREADSHEET_SERIAL = re.compile(r"([34]\d{4})(?:[.,]\d+)?")
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
-_EARLIEST_DATE = date(1995, 1, 1)
 _MAX_DATE_LENGTH = 60
 _MONTH_COUNT = 12
 # dateutil fills missing parts from a default, so two defaults give two results for "Jul 29".
@@ -58,7 +62,7 @@ def parse_sale_date(text: str, date_order: DateOrder | None, today: date) -> dat
     if not text:
         raise RowError("It has no sale date.")
     sold_on = _parse_date(text, date_order) if len(text) <= _MAX_DATE_LENGTH else None
-    if sold_on is None or sold_on < _EARLIEST_DATE:
+    if sold_on is None or sold_on < EARLIEST_SALE_DATE:
         raise RowError(f"{quote_value(text)} isn’t a full date. Write it like Jul 29, 2025.")
     # `today` is in UTC, and the seller's calendar can be a day ahead.
     if sold_on > today + timedelta(days=1):

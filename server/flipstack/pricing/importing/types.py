@@ -1,12 +1,14 @@
 """What an import produces. No type here has a field for buyer data."""
 
 from dataclasses import dataclass
+from datetime import date
 from enum import StrEnum
 
 from flipstack.pricing.interfaces import SoldListing
 
 MAX_IMPORT_BYTES = 5_000_000
 MAX_TITLE_LENGTH = 200
+EARLIEST_SALE_DATE = date(1995, 1, 1)
 
 
 class DateOrder(StrEnum):
