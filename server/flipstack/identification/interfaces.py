@@ -55,9 +55,13 @@ class Identification:
         return [self.player, self.year, self.set_name, self.card_number]
 
     @property
+    def identity_confidence(self) -> float:
+        return min(reading.confidence for reading in self.identity)
+
+    @property
     def confidence(self) -> float:
         """The confidence of the least certain field that decides the card's price."""
-        confidences = [reading.confidence for reading in (*self.identity, self.parallel)]
+        confidences = [self.identity_confidence, self.parallel.confidence]
         if self.grade:
             confidences.append(self.grade.confidence)
         return 0.0 if self.problem else min(confidences)

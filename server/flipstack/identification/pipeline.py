@@ -42,7 +42,7 @@ class Pipeline:
             measurable_card = front_card if front.has_outline else None
             condition = estimate_condition(measurable_card, identification.year.value)
             identification = replace(identification, condition=condition)
-        if min(reading.confidence for reading in identification.identity) < MIN_CONFIDENCE:
+        if identification.identity_confidence < MIN_CONFIDENCE:
             problem = find_photo_problem(identification, front_card, back_card)
             identification = replace(identification, problem=problem)
         return identification

@@ -10,7 +10,7 @@ from flipstack.hobby.vocabulary import get_brands
 from flipstack.identification.interfaces import Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.line_kinds import is_legal, is_prose, join_legal_text
-from flipstack.identification.parsing.set_names import resolve_label_set_name
+from flipstack.identification.parsing.set_names import resolve_set_name
 from flipstack.identification.parsing.year import is_plausible_year, parse_copyright_year
 from flipstack.identification.text import CardText, TextLine
 
@@ -53,7 +53,7 @@ def _parse_line(line: TextLine, legal_text: str) -> PrintedProduct | None:
     match = (_PRODUCT_IN_SMALL_PRINT.search if is_legal(line) else _PRODUCT_LINE.fullmatch)(text)
     if not match or not is_plausible_year(int(match["year"])) or is_prose(line):
         return None
-    set_name, is_known = resolve_label_set_name(match["name"])
+    set_name, is_known = resolve_set_name(match["name"])
     if is_legal(line) and not is_known:
         return None
     first_word = next(iter(split_words(set_name)), "")

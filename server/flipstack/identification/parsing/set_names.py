@@ -28,6 +28,19 @@ def find_set_name(name: str) -> str | None:
 
 def resolve_set_name(printed_name: str) -> tuple[str, bool]:
     """Return the set's name, and whether the vocabulary knows all of it."""
+    # A label or product line can drop the brand from a common word, as in "ULTRA".
+    lines = [
+        line
+        for brand in get_brands()
+        for line in brand.lines
+        if line.is_common_word and compact_text(line.term.name) == compact_text(printed_name)
+    ]
+    if len(lines) == 1 and not find_set_name(printed_name):
+        return get_set_name(lines[0]), True
+    return _resolve_spelling(printed_name)
+
+
+def _resolve_spelling(printed_name: str) -> tuple[str, bool]:
     words = _IGNORED_WORDING.sub(" ", _ZERO_AS_LETTER.sub("O", printed_name)).split()
     if set_name := _find_similar_set_name(" ".join(words)):
         return set_name, True
@@ -39,19 +52,6 @@ def resolve_set_name(printed_name: str) -> tuple[str, bool]:
             is_league = qualifier in lexicon.get_league_names()
             return f"{set_name} {qualifier}", is_league
     return lexicon.format_title(" ".join(words)), False
-
-
-def resolve_label_set_name(printed_name: str) -> tuple[str, bool]:
-    """As `resolve_set_name`. A label also drops the brand from a common word, as in "ULTRA"."""
-    lines = [
-        line
-        for brand in get_brands()
-        for line in brand.lines
-        if line.is_common_word and compact_text(line.term.name) == compact_text(printed_name)
-    ]
-    if len(lines) == 1 and not find_set_name(printed_name):
-        return get_set_name(lines[0]), True
-    return resolve_set_name(printed_name)
 
 
 def add_competition(set_name: str, competition: str) -> str:

@@ -7,7 +7,7 @@ from flipstack.hobby import vocabulary
 from flipstack.identification.interfaces import Grade, Reading
 from flipstack.identification.parsing import lexicon
 from flipstack.identification.parsing.names import format_name, split_name_runs
-from flipstack.identification.parsing.set_names import find_set_name, resolve_label_set_name
+from flipstack.identification.parsing.set_names import find_set_name, resolve_set_name
 from flipstack.identification.parsing.slab_grade import CERT_NUMBER, is_grade_word, parse_grade
 from flipstack.identification.parsing.year import is_plausible_year
 from flipstack.identification.text import CardText, SideText, TextLine, compact_text
@@ -95,7 +95,7 @@ def _parse_rows(
         for row in rows
         if row is not player_row and not row.compact.startswith("psadna")
     )
-    set_name, is_known = resolve_label_set_name(_expand_abbreviations(product[2]))
+    set_name, is_known = resolve_set_name(_expand_abbreviations(product[2]))
     # PSA lists Bowman's Chrome prospects as a variety of the paper set.
     if variety.lower().startswith("chrome") and (
         chrome_name := find_set_name(f"{set_name} Chrome")

@@ -47,8 +47,7 @@ ColorShares = dict[str, float]
 def describe_appearance(front_card: Image, back_card: Image) -> Appearance:
     """Both images are straightened cards."""
     front, back = (cv2.cvtColor(card, cv2.COLOR_BGR2HSV) for card in (front_card, back_card))
-    ring = _find_border_ring(front)
-    shares = _measure_color_shares(front, ring)
+    ring, shares = _measure_border(front)
     color = _find_dominant_color(shares)
     back_share = _measure_color_shares(back, ring)[color] if color else 0
     hue_count = sum(shares[name] >= MIN_HUE_SHARE for name in HUE_NAMES)
@@ -61,13 +60,16 @@ def describe_appearance(front_card: Image, back_card: Image) -> Appearance:
     )
 
 
-def _find_border_ring(card: Image) -> tuple[float, float]:
-    """The outline may be a clear holder's on a dark surface, with a coloured card inside it."""
-    if _find_dominant_color(_measure_color_shares(card, BORDER_RING)) == "Black":
+def _measure_border(card: Image) -> tuple[tuple[float, float], ColorShares]:
+    """Return the ring that holds the card's border, and that ring's colours."""
+    shares = _measure_color_shares(card, BORDER_RING)
+    # The outline may be a clear holder's on a dark surface, with a coloured card inside it.
+    if _find_dominant_color(shares) == "Black":
         for ring in INNER_RINGS:
-            if _find_dominant_color(_measure_color_shares(card, ring)) in HUE_NAMES:
-                return ring
-    return BORDER_RING
+            inner_shares = _measure_color_shares(card, ring)
+            if _find_dominant_color(inner_shares) in HUE_NAMES:
+                return ring, inner_shares
+    return BORDER_RING, shares
 
 
 def _find_tint(front: Image, back: Image) -> str | None:

@@ -61,22 +61,28 @@ def choose_closer_readings(identification: Identification) -> tuple[list[Step], 
     """Return the further steps for the front and for the back."""
     if identification.grade:
         return [] if identification.confidence >= MIN_CONFIDENCE else [_read_label_closely], []
-    back_steps: list[Step] = []
+    back_steps: list[Step] = [partial(_verify_code, identification.card_number.value or "")]
+    if (
+        identification.identity_confidence < MIN_CONFIDENCE
+        or identification.player.confidence < CONFIRMED_NAME_CONFIDENCE
+    ):
+        back_steps.append(SideReader.read_biography)
+    if field_steps := _list_uncertain_field_steps(identification):
+        back_steps += [SideReader.enhance_contrast, *field_steps]
+    return [], back_steps
+
+
+def _list_uncertain_field_steps(identification: Identification) -> list[Step]:
+    steps: list[Step] = []
     if identification.card_number.confidence < MIN_CONFIDENCE:
-        back_steps += [_reread_codes, _read_corners, _read_beside_number_labels]
+        steps += [_reread_codes, _read_corners, _read_beside_number_labels]
     if identification.parallel.confidence < MIN_CONFIDENCE and not identification.print_run.value:
-        back_steps.append(_read_foil_stamps)
+        steps.append(_read_foil_stamps)
     if min(identification.year.confidence, identification.set_name.confidence) < MIN_CONFIDENCE:
-        back_steps.append(_reread_small_print)
+        steps.append(_reread_small_print)
     if identification.year.value is None or identification.set_name.value is None:
-        back_steps.append(_read_bottom)
-    if back_steps:
-        back_steps.insert(0, SideReader.enhance_contrast)
-    verify_number = partial(_verify_code, identification.card_number.value or "")
-    is_read = all(reading.confidence >= MIN_CONFIDENCE for reading in identification.identity)
-    if not is_read or identification.player.confidence < CONFIRMED_NAME_CONFIDENCE:
-        back_steps.insert(0, SideReader.read_biography)
-    return [], [verify_number, *back_steps]
+        steps.append(_read_bottom)
+    return steps
 
 
 def _read_front_closely(front: SideReader) -> None:
