@@ -1,7 +1,5 @@
 """A seller's identity, privileges, policy opt-in and ship-from location."""
 
-import httpx
-
 from flipstack.ebay.client import EbayClient
 from flipstack.ebay.errors import EbayApiError
 from flipstack.ebay.wire import Amount, WireModel, parse_response
@@ -121,7 +119,7 @@ def _has_location(client: EbayClient, seller: SellerCredentials, url: str) -> bo
     try:
         client.send("GET", url, seller)
     except EbayApiError as error:
-        if error.status_code == httpx.codes.NOT_FOUND or error.has_error_id(LOCATION_NOT_FOUND):
+        if error.is_not_found(LOCATION_NOT_FOUND):
             return False
         raise
     return True

@@ -104,6 +104,10 @@ class EbayApiError(RefusedError):
     def has_error_id(self, *error_ids: int) -> bool:
         return any(detail.error_id in error_ids for detail in self.details)
 
+    def is_not_found(self, *error_ids: int) -> bool:
+        """Whether the status is 404, or the body has one of the API's not-found `error_ids`."""
+        return self.status_code == httpx.codes.NOT_FOUND or self.has_error_id(*error_ids)
+
     def find_parameter(self, *names: str) -> str | None:
         parameters = (parameter for detail in self.details for parameter in detail.parameters)
         return next((parameter.value for parameter in parameters if parameter.name in names), None)

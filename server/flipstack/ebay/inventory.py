@@ -2,8 +2,6 @@
 
 from dataclasses import replace
 
-import httpx
-
 from flipstack.ebay.client import EbayClient
 from flipstack.ebay.errors import USER_ERROR, EbayApiError, OutcomeUnknownError
 from flipstack.ebay.payloads import (
@@ -172,7 +170,7 @@ class InventoryApi:
         try:
             response = self._client.send("GET", f"{self._base_url}/offer", seller, params=params)
         except EbayApiError as error:
-            if error.status_code == httpx.codes.NOT_FOUND or error.has_error_id(OFFER_NOT_FOUND):
+            if error.is_not_found(OFFER_NOT_FOUND):
                 return ()
             raise
         return parse_response(_Offers, response).offers

@@ -2,8 +2,6 @@
 
 from datetime import UTC, datetime, timedelta
 
-import httpx
-
 from flipstack.ebay.client import EbayClient
 from flipstack.ebay.errors import EbayApiError
 from flipstack.ebay.wire import MARKETPLACE_ID, WireModel, format_timestamp, parse_response
@@ -71,8 +69,7 @@ class MarketingApi:
         try:
             response = self._client.send("GET", url, seller, params={"campaign_name": name})
         except EbayApiError as error:
-            is_not_found = error.status_code == httpx.codes.NOT_FOUND
-            if is_not_found or error.has_error_id(CAMPAIGN_NAME_NOT_FOUND):
+            if error.is_not_found(CAMPAIGN_NAME_NOT_FOUND):
                 return None
             raise
         return parse_response(_Campaign, response)

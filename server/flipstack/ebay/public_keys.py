@@ -5,7 +5,6 @@ import re
 import threading
 from datetime import UTC, datetime, timedelta
 
-import httpx
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 
@@ -58,7 +57,7 @@ class PublicKeyCache:
         try:
             response = self._client.send("GET", url, self._tokens)
         except EbayApiError as error:
-            if error.status_code == httpx.codes.NOT_FOUND:
+            if error.is_not_found():
                 return None
             raise UnavailableError from error
         # The PEM text has no line breaks, so its base64 content is read as DER.
